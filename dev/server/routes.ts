@@ -1,0 +1,23 @@
+/** The routes under /dev. */
+import { MINUTE } from '@tamis/shared/constants/durations';
+import { later } from '@tamis/shared/utils/time';
+import express, { Router } from 'express';
+import { z } from 'zod';
+import { answerErrors } from '../../server/middleware/errors';
+import { parseInput } from '../../server/rules/input';
+import type { Context } from '../../server/services/context';
+import type { DevClock } from './clock';
+import { travelTo } from './timeTravel';
+
+const A_YEAR_OF_MINUTES = 366 * 24 * 60;
+const advance = z.object({ advanceMinutes: z.coerce.number().min(0).max(A_YEAR_OF_MINUTES) });
+
+export function devRoutes(ctx: Context, clock: DevClock): Router {
+  return Router()
+    .post('/clock', express.json(), async (request, response) => {
+      const { advanceMinutes } = parseInput(advance, request.body, 'en');
+      await travelTo(ctx, clock, later(clock.now(), Math.round(advanceMinutes * MINUTE)));
+      response.json({ now: clock.now() });
+    })
+    .use(answerErrors(ctx.log));
+}

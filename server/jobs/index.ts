@@ -1,0 +1,24 @@
+/** All the background work, by name. */
+import { matchesWork } from './matches';
+import { moneyWork } from './money';
+import { playersWork } from './players';
+import { pushWork } from './push';
+import { searchWork } from './search';
+import { signInWork } from './signIn';
+import { subscriptionWork } from './subscription';
+import type { Duty, Task } from './work';
+
+const all = [
+  matchesWork,
+  moneyWork,
+  playersWork,
+  pushWork,
+  searchWork,
+  signInWork,
+  subscriptionWork,
+];
+
+export const tasks = new Map<string, Task>(all.flatMap((work) => Object.entries(work.tasks ?? {})));
+export const duties = new Map<string, Duty>(
+  all.flatMap((work) => Object.entries(work.duties ?? {})),
+);

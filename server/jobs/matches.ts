@@ -1,0 +1,4 @@
+/** Background work about matches. */
+import type { Work } from './work';
+
+export const matchesWork: Work = {};

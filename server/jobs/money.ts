@@ -1,0 +1,4 @@
+/** Background work about money. */
+import type { Work } from './work';
+
+export const moneyWork: Work = {};

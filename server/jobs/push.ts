@@ -1,0 +1,4 @@
+/** Background work about push. */
+import type { Work } from './work';
+
+export const pushWork: Work = {};

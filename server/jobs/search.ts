@@ -1,0 +1,4 @@
+/** Background work about search. */
+import type { Work } from './work';
+
+export const searchWork: Work = {};

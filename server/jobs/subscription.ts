@@ -1,0 +1,4 @@
+/** Background work about subscription. */
+import type { Work } from './work';
+
+export const subscriptionWork: Work = {};

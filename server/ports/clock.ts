@@ -1,0 +1,5 @@
+/** The only source of "now", so that tests can move time. */
+
+export interface Clock {
+  now(): Date;
+}

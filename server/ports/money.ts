@@ -1,0 +1,3 @@
+/** Outside services for money. */
+
+export type MoneyPorts = object;

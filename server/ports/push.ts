@@ -1,0 +1,3 @@
+/** Outside services for push. */
+
+export type PushPorts = object;

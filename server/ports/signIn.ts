@@ -1,0 +1,3 @@
+/** Outside services for signIn. */
+
+export type SignInPorts = object;

@@ -1,0 +1,3 @@
+/** Outside services for stores. */
+
+export type StorePorts = object;

@@ -1,0 +1,47 @@
+/** Identifies a caller from their token alone, and applies a route's access rule. */
+import type { Access } from '@tamis/shared/api/endpoint';
+import { HOUR } from '@tamis/shared/constants/durations';
+import type { Locale } from '@tamis/shared/constants/locales';
+import {
+  findCaller,
+  findOperator,
+  markActive,
+  type CallerRow,
+  type Operator,
+} from '../database/queries/callers';
+import { Refusal } from '../rules/refusal';
+import { hashSecret } from '../rules/secrets';
+import type { Context } from './context';
+
+export type { Operator };
+
+/** A signed-in user, with the language of their request. */
+export interface Caller extends CallerRow {
+  locale: Locale;
+}
+
+export type UserAccess = Exclude<Access, 'public' | 'operator'>;
+
+export async function identifyUser(
+  ctx: Context,
+  token: string,
+  access: UserAccess,
+  locale: Locale,
+): Promise<Caller> {
+  const now = ctx.clock.now();
+  const caller = await findCaller(ctx.db, hashSecret(token), now);
+  if (!caller) throw new Refusal('unauthenticated');
+  if (access !== 'account') {
+    if (caller.suspended) throw new Refusal('account_suspended');
+    if (access !== 'member' && !caller.onboarded) throw new Refusal('onboarding_incomplete');
+  }
+  if (now.getTime() - caller.lastActiveAt.getTime() >= HOUR)
+    await markActive(ctx.db, caller.id, now);
+  return { ...caller, locale };
+}
+
+export async function identifyOperator(ctx: Context, token: string): Promise<Operator> {
+  const operator = await findOperator(ctx.db, hashSecret(token));
+  if (!operator) throw new Refusal('unauthenticated');
+  return operator;
+}

@@ -1,0 +1,4 @@
+/** Routes about safety. */
+import type { Endpoints } from './endpoint';
+
+export const safetyApi = {} as const satisfies Endpoints;

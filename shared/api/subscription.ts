@@ -1,0 +1,4 @@
+/** Routes about subscription. */
+import type { Endpoints } from './endpoint';
+
+export const subscriptionApi = {} as const satisfies Endpoints;

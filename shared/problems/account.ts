@@ -1,0 +1,4 @@
+/** Refusals about account. */
+import type { Problems } from './problem';
+
+export const accountProblems = {} satisfies Problems;

@@ -1,0 +1,4 @@
+/** Refusals about chat. */
+import type { Problems } from './problem';
+
+export const chatProblems = {} satisfies Problems;

@@ -1,0 +1,4 @@
+/** Refusals about matches. */
+import type { Problems } from './problem';
+
+export const matchesProblems = {} satisfies Problems;

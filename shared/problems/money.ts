@@ -1,0 +1,4 @@
+/** Refusals about money. */
+import type { Problems } from './problem';
+
+export const moneyProblems = {} satisfies Problems;

@@ -1,0 +1,4 @@
+/** Refusals about operator. */
+import type { Problems } from './problem';
+
+export const operatorProblems = {} satisfies Problems;

@@ -1,0 +1,4 @@
+/** Refusals about places. */
+import type { Problems } from './problem';
+
+export const placesProblems = {} satisfies Problems;

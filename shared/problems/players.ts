@@ -1,0 +1,4 @@
+/** Refusals about players. */
+import type { Problems } from './problem';
+
+export const playersProblems = {} satisfies Problems;

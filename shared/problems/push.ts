@@ -1,0 +1,4 @@
+/** Refusals about push. */
+import type { Problems } from './problem';
+
+export const pushProblems = {} satisfies Problems;

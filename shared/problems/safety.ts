@@ -1,0 +1,4 @@
+/** Refusals about safety. */
+import type { Problems } from './problem';
+
+export const safetyProblems = {} satisfies Problems;

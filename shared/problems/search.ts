@@ -1,0 +1,4 @@
+/** Refusals about search. */
+import type { Problems } from './problem';
+
+export const searchProblems = {} satisfies Problems;

@@ -1,0 +1,4 @@
+/** Refusals about signIn. */
+import type { Problems } from './problem';
+
+export const signInProblems = {} satisfies Problems;

@@ -1,0 +1,4 @@
+/** Refusals about subscription. */
+import type { Problems } from './problem';
+
+export const subscriptionProblems = {} satisfies Problems;
