@@ -8,4 +8,6 @@ export const devSettings = {
   port: Number(env.PORT ?? 3001),
   logLevel: env.LOG_LEVEL,
   keepTestTemplate: env.KEEP_TEST_TEMPLATE === '1',
+  keepBrowserExport: env.KEEP_BROWSER_EXPORT === '1',
+  chromiumPath: env.CHROMIUM_PATH,
 };

@@ -1,0 +1,14 @@
+/** The app's own config, with the browser added and no release settings needed. */
+import type { ExpoConfig } from 'expo/config';
+import app from '../mobile/app.json' with { type: 'json' };
+import type { BuildSettings } from '../mobile/src/config/build';
+
+const fromHere = JSON.stringify(app.expo).replaceAll('"./', '"../mobile/');
+const apiUrl = process.env.TAMIS_API_URL ?? 'http://127.0.0.1:3001';
+
+export default {
+  ...(JSON.parse(fromHere) as ExpoConfig),
+  platforms: ['ios', 'android', 'web'],
+  web: { output: 'single', favicon: '../mobile/assets/icon.png' },
+  extra: { apiUrl } satisfies BuildSettings,
+} satisfies ExpoConfig;

@@ -1,0 +1,13 @@
+/** The development entry: a phone gets its own services, and a browser gets stand-ins. */
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { lazy } from 'react';
+import { Platform } from 'react-native';
+import { App } from '../../mobile/src/App';
+
+const DevApp = lazy(async () => {
+  const { services } = await (Platform.OS === 'web' ? import('./browser') : import('./phone'));
+  return { default: () => services && <App services={services} /> };
+});
+
+registerRootComponent(() => <DevApp />);

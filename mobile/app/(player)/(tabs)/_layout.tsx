@@ -1,0 +1,8 @@
+/** The five tabs. */
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { TabBar } from '../../../src/components/shell/TabBar';
+
+export default function TabsLayout(): ReactNode {
+  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />;
+}

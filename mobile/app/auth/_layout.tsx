@@ -1,0 +1,2 @@
+/** Signing in. */
+export { ScreenStack as default } from '../../src/components/shell/ScreenStack';

@@ -1,0 +1,2 @@
+/** Setting up a new profile. */
+export { ScreenStack as default } from '../../src/components/shell/ScreenStack';

@@ -1,0 +1,12 @@
+/** The app's tests, once as iOS and once as Android. */
+module.exports = {
+  maxWorkers: 2,
+  testTimeout: 60_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    rootDir: __dirname,
+    testMatch: ['**/__tests__/**/*.test.ts?(x)'],
+    setupFiles: ['<rootDir>/__tests__/support/setup.ts'],
+  })),
+};

@@ -1,0 +1,84 @@
+/** The server's answers, kept in memory and on the device so that lists show at once and offline. */
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { DAY, SECOND } from '@tamis/shared/constants/durations';
+import type { Topic } from '@tamis/shared/constants/topics';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient, type InfiniteData } from '@tanstack/react-query';
+import type {
+  PersistedClient,
+  PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
+import { appVersion } from '../config/build';
+import type { ApiError } from './errors';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    defaultError: ApiError;
+  }
+}
+
+const LIFETIME = 14 * DAY;
+/** Android reads no stored value above 2 MB. */
+const STORED_ANSWERS = 80;
+
+const ROUTES_BY_TOPIC: Record<Topic, RegExp> = {
+  matches: /^GET \/matches(?!.*messages)/,
+  wallet: /^GET \/wallet/,
+  chats: /^GET \/chats/,
+  // Whom one finds, and at what price, follows from one's own profile.
+  me: /^GET \/(me|subscription|discover|suggestions|players)/,
+};
+
+export function createCache(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, staleTime: 10 * SECOND, gcTime: LIFETIME },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+export function refreshTopics(cache: QueryClient, topics: readonly Topic[]): Promise<void> {
+  return cache.invalidateQueries({
+    predicate: ({ queryKey: [route] }) =>
+      topics.some((topic) => ROUTES_BY_TOPIC[topic].test(String(route))),
+  });
+}
+
+function firstPage(data: unknown): unknown {
+  const { pages, pageParams } = data as Partial<InfiniteData<unknown>>;
+  return pages && pageParams
+    ? { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) }
+    : data;
+}
+
+/** Keeps the latest answers, each as a success that is due to be read again. */
+function serialize(stored: PersistedClient): string {
+  const queries = [...stored.clientState.queries]
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .filter(({ queryKey }, rank) => rank < STORED_ANSWERS || queryKey[0] === 'GET /me')
+    .map(({ state, ...query }) => ({
+      ...query,
+      state: {
+        ...state,
+        data: firstPage(state.data),
+        status: 'success',
+        error: null,
+        isInvalidated: true,
+      },
+    }));
+  return JSON.stringify({ ...stored, clientState: { queries, mutations: [] } });
+}
+
+export function storedCache(): Omit<PersistQueryClientOptions, 'queryClient'> {
+  return {
+    persister: createAsyncStoragePersister({
+      storage: AsyncStorage,
+      key: 'tamis.cache',
+      serialize,
+    }),
+    maxAge: LIFETIME,
+    buster: appVersion,
+    dehydrateOptions: { shouldDehydrateQuery: ({ state }) => Boolean(state.data) },
+  };
+}

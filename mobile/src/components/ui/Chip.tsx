@@ -1,0 +1,90 @@
+/** Choices and filters as outlined pills. */
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { radius, space, themedStyles } from '../../constants/theme';
+import { Row } from './Flex';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  selected?: boolean;
+  icon?: IconName;
+  role?: 'radio' | 'checkbox' | 'button';
+  disabled?: boolean;
+  spokenLabel?: string;
+}
+
+export function Chip({
+  label,
+  onPress,
+  selected = false,
+  icon,
+  role = 'radio',
+  disabled,
+  spokenLabel,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const ink = selected ? 'onBrand' : 'second';
+  return (
+    <Touchable
+      role={role}
+      aria-label={spokenLabel}
+      aria-checked={role === 'button' ? undefined : selected}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
+      <Row gap="xs" justify="center" style={[styles.chip, selected && styles.selected]}>
+        {icon && <Icon name={icon} size={14} color={ink} />}
+        <Text variant="tag" color={ink} style={styles.label}>
+          {label}
+        </Text>
+      </Row>
+    </Touchable>
+  );
+}
+
+/** Chips that wrap onto more lines. Their touch targets already space the lines. */
+export function ChipWrap({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Row wrap style={useStyles().wrap}>
+      {children}
+    </Row>
+  );
+}
+
+/** One line of chips that scrolls to the edges of a screen with the usual gutter. */
+export function ChipStrip({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.stripContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  target: { flexShrink: 1 },
+  chip: {
+    paddingHorizontal: 14,
+    paddingVertical: 9,
+    borderRadius: radius.xl,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.brand, backgroundColor: colors.brand },
+  label: { flexShrink: 1 },
+  wrap: { rowGap: 0 },
+  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.md },
+  stripContent: { gap: space.sm, paddingHorizontal: space.md },
+}));

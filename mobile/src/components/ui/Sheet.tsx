@@ -1,0 +1,57 @@
+/** A panel at the bottom of the screen, with content that scrolls and a pinned footer. */
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, space, themedStyles } from '../../constants/theme';
+import { Column, Row } from './Flex';
+import { IconButton } from './IconButton';
+import { Overlay, type OverlayProps } from './Overlay';
+import { Text } from './Text';
+import { useKeyboardShown } from './useBottomInset';
+
+export function Sheet({
+  footer,
+  children,
+  ...overlay
+}: OverlayProps & { footer?: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const paddingBottom = (useKeyboardShown() ? 0 : bottom) + space.md;
+
+  return (
+    <Overlay {...overlay} layout={styles.layout}>
+      <View style={[styles.sheet, { paddingBottom }]}>
+        <Row style={styles.head}>
+          <Text variant="heading" role="heading" style={styles.title}>
+            {overlay.title}
+          </Text>
+          <IconButton icon="close" color="muted" label={t('close')} onPress={overlay.onClose} />
+        </Row>
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.part}
+        >
+          {children}
+        </ScrollView>
+        {footer ? <Column style={styles.footer}>{footer}</Column> : null}
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  layout: { justifyContent: 'flex-end' },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+    backgroundColor: colors.card,
+  },
+  head: { paddingTop: space.sm, paddingLeft: space.lg, paddingRight: space.sm },
+  title: { flex: 1 },
+  part: { gap: space.ms, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  footer: { paddingHorizontal: space.lg, paddingTop: space.sm },
+}));

@@ -1,0 +1,27 @@
+/** The parts that every screen is made of. */
+export { Avatar } from './Avatar';
+export { Button, type ButtonProps } from './Button';
+export { Card } from './Card';
+export { Chip, ChipStrip, ChipWrap } from './Chip';
+export { Count } from './Count';
+export { Dialog } from './Dialog';
+export { DiscardGuard } from './DiscardGuard';
+export { EmptyState } from './EmptyState';
+export { Field } from './Field';
+export { Column, Row } from './Flex';
+export { Hero } from './Hero';
+export { Icon, type IconName } from './Icon';
+export { IconButton } from './IconButton';
+export { IconTile } from './IconTile';
+export { Loaded, Outdated, Unloaded } from './Loaded';
+export { ErrorNotice, Notice } from './Notice';
+export { PagedList } from './PagedList';
+export { Pill } from './Pill';
+export { ChoiceRow, InfoRow, LinkRow, RowGroup, SwitchRow } from './Rows';
+export { Screen } from './Screen';
+export { SectionHeading } from './SectionHeading';
+export { Segments } from './Segments';
+export { Sheet } from './Sheet';
+export { Skeleton } from './Skeleton';
+export { Text } from './Text';
+export { Touchable } from './Touchable';

@@ -1,0 +1,25 @@
+/** Beginning and ending a sign-in. */
+import type { SignedIn } from '@tamis/shared/api/signIn';
+import { ME_KEY } from '../contexts/MeContext';
+import { useRuntime } from '../contexts/RuntimeContext';
+
+interface SessionActions {
+  signIn: (answer: SignedIn) => Promise<void>;
+  signOut: () => Promise<void>;
+}
+
+export function useSession(): SessionActions {
+  const { session, client, cache } = useRuntime();
+  return {
+    async signIn({ user, ...tokens }) {
+      cache.setQueryData(ME_KEY, user);
+      await session.save(tokens);
+    },
+    async signOut() {
+      const body = { refreshToken: session.tokens.get()?.refreshToken ?? '' };
+      await session.end();
+      // The device forgets the player even when the server cannot be told.
+      await client.call('POST /auth/sign-out', { body }).catch(() => undefined);
+    },
+  };
+}

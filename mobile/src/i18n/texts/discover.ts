@@ -1,0 +1,7 @@
+/** Words for discover. */
+
+const en = {};
+
+const fr: typeof en = {};
+
+export const discover = { en, fr };

@@ -1,0 +1,7 @@
+/** Words for payment. */
+
+const en = {};
+
+const fr: typeof en = {};
+
+export const payment = { en, fr };

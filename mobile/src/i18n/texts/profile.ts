@@ -1,0 +1,7 @@
+/** Words for profile. */
+
+const en = {};
+
+const fr: typeof en = {};
+
+export const profile = { en, fr };

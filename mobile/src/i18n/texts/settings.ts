@@ -1,0 +1,7 @@
+/** Words for settings. */
+
+const en = {};
+
+const fr: typeof en = {};
+
+export const settings = { en, fr };

@@ -1,0 +1,7 @@
+/** Words for subscription. */
+
+const en = {};
+
+const fr: typeof en = {};
+
+export const subscription = { en, fr };

@@ -1,0 +1,3 @@
+/** The store's billing, as the app needs it. */
+
+export type BillingService = object;
