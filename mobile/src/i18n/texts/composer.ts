@@ -1,7 +1,73 @@
-/** Words for composer. */
+/** The challenge composer. */
 
-const en = {};
+const en = {
+  title: 'New challenge',
+  when: 'When',
+  day: 'Day',
+  hour: 'Hour',
+  bothFree: 'You are both free',
+  noSharedTime: 'Your weeks don’t overlap, but you can still propose a time.',
+  duration: 'Duration',
+  minutes: '{{minutes}} min',
+  where: 'Where',
+  venue: 'Venue note (optional)',
+  venueExample: 'Club, court, how to find you…',
+  booker: 'Who books the court?',
+  bookers: { undecided: 'Decide later', me: 'I do', partner: 'My partner' },
+  you: 'You',
+  steps_one: '{{count}} step apart',
+  steps_other: '{{count}} steps apart',
+  terms: {
+    equal: 'You are at the same level, so there is no reward.',
+    waived: 'The Slicer asks for no reward.',
+    score: 'The reward is paid whatever the score.',
+    commission: 'Tamis keeps {{amount}} as commission.',
+    court: 'The court is not included.',
+    freeUntil: 'Free to cancel until {{time}}.',
+    late: 'It starts within 24 h: once it is accepted, cancelling costs you the full price.',
+  },
+  send: 'Send challenge',
+  pickTime: 'Pick a day and a time',
+  noSport: {
+    title: 'No sport in common',
+    help: 'Add one of {{name}}’s sports to your profile to send a challenge.',
+    action: 'Edit my sports',
+  },
+};
 
-const fr: typeof en = {};
+const fr: typeof en = {
+  title: 'Nouveau défi',
+  when: 'Quand',
+  day: 'Jour',
+  hour: 'Heure',
+  bothFree: 'Vos créneaux communs',
+  noSharedTime: 'Vos semaines ne se recoupent pas, mais vous pouvez proposer un horaire.',
+  duration: 'Durée',
+  minutes: '{{minutes}} min',
+  where: 'Où',
+  venue: 'Lieu (facultatif)',
+  venueExample: 'Club, terrain, point de rendez-vous…',
+  booker: 'Qui réserve le terrain ?',
+  bookers: { undecided: 'À décider', me: 'Moi', partner: 'Mon partenaire' },
+  you: 'Vous',
+  steps_one: '{{count}} échelon d’écart',
+  steps_other: '{{count}} échelons d’écart',
+  terms: {
+    equal: 'Vous avez le même niveau : il n’y a pas de récompense.',
+    waived: 'Le Slicer ne demande pas de récompense.',
+    score: 'La récompense est due quel que soit le score.',
+    commission: 'Tamis retient {{amount}} de commission.',
+    court: 'Le terrain n’est pas inclus.',
+    freeUntil: 'Annulation gratuite jusqu’au {{time}}.',
+    late: 'Le match a lieu dans les 24 h : une fois accepté, l’annuler vous coûte le prix entier.',
+  },
+  send: 'Envoyer le défi',
+  pickTime: 'Choisissez un jour et une heure',
+  noSport: {
+    title: 'Aucun sport en commun',
+    help: 'Ajoutez à votre profil un sport que pratique {{name}} pour envoyer un défi.',
+    action: 'Modifier mes sports',
+  },
+};
 
 export const composer = { en, fr };
