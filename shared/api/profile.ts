@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { RADIUS_KM } from '../constants/limits';
 import { LOCALES } from '../constants/locales';
-import type { Endpoints, Wire } from './endpoint';
+import type { Endpoints, Held, Wire } from './endpoint';
 import { id, instant, level, page, point, slot, sport, storable } from './fields';
 
 export const me = z.object({
@@ -25,6 +25,7 @@ export const me = z.object({
   createdAt: instant,
 });
 export type Me = Wire<typeof me>;
+export type HeldMe = Held<typeof me>;
 
 export const profileApi = {
   'GET /me': { summary: 'The signed-in user', access: 'account', response: me },

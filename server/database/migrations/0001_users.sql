@@ -21,16 +21,33 @@ create table users (
   created_at timestamptz not null,
   last_active_at timestamptz not null,
   terms_accepted_at timestamptz,
+  -- An empty week is an answer too, so the slots alone cannot tell whether one was given.
+  slots_given boolean not null default false,
   onboarded_at timestamptz,
   paused_at timestamptz,
   suspended_at timestamptz,
   deleted_at timestamptz
 );
 
+-- A new photo gets a new id, so that its address can be cached.
+create table photos (
+  id uuid primary key default gen_random_uuid(),
+  user_id uuid not null unique references users,
+  jpeg bytea not null
+);
+
 create table sport_levels (
   user_id uuid not null references users,
   sport sport not null,
   ladder_index smallint not null check (ladder_index >= 0),
+  primary key (user_id, sport)
+);
+
+-- The last level in a sport that was dropped: adding it back at another level is a change.
+create table dropped_levels (
+  user_id uuid not null references users,
+  sport sport not null,
+  ladder_index smallint not null,
   primary key (user_id, sport)
 );
 

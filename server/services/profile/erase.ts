@@ -1,0 +1,2 @@
+/** The profile's part in deleting an account. */
+export { emptyProfile as eraseProfile } from '../../database/queries/profile';
