@@ -25,15 +25,40 @@ create table matches (
     'refunded')),
   challenger_result text check (challenger_result in ('played', 'not_played')),
   slicer_result text check (slicer_result in ('played', 'not_played')),
+  challenger_statement text,
+  slicer_statement text,
+  -- What each said of the other's level.
+  challenger_level_answer text check (challenger_level_answer in ('weaker', 'as_stated', 'stronger')),
+  slicer_level_answer text check (slicer_level_answer in ('weaker', 'as_stated', 'stronger')),
+  -- A change of plan that waits for an answer. With no new start, it asks to call the match off.
+  change_by uuid references users,
+  change_start_at timestamptz,
+  challenger_changes smallint not null default 0,
+  slicer_changes smallint not null default 0,
   last_reminder_at timestamptz,
   created_at timestamptz not null,
+  -- Until this is set, only the proposer knows of the match.
+  sent_at timestamptz,
+  -- The row of the transition table that led to the state, who caused it, and when.
+  reason text,
+  reason_by uuid references users,
+  state_since timestamptz not null,
+  updated_at timestamptz not null,
+  -- Its place in a history: a match that never took place stands where it ended.
+  listed_at timestamptz not null generated always as (least(start_at, state_since)) stored,
   -- The next deadline, as the transition table gives it.
   due_at timestamptz,
   unique (proposer_id, client_id),
   check (challenger_id <> slicer_id and proposer_id in (challenger_id, slicer_id))
 );
-create index on matches (challenger_id, start_at);
-create index on matches (slicer_id, start_at);
+create index on matches (challenger_id, listed_at, id);
+create index on matches (slicer_id, listed_at, id);
+create index on matches (challenger_id, start_at) where funding = 'capture_refused'
+  or state in ('draft', 'proposed', 'equal_level', 'accepted', 'awaiting_result', 'disputed');
+create index on matches (slicer_id, start_at) where funding = 'capture_refused'
+  or state in ('draft', 'proposed', 'equal_level', 'accepted', 'awaiting_result', 'disputed');
+create index on matches (proposer_id, created_at);
+create index on matches (state_since, id) where state = 'disputed';
 create index on matches (due_at) where due_at is not null;
 
 -- Every transition that a match has made. A deadline or an operator leaves no actor.
@@ -47,3 +72,17 @@ create table match_events (
   at timestamptz not null
 );
 create index on match_events (match_id, id);
+
+-- Running totals of each player's matches, so that a profile reads them in constant time.
+create table player_records (
+  user_id uuid not null references users,
+  sport sport not null,
+  played integer not null default 0,
+  late_cancels integer not null default 0,
+  no_shows integer not null default 0,
+  -- What partners answered to "level as stated?".
+  level_weaker integer not null default 0,
+  level_as_stated integer not null default 0,
+  level_stronger integer not null default 0,
+  primary key (user_id, sport)
+);
