@@ -1,0 +1,50 @@
+/** What a report asks: a reason, a note, and whether to block as well. */
+import { REPORT_REASONS } from '@tamis/shared/constants/reports';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ReportDraft } from '../../hooks/useReportDraft';
+import { Chip, ChipWrap, Column, Field, Notice, RowGroup, SwitchRow, Text } from '../ui';
+
+interface Props {
+  draft: ReportDraft;
+  offerBlock: boolean;
+}
+
+export function ReportFields({ draft, offerBlock }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Column gap="xs" role="radiogroup" aria-label={t('safety.reasonLabel')}>
+        <Text variant="label">{t('safety.reasonLabel')}</Text>
+        <ChipWrap>
+          {REPORT_REASONS.map((reason) => (
+            <Chip
+              key={reason}
+              label={t(`safety.reasons.${reason}`)}
+              selected={draft.reason === reason}
+              onPress={() => draft.change({ reason })}
+            />
+          ))}
+        </ChipWrap>
+      </Column>
+      {draft.reason === 'unsafe' && <Notice tone="sky" icon="call" text={t('safety.emergency')} />}
+      {offerBlock && (
+        <RowGroup>
+          <SwitchRow
+            title={t('safety.alsoBlock')}
+            value={draft.block}
+            onChange={(block) => draft.change({ block })}
+          />
+        </RowGroup>
+      )}
+      <Field
+        multiline
+        label={t('safety.note')}
+        help={t('safety.discreet')}
+        error={draft.noteError}
+        value={draft.note}
+        onChangeText={(note) => draft.change({ note })}
+      />
+    </>
+  );
+}

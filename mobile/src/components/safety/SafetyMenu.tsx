@@ -1,0 +1,158 @@
+/** The header's shield: report, block or unblock a player, in one sheet that changes its page. */
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '../../api/hooks';
+import { TOPICS_OF_A_BLOCK, useBlock } from '../../hooks/useBlock';
+import { useReportDraft } from '../../hooks/useReportDraft';
+import { Button, ErrorNotice, IconButton, LinkRow, RowGroup, Sheet, Text } from '../ui';
+import { Point } from './Point';
+import { ReportFields } from './ReportFields';
+import { ReportFooter } from './ReportFooter';
+import { SafetyOutcome } from './SafetyOutcome';
+
+interface Props {
+  player: { id: string; displayName: string };
+  /** The chat that a report is about. */
+  matchId?: string;
+  /** Called when the sheet closes after a block. */
+  onBlocked?: () => void;
+}
+
+type Step = 'menu' | 'report' | 'block' | 'unblock' | 'done';
+
+export function SafetyMenu({ player, matchId, onBlocked }: Props): ReactNode {
+  const { t } = useTranslation();
+  const [visible, setVisible] = useState(false);
+  const [step, setStep] = useState<Step>('menu');
+  const [outcome, setOutcome] = useState({ reported: false, blocked: false });
+  const draft = useReportDraft();
+  const block = useBlock(player.id, { watch: visible });
+  const report = useApiMutation('POST /players/:id/report', { changes: TOPICS_OF_A_BLOCK });
+  const name = player.displayName;
+
+  function open(): void {
+    block.clearError();
+    report.reset();
+    setStep('menu');
+    setVisible(true);
+  }
+
+  function close(): void {
+    setVisible(false);
+    if (step === 'done' && outcome.blocked) onBlocked?.();
+  }
+
+  function finish(done: typeof outcome): void {
+    if (done.reported) draft.clear();
+    setOutcome(done);
+    setStep('done');
+  }
+
+  function sendReport(): void {
+    draft.submit((complaint) =>
+      report.mutate(
+        { params: { id: player.id }, body: { ...complaint, matchId } },
+        { onSuccess: () => finish({ reported: true, blocked: complaint.block }) },
+      ),
+    );
+  }
+
+  function openMatch(): void {
+    close();
+    router.push(`/match/${block.nextMatch?.id}`);
+  }
+
+  const confirmation = (action: 'block' | 'unblock', onSuccess: () => void): ReactNode => (
+    <>
+      <ErrorNotice error={block.error} />
+      <Button
+        writes
+        variant={action === 'block' ? 'danger' : 'brand'}
+        label={t(`safety.${action}`)}
+        busy={block.busy}
+        onPress={() => block.set(action === 'block', onSuccess)}
+      />
+    </>
+  );
+
+  const pages: Record<Step, { title: string; children: ReactNode; footer?: ReactNode }> = {
+    menu: {
+      title: t('safety.menuTitle'),
+      children: (
+        <>
+          <RowGroup>
+            <LinkRow
+              icon="ban"
+              title={t(block.blocked ? 'safety.unblock' : 'safety.block')}
+              help={block.blocked ? undefined : t('safety.blockHelp')}
+              onPress={() => setStep(block.blocked ? 'unblock' : 'block')}
+            />
+            <LinkRow
+              icon="flag"
+              title={t('safety.report')}
+              help={t('safety.reportHelp')}
+              onPress={() => setStep('report')}
+            />
+          </RowGroup>
+          <Text variant="caption" color="muted">
+            {t('safety.discreet')} {t('safety.emergency')}
+          </Text>
+        </>
+      ),
+    },
+    report: {
+      title: t('safety.reportTitle', { name }),
+      children: <ReportFields draft={draft} offerBlock={!block.blocked} />,
+      footer: (
+        <ReportFooter
+          draft={draft}
+          error={report.error}
+          label={t('safety.send')}
+          busy={report.isPending}
+          onPress={sendReport}
+        />
+      ),
+    },
+    block: {
+      title: t('safety.blockTitle', { name }),
+      children: (
+        <>
+          <Point icon="eye-off" text={t('safety.effects.hidden')} />
+          <Point icon="chatbubbles" text={t('safety.effects.silent')} />
+          <Point icon="close-circle" text={t('safety.effects.closed')} />
+          <Point icon="lock-closed" text={t('safety.effects.untold')} />
+        </>
+      ),
+      footer: confirmation('block', () => finish({ reported: false, blocked: true })),
+    },
+    unblock: {
+      title: t('safety.unblockTitle', { name }),
+      children: <Text color="second">{t('safety.unblockHelp')}</Text>,
+      footer: confirmation('unblock', close),
+    },
+    done: {
+      title: t(outcome.reported ? 'safety.reported' : 'safety.blocked'),
+      children: (
+        <SafetyOutcome
+          name={name}
+          {...outcome}
+          standingMatch={block.nextMatch && { ...block.nextMatch, open: openMatch }}
+        />
+      ),
+      footer: <Button variant="soft" label={t('done')} onPress={close} />,
+    },
+  };
+
+  return (
+    <>
+      <IconButton
+        icon="shield-outline"
+        color="onBar"
+        label={t('safety.menu', { name })}
+        onPress={open}
+      />
+      <Sheet visible={visible} onClose={close} {...pages[step]} />
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+/** Says what a block or a report has done, and points to a match that still stands. */
+import { formatDayAndTime } from '@tamis/shared/utils/time';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useReader } from '../../hooks/useReader';
+import { Notice } from '../ui';
+import { Point } from './Point';
+
+interface Props {
+  name: string;
+  reported: boolean;
+  blocked: boolean;
+  standingMatch?: { startAt: string; open: () => void } | null;
+}
+
+export function SafetyOutcome({ name, reported, blocked, standingMatch }: Props): ReactNode {
+  const { t } = useTranslation();
+  const reader = useReader();
+  return (
+    <>
+      {reported && <Point icon="flag" text={t('safety.reportedHelp')} />}
+      {blocked && <Point icon="shield-checkmark" text={t('safety.blockedHelp', { name })} />}
+      <Point icon="lock-closed" text={t('safety.discreet')} />
+      {blocked && standingMatch && (
+        <Notice
+          tone="warning"
+          icon="calendar"
+          title={t('safety.matchStands', { when: formatDayAndTime(standingMatch.startAt, reader) })}
+          text={t('safety.matchStandsHelp')}
+          action={{ label: t('safety.openMatch'), onPress: standingMatch.open }}
+        />
+      )}
+    </>
+  );
+}
