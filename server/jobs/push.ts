@@ -1,4 +1,5 @@
-/** Background work about push. */
+/** Delivers queued pushes. The queue backs off between tries. */
+import { deliverPush, PUSH_TASK } from '../services/push';
 import type { Work } from './work';
 
-export const pushWork: Work = {};
+export const pushWork: Work = { tasks: { [PUSH_TASK]: deliverPush } };

@@ -1,0 +1,108 @@
+/** Pushes: who gets which, queued with their cause and delivered afterwards. */
+import type { NotificationSwitches, PushToken } from '@tamis/shared/api/push';
+import { HOUR } from '@tamis/shared/constants/durations';
+import type { Reader } from '@tamis/shared/constants/locales';
+import {
+  NOTIFICATION_GROUPS,
+  type NotificationGroup,
+  type PushTarget,
+} from '@tamis/shared/constants/notifications';
+import type { Db } from '../database/connection';
+import {
+  changeMuted,
+  dropToken,
+  findDevices,
+  findMuted,
+  findOwnToken,
+  keepLatestTokens,
+  saveToken,
+  type Device,
+} from '../database/queries/push';
+import { enqueue } from '../database/queries/queue';
+import type { Push } from '../ports/push';
+import type { Caller } from './callers';
+import type { Context } from './context';
+
+export const PUSH_TASK = 'push';
+
+const MAX_DEVICES = 20;
+/** A push that has not left by then is stale, and its words leave the queue. */
+const PATIENCE = HOUR;
+/** Behind payment steps, so that a flood of pushes cannot hold money up. */
+const PRIORITY = 10;
+
+export interface Notice {
+  userId: string;
+  group: NotificationGroup;
+  target: PushTarget;
+  text: (reader: Reader) => { title: string; body: string };
+}
+
+interface Delivery {
+  userId: string;
+  queuedAt: number;
+  push: Push;
+}
+
+export async function notify(ctx: Context, tx: Db, notices: readonly Notice[]): Promise<void> {
+  if (notices.length === 0) return;
+  const devices = new Map<string, Device[]>(notices.map(({ userId }) => [userId, []]));
+  for (const device of await findDevices(tx, [...devices.keys()]))
+    devices.get(device.userId)?.push(device);
+
+  const queuedAt = ctx.clock.now().getTime();
+  const deliveries = notices.flatMap(({ userId, group, target, text }) =>
+    (devices.get(userId) ?? [])
+      .filter(({ mutedGroups }) => !mutedGroups.includes(group))
+      .map(({ token, locale, timeZone }): Delivery => {
+        const { title, body } = text({ locale, timeZone });
+        return { userId, queuedAt, push: { token, title, body, group, target } };
+      }),
+  );
+  await enqueue(
+    tx,
+    deliveries.map((payload) => ({ task: PUSH_TASK, payload, priority: PRIORITY })),
+  );
+}
+
+export async function deliverPush(ctx: Context, delivery: Delivery): Promise<void> {
+  const { userId, queuedAt, push } = delivery;
+  if (ctx.clock.now().getTime() - queuedAt >= PATIENCE) return;
+  // The phone may have been signed out, or have changed hands, while the push waited.
+  const device = await findOwnToken(ctx.db, userId, push.token);
+  if (!device) return;
+
+  const outcome = await ctx.ports.push[device.platform]?.send(push);
+  if (outcome?.status === 'dead_token') await dropToken(ctx.db, push.token);
+  if (outcome?.status === 'refused')
+    ctx.log.warn({ platform: device.platform, reason: outcome.reason }, 'push refused');
+}
+
+export async function registerDevice(
+  ctx: Context,
+  caller: Caller,
+  device: PushToken,
+): Promise<void> {
+  await saveToken(ctx.db, caller.sessionId, device);
+  await keepLatestTokens(ctx.db, caller.id, MAX_DEVICES);
+}
+
+function toSwitches({ mutedGroups }: { mutedGroups: NotificationGroup[] }): NotificationSwitches {
+  return Object.fromEntries(
+    NOTIFICATION_GROUPS.map((group) => [group, !mutedGroups.includes(group)]),
+  ) as NotificationSwitches;
+}
+
+export async function readSwitches(ctx: Context, userId: string): Promise<NotificationSwitches> {
+  return toSwitches(await findMuted(ctx.db, userId));
+}
+
+export async function setSwitches(
+  ctx: Context,
+  userId: string,
+  wanted: Partial<NotificationSwitches>,
+): Promise<NotificationSwitches> {
+  const setTo = (on: boolean): NotificationGroup[] =>
+    NOTIFICATION_GROUPS.filter((group) => wanted[group] === on);
+  return toSwitches(await changeMuted(ctx.db, userId, { mute: setTo(false), unmute: setTo(true) }));
+}
