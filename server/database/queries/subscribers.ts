@@ -29,7 +29,7 @@ export function readSubscriber(db: Db, userId: string, rewardsSince: Date): Prom
       (select coalesce(json_agg(reward), '[]') from (
          select price_cents as "priceCents", commission_cents as "commissionCents", count(*) as times
          from matches
-         where slicer_id = u.id and start_at >= ${rewardsSince}
+         where slicer_id = u.id and listed_at >= ${rewardsSince}
            and money_goal = 'pay' and funding = 'captured'
          group by 1, 2) reward) as rewards
     from users u

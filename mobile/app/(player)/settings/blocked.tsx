@@ -8,23 +8,17 @@ import { EmptyState, Notice, PagedList, Screen } from '../../../src/components/u
 export { ErrorBoundary } from '../../../src/components/shell/ErrorBoundary';
 
 export default function BlockedPlayersScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useTranslation('safety');
   const blocks = usePagedQuery('GET /me/blocks', { query: {} });
   return (
-    <Screen title={t('safety.list.title')} back fixed>
+    <Screen title={t('list.title')} back fixed>
       <PagedList
         query={blocks}
         keyOf={(player) => player.id}
         renderItem={(player) => <BlockedPlayerRow player={player} />}
-        header={
-          Boolean(blocks.data?.length) && <Notice icon="lock-closed" text={t('safety.list.lead')} />
-        }
+        header={Boolean(blocks.data?.length) && <Notice icon="lock-closed" text={t('list.lead')} />}
         empty={
-          <EmptyState
-            icon="shield-outline"
-            title={t('safety.list.empty')}
-            help={t('safety.list.emptyHelp')}
-          />
+          <EmptyState icon="shield-outline" title={t('list.empty')} help={t('list.emptyHelp')} />
         }
       />
     </Screen>

@@ -13,7 +13,7 @@ export function BlockedPlayerRow({
 }: {
   player: Partner & { blockedAt: string };
 }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useTranslation('safety');
   const reader = useReader();
   const [asking, setAsking] = useState(false);
   const block = useBlock(player.id, { watch: false });
@@ -32,7 +32,7 @@ export function BlockedPlayerRow({
           <Column gap="none" grow>
             <Text variant="name">{name}</Text>
             <Text variant="caption" color="muted">
-              {t('safety.list.since', { date: formatDate(player.blockedAt, reader) })}
+              {t('list.since', { date: formatDate(player.blockedAt, reader) })}
             </Text>
           </Column>
         </Row>
@@ -40,19 +40,19 @@ export function BlockedPlayerRow({
           small
           writes
           variant="soft"
-          label={t('safety.unblock')}
-          spokenLabel={t('safety.unblockName', { name })}
+          label={t('unblock')}
+          spokenLabel={t('unblockName', { name })}
           onPress={() => setAsking(true)}
         />
       </Row>
       <Dialog
         visible={asking}
         onClose={close}
-        title={t('safety.unblockTitle', { name })}
-        body={t('safety.unblockHelp')}
+        title={t('unblockTitle', { name })}
+        body={t('unblockHelp')}
         error={block.error}
         confirm={{
-          label: t('safety.unblock'),
+          label: t('unblock'),
           writes: true,
           busy: block.busy,
           onPress: () => block.set(false, close),

@@ -21,7 +21,7 @@ interface Props {
 }
 
 export function CancelAndReport({ match, ...sheet }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useTranslation('safety');
   const locale = useLocale();
   const draft = useReportDraft();
   const { blocked } = useBlock(match.partner.id, { watch: sheet.visible });
@@ -45,11 +45,13 @@ export function CancelAndReport({ match, ...sheet }: Props): ReactNode {
     return (
       <Sheet
         {...sheet}
-        title={t('safety.cancelled')}
-        footer={<Button variant="soft" label={t('done')} onPress={sheet.onClose} />}
+        title={t('cancelled')}
+        footer={
+          <Button variant="soft" label={t('done', { ns: 'common' })} onPress={sheet.onClose} />
+        }
       >
         {fee > 0 && (
-          <Point icon="pause" text={t('safety.feeHeld', { amount: formatPrice(fee, locale) })} />
+          <Point icon="pause" text={t('feeHeld', { amount: formatPrice(fee, locale) })} />
         )}
         <SafetyOutcome name={match.partner.displayName} reported blocked={block} />
       </Sheet>
@@ -59,13 +61,13 @@ export function CancelAndReport({ match, ...sheet }: Props): ReactNode {
   return (
     <Sheet
       {...sheet}
-      title={t('safety.cancelAndReport')}
+      title={t('cancelAndReport')}
       footer={
         <ReportFooter
           draft={draft}
           error={cancel.error}
           variant="danger"
-          label={t('safety.cancelAndReport')}
+          label={t('cancelAndReport')}
           busy={cancel.isPending}
           onPress={send}
         />
@@ -75,11 +77,11 @@ export function CancelAndReport({ match, ...sheet }: Props): ReactNode {
         <Notice
           tone="warning"
           icon="card"
-          title={t('safety.cancelFee', { amount: formatPrice(match.cancelFeeCents, locale) })}
-          text={t('safety.cancelFeeHelp')}
+          title={t('cancelFee', { amount: formatPrice(match.cancelFeeCents, locale) })}
+          text={t('cancelFeeHelp')}
         />
       ) : (
-        <Notice icon="checkmark-circle" text={t('safety.cancelFree')} />
+        <Notice icon="checkmark-circle" text={t('cancelFree')} />
       )}
       <ReportFields draft={draft} offerBlock={!blocked} />
     </Sheet>

@@ -11,27 +11,27 @@ interface Props {
 }
 
 export function ReportFields({ draft, offerBlock }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useTranslation('safety');
   return (
     <>
-      <Column gap="xs" role="radiogroup" aria-label={t('safety.reasonLabel')}>
-        <Text variant="label">{t('safety.reasonLabel')}</Text>
+      <Column gap="xs" role="radiogroup" aria-label={t('reasonLabel')}>
+        <Text variant="label">{t('reasonLabel')}</Text>
         <ChipWrap>
           {REPORT_REASONS.map((reason) => (
             <Chip
               key={reason}
-              label={t(`safety.reasons.${reason}`)}
+              label={t(`reasons.${reason}`)}
               selected={draft.reason === reason}
               onPress={() => draft.change({ reason })}
             />
           ))}
         </ChipWrap>
       </Column>
-      {draft.reason === 'unsafe' && <Notice tone="sky" icon="call" text={t('safety.emergency')} />}
+      {draft.reason === 'unsafe' && <Notice tone="sky" icon="call" text={t('emergency')} />}
       {offerBlock && (
         <RowGroup>
           <SwitchRow
-            title={t('safety.alsoBlock')}
+            title={t('alsoBlock')}
             value={draft.block}
             onChange={(block) => draft.change({ block })}
           />
@@ -39,8 +39,8 @@ export function ReportFields({ draft, offerBlock }: Props): ReactNode {
       )}
       <Field
         multiline
-        label={t('safety.note')}
-        help={t('safety.discreet')}
+        label={t('note')}
+        help={t('discreet')}
         error={draft.noteError}
         value={draft.note}
         onChangeText={(note) => draft.change({ note })}

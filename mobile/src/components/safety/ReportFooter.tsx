@@ -10,11 +10,11 @@ interface Props extends ButtonProps {
 }
 
 export function ReportFooter({ draft, error, ...button }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useTranslation('safety');
   return (
     <>
       {draft.reasonMissing && (
-        <Notice tone="danger" icon="alert-circle" text={t('safety.reasonMissing')} />
+        <Notice tone="danger" icon="alert-circle" text={t('reasonMissing')} />
       )}
       <ErrorNotice error={error} />
       <Button writes {...button} />

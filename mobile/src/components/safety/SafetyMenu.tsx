@@ -22,7 +22,7 @@ interface Props {
 type Step = 'menu' | 'report' | 'block' | 'unblock' | 'done';
 
 export function SafetyMenu({ player, matchId, onBlocked }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useTranslation('safety');
   const [visible, setVisible] = useState(false);
   const [step, setStep] = useState<Step>('menu');
   const [outcome, setOutcome] = useState({ reported: false, blocked: false });
@@ -69,7 +69,7 @@ export function SafetyMenu({ player, matchId, onBlocked }: Props): ReactNode {
       <Button
         writes
         variant={action === 'block' ? 'danger' : 'brand'}
-        label={t(`safety.${action}`)}
+        label={t(`${action}`)}
         busy={block.busy}
         onPress={() => block.set(action === 'block', onSuccess)}
       />
@@ -78,61 +78,61 @@ export function SafetyMenu({ player, matchId, onBlocked }: Props): ReactNode {
 
   const pages: Record<Step, { title: string; children: ReactNode; footer?: ReactNode }> = {
     menu: {
-      title: t('safety.menuTitle'),
+      title: t('menuTitle'),
       children: (
         <>
           <RowGroup>
             <LinkRow
               icon="ban"
-              title={t(block.blocked ? 'safety.unblock' : 'safety.block')}
-              help={block.blocked ? undefined : t('safety.blockHelp')}
+              title={t(block.blocked ? 'unblock' : 'block')}
+              help={block.blocked ? undefined : t('blockHelp')}
               onPress={() => setStep(block.blocked ? 'unblock' : 'block')}
             />
             <LinkRow
               icon="flag"
-              title={t('safety.report')}
-              help={t('safety.reportHelp')}
+              title={t('report')}
+              help={t('reportHelp')}
               onPress={() => setStep('report')}
             />
           </RowGroup>
           <Text variant="caption" color="muted">
-            {t('safety.discreet')} {t('safety.emergency')}
+            {t('discreet')} {t('emergency')}
           </Text>
         </>
       ),
     },
     report: {
-      title: t('safety.reportTitle', { name }),
+      title: t('reportTitle', { name }),
       children: <ReportFields draft={draft} offerBlock={!block.blocked} />,
       footer: (
         <ReportFooter
           draft={draft}
           error={report.error}
-          label={t('safety.send')}
+          label={t('send')}
           busy={report.isPending}
           onPress={sendReport}
         />
       ),
     },
     block: {
-      title: t('safety.blockTitle', { name }),
+      title: t('blockTitle', { name }),
       children: (
         <>
-          <Point icon="eye-off" text={t('safety.effects.hidden')} />
-          <Point icon="chatbubbles" text={t('safety.effects.silent')} />
-          <Point icon="close-circle" text={t('safety.effects.closed')} />
-          <Point icon="lock-closed" text={t('safety.effects.untold')} />
+          <Point icon="eye-off" text={t('effects.hidden')} />
+          <Point icon="chatbubbles" text={t('effects.silent')} />
+          <Point icon="close-circle" text={t('effects.closed')} />
+          <Point icon="lock-closed" text={t('effects.untold')} />
         </>
       ),
       footer: confirmation('block', () => finish({ reported: false, blocked: true })),
     },
     unblock: {
-      title: t('safety.unblockTitle', { name }),
-      children: <Text color="second">{t('safety.unblockHelp')}</Text>,
+      title: t('unblockTitle', { name }),
+      children: <Text color="second">{t('unblockHelp')}</Text>,
       footer: confirmation('unblock', close),
     },
     done: {
-      title: t(outcome.reported ? 'safety.reported' : 'safety.blocked'),
+      title: t(outcome.reported ? 'reported' : 'blocked'),
       children: (
         <SafetyOutcome
           name={name}
@@ -140,18 +140,13 @@ export function SafetyMenu({ player, matchId, onBlocked }: Props): ReactNode {
           standingMatch={block.nextMatch && { ...block.nextMatch, open: openMatch }}
         />
       ),
-      footer: <Button variant="soft" label={t('done')} onPress={close} />,
+      footer: <Button variant="soft" label={t('done', { ns: 'common' })} onPress={close} />,
     },
   };
 
   return (
     <>
-      <IconButton
-        icon="shield-outline"
-        color="onBar"
-        label={t('safety.menu', { name })}
-        onPress={open}
-      />
+      <IconButton icon="shield-outline" color="onBar" label={t('menu', { name })} onPress={open} />
       <Sheet visible={visible} onClose={close} {...pages[step]} />
     </>
   );

@@ -14,20 +14,20 @@ interface Props {
 }
 
 export function SafetyOutcome({ name, reported, blocked, standingMatch }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useTranslation('safety');
   const reader = useReader();
   return (
     <>
-      {reported && <Point icon="flag" text={t('safety.reportedHelp')} />}
-      {blocked && <Point icon="shield-checkmark" text={t('safety.blockedHelp', { name })} />}
-      <Point icon="lock-closed" text={t('safety.discreet')} />
+      {reported && <Point icon="flag" text={t('reportedHelp')} />}
+      {blocked && <Point icon="shield-checkmark" text={t('blockedHelp', { name })} />}
+      <Point icon="lock-closed" text={t('discreet')} />
       {blocked && standingMatch && (
         <Notice
           tone="warning"
           icon="calendar"
-          title={t('safety.matchStands', { when: formatDayAndTime(standingMatch.startAt, reader) })}
-          text={t('safety.matchStandsHelp')}
-          action={{ label: t('safety.openMatch'), onPress: standingMatch.open }}
+          title={t('matchStands', { when: formatDayAndTime(standingMatch.startAt, reader) })}
+          text={t('matchStandsHelp')}
+          action={{ label: t('openMatch'), onPress: standingMatch.open }}
         />
       )}
     </>
