@@ -1,8 +1,82 @@
 /** The WebSocket at /ws. */
 import type { Server } from 'node:http';
+import { SECOND } from '@tamis/shared/constants/durations';
+import { WebSocketServer, type WebSocket } from 'ws';
 import type { Context } from '../services/context';
+import { followNews, stillSignedIn } from '../services/news';
+import { receiveFrame } from './frames';
+import { verifyToken, type Handshake } from './handshake';
+import { createPeers, dismiss, send, type Peer } from './peers';
+import { createWriter } from './writer';
+
+const MAX_FRAME_BYTES = 16 * 1024;
+const HEARTBEAT = 30 * SECOND;
+const GOING_AWAY = 1001;
+const TIME_TO_LEAVE = SECOND;
+
+/** Closes sockets whose `disconnect` signal came when it could not be heard. */
+async function review(ctx: Context, peers: readonly Peer[]): Promise<void> {
+  if (peers.length === 0) return;
+  try {
+    const sessionIds = peers.map((peer) => peer.sessionId);
+    const live = await stillSignedIn(ctx, sessionIds);
+    peers.filter((peer) => !live.has(peer.sessionId)).forEach(dismiss);
+  } catch (error) {
+    ctx.log.warn({ err: error }, 'sockets not reviewed');
+    // Those with a good token come back.
+    peers.forEach((peer) => peer.socket.close(GOING_AWAY));
+  }
+}
+
+function checkPulse(peer: Peer): void {
+  if (!peer.alive) return peer.socket.terminate();
+  peer.alive = false;
+  peer.socket.ping();
+}
 
 /** Gives a function that closes every socket. */
-export async function startRealtime(_ctx: Context, _http: Server): Promise<() => Promise<void>> {
-  return async () => undefined;
+export async function startRealtime(ctx: Context, http: Server): Promise<() => Promise<void>> {
+  const peers = createPeers();
+  const writer = createWriter(ctx);
+
+  const stopFollowing = await followNews(ctx, {
+    tell: peers.tell,
+    disconnect: peers.disconnect,
+    // An acknowledgement is news too, so texts wait until it can come.
+    onCut: () => void writer.pause(),
+    onBack() {
+      peers.all().forEach((peer) => send(peer, { type: 'resync' }));
+      void review(ctx, peers.all());
+      writer.resume();
+    },
+  });
+
+  function welcome(socket: WebSocket, { caller }: Handshake): void {
+    const { id: userId, sessionId, locale } = caller;
+    const peer = { socket, userId, sessionId, locale, alive: true, waiting: 0 };
+    socket
+      .on('message', (data: Buffer) => receiveFrame(peer, data, writer))
+      .on('pong', () => (peer.alive = true))
+      .on('error', (error) => ctx.log.debug({ err: error }, 'socket broke the protocol'));
+    peers.add(peer);
+    void review(ctx, [peer]);
+  }
+
+  const server = new WebSocketServer({
+    server: http,
+    path: '/ws',
+    maxPayload: MAX_FRAME_BYTES,
+    verifyClient: verifyToken(ctx),
+  }).on('connection', welcome);
+  const heartbeat = setInterval(() => peers.all().forEach(checkPulse), HEARTBEAT);
+
+  return async () => {
+    clearInterval(heartbeat);
+    const closed = new Promise((resolve) => server.close(resolve));
+    server.clients.forEach((socket) => socket.close(GOING_AWAY));
+    const overdue = setTimeout(() => server.clients.forEach((s) => s.terminate()), TIME_TO_LEAVE);
+    await stopFollowing();
+    await Promise.all([writer.pause(), closed]);
+    clearTimeout(overdue);
+  };
 }

@@ -1,0 +1,144 @@
+/** Opening threads, and locking them to be written to. */
+import type { Reader } from '@tamis/shared/constants/locales';
+import sql, { type Sql } from 'sql-template-tag';
+import type { Seat } from '../../rules/chat';
+import type { Db } from '../connection';
+import { eitherBlocks } from './pairs';
+
+/** A condition on `threads t`: it goes by this id, or did before a match adopted it. */
+export function goesBy(id: Sql | string): Sql {
+  return sql`(t.id = ${id} or t.match_id = ${id})`;
+}
+
+/** A condition on `users p`: this user may write to them. */
+export function reachableBy(userId: Sql | string): Sql {
+  return sql`(p.deleted_at is null and p.suspended_at is null
+              and not ${eitherBlocks(userId, sql`p.id`)})`;
+}
+
+function introduces(a: Sql, b: Sql): Sql {
+  return sql`(least(opener_id, partner_id) = least(${a}, ${b})
+              and greatest(opener_id, partner_id) = greatest(${a}, ${b}) and not adopted)`;
+}
+
+interface Acquaintance {
+  paused: boolean;
+  /** Their next live match, or else their introduction. */
+  matchId: string | null;
+  introductionsOpened: number;
+}
+
+/** Finds nothing for a player whom the user cannot write to. */
+export function findAcquaintance(
+  db: Db,
+  userId: string,
+  playerId: string,
+  openedSince: Date,
+): Promise<Acquaintance | undefined> {
+  return db.maybe(sql`
+    select p.paused_at is not null as paused,
+           coalesce(
+             (select id from matches
+              where ((challenger_id = ${userId} and slicer_id = p.id)
+                     or (challenger_id = p.id and slicer_id = ${userId}))
+                and state in ('proposed', 'equal_level', 'accepted', 'awaiting_result', 'disputed')
+              order by state in ('awaiting_result', 'disputed'), start_at limit 1),
+             (select thread_id from introductions
+              where ${introduces(sql`${userId}::uuid`, sql`p.id`)})) as match_id,
+           (select count(*) from introductions
+            where opener_id = ${userId} and opened_at > ${openedSince}) as introductions_opened
+    from users p
+    where p.id = ${playerId} and p.onboarded_at is not null and ${reachableBy(userId)}`);
+}
+
+export async function insertIntroduction(
+  tx: Db,
+  openerId: string,
+  partnerId: string,
+  now: Date,
+): Promise<string> {
+  const { id } = await tx.one<{ id: string }>(sql`
+    with thread as (insert into threads (id) values (gen_random_uuid()) returning id),
+    members as (
+      insert into thread_members (thread_id, user_id, partner_id)
+      select id, side.* from thread,
+        (values (${openerId}::uuid, ${partnerId}::uuid), (${partnerId}, ${openerId})) side)
+    insert into introductions (thread_id, opener_id, partner_id, opened_at)
+    select id, ${openerId}, ${partnerId}, ${now} from thread returning thread_id as id`);
+  return id;
+}
+
+export interface MatchPair {
+  id: string;
+  challengerId: string;
+  slicerId: string;
+}
+
+export async function insertMatchThreads(tx: Db, matches: readonly MatchPair[]): Promise<void> {
+  const pairs = matches.map(({ id, challengerId: a, slicerId: b }) => ({ id, a, b }));
+  await tx.run(sql`
+    with wanted as (
+      select * from json_to_recordset(${JSON.stringify(pairs)}) as m (id uuid, a uuid, b uuid)
+      where not exists (select from threads where match_id = m.id)),
+    taken as (
+      update introductions set adopted = true from wanted
+      where ${introduces(sql`a`, sql`b`)} returning thread_id, wanted.id as match_id),
+    renamed as (
+      update threads set match_id = taken.match_id from taken where threads.id = taken.thread_id),
+    opened as (
+      insert into threads (id, match_id)
+      select id, id from wanted where id not in (select match_id from taken) returning id)
+    insert into thread_members (thread_id, user_id, partner_id)
+    select id, side.* from opened join wanted using (id), lateral (values (a, b), (b, a)) side`);
+}
+
+export interface LockedSeat extends Seat {
+  /** Which of the texts asked about it belongs to. */
+  position: number;
+  senderName: string;
+}
+
+/** A text whose sender is not in its thread gets no row. The senders are locked already. */
+export function lockSeats(
+  tx: Db,
+  texts: readonly { senderId: string; matchId: string }[],
+  minuteAgo: Date,
+): Promise<LockedSeat[]> {
+  return tx.many(sql`
+    select asked.n - 1 as position, t.id as thread_id, coalesce(t.match_id, t.id) as match_id,
+           t.last_seq, t.match_id is null as introduction, side.*
+    from unnest(${texts.map((text) => text.senderId)}::uuid[],
+                ${texts.map((text) => text.matchId)}::uuid[]) with ordinality asked (sender_id, id, n)
+    join threads t on ${goesBy(sql`asked.id`)},
+    lateral (
+      select u.id as sender_id, u.display_name as sender_name, m.partner_id, m.sent,
+             u.deleted_at is null and u.suspended_at is null and ${reachableBy(sql`u.id`)} as open,
+             (select sent from thread_members where thread_id = t.id and user_id = p.id) as received,
+             (select count(*) from messages
+              where author_id = u.id and event is null and sent_at > ${minuteAgo}) as sent_last_minute
+      from thread_members m
+      join users u on u.id = m.user_id
+      join users p on p.id = m.partner_id
+      where m.thread_id = t.id and m.user_id = asked.sender_id limit 1) side
+    order by t.id for no key update of t`);
+}
+
+export interface MatchThread {
+  threadId: string;
+  matchId: string;
+  lastSeq: number;
+  members: (Reader & { userId: string; partnerName: string | null })[];
+}
+
+export function lockMatchThreads(tx: Db, matchIds: readonly string[]): Promise<MatchThread[]> {
+  return tx.many(sql`
+    select t.id as thread_id, t.match_id, t.last_seq,
+           (select json_agg(json_build_object('userId', u.id, 'locale', u.locale,
+                                              'timeZone', u.time_zone, 'partnerName', p.display_name))
+            from thread_members m
+            join users u on u.id = m.user_id
+            join users p on p.id = m.partner_id
+            where m.thread_id = t.id) as members
+    from threads t where t.match_id = any(${matchIds})
+    order by t.id for no key update`);
+}

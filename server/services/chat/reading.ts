@@ -1,0 +1,97 @@
+/** The inbox, a thread's history, and what has been read. */
+import { seq, type chat } from '@tamis/shared/api/chat';
+import type { Held } from '@tamis/shared/api/endpoint';
+import { id, instant, type Page } from '@tamis/shared/api/fields';
+import { z } from 'zod';
+import {
+  countUnreadThreads,
+  findInbox,
+  findInboxRow,
+  findSides,
+  moveReadMark,
+  type InboxRow,
+  type Side,
+} from '../../database/queries/inbox';
+import { findMessages } from '../../database/queries/messages';
+import { signal } from '../../database/queries/signals';
+import { pageOfHistory, type Bounds } from '../../rules/history';
+import { PAGE_SIZE, readCursor, toPage } from '../../rules/paging';
+import { Refusal } from '../../rules/refusal';
+import type { Caller } from '../callers';
+import type { Context } from '../context';
+import { toPartner } from '../portraits';
+import { wordMessage, type Message } from './wording';
+
+type Chat = Held<typeof chat>;
+
+/** The badge says "99+" from here on. */
+const MOST_COUNTED = 100;
+
+const inboxKey = z.tuple([instant, id]);
+const historyKey = z.object({ after: seq.optional(), before: seq.optional() });
+
+function toChat(ctx: Context, row: InboxRow, caller: Caller): Chat {
+  const { matchId, threadId, open, unread, sport, startAt } = row;
+  const partner = { id: row.partnerId, displayName: row.partnerName, photoId: row.partnerPhotoId };
+  return {
+    matchId,
+    threadId,
+    partner: toPartner(ctx, partner, caller.locale),
+    match: sport && startAt && { sport, startAt },
+    open,
+    unread,
+    lastMessage: row.id === null ? null : wordMessage(row, row, caller),
+  };
+}
+
+async function sideOf(ctx: Context, caller: Caller, matchId: string): Promise<Side> {
+  const side = (await findSides(ctx.db, matchId)).find(({ userId }) => userId === caller.id);
+  if (!side) throw new Refusal('chat_not_found');
+  return side;
+}
+
+export async function listChats(
+  ctx: Context,
+  caller: Caller,
+  cursor: string | undefined,
+): Promise<Page<Chat>> {
+  const rows = await findInbox(ctx.db, caller.id, readCursor(cursor, inboxKey), PAGE_SIZE + 1);
+  const { items, nextCursor } = toPage(rows, (last) => [last.lastAt, last.threadId]);
+  return { items: items.map((row) => toChat(ctx, row, caller)), nextCursor };
+}
+
+export async function readChat(ctx: Context, caller: Caller, matchId: string): Promise<Chat> {
+  const row = await findInboxRow(ctx.db, caller.id, matchId);
+  if (!row) throw new Refusal('chat_not_found');
+  return toChat(ctx, row, caller);
+}
+
+export function countUnread(ctx: Context, userId: string): Promise<{ count: number }> {
+  return countUnreadThreads(ctx.db, userId, MOST_COUNTED);
+}
+
+export async function markRead(
+  ctx: Context,
+  caller: Caller,
+  matchId: string,
+  upTo: number,
+): Promise<void> {
+  const side = await sideOf(ctx, caller, matchId);
+  if (await moveReadMark(ctx.db, side, Math.min(upTo, side.lastSeq)))
+    await signal(ctx.db, [{ type: 'changed', topic: 'chats', userIds: [caller.id] }]);
+}
+
+export async function readHistory(
+  ctx: Context,
+  caller: Caller,
+  matchId: string,
+  { cursor, ...bounds }: Bounds & { cursor?: string },
+): Promise<Page<Message>> {
+  const side = await sideOf(ctx, caller, matchId);
+  const { stretch, rest } = pageOfHistory(readCursor(cursor, historyKey) ?? bounds, side.lastSeq);
+  const rows = await findMessages(ctx.db, side.threadId, stretch);
+  return {
+    items: rows.map((row) => wordMessage(row, side, caller)),
+    nextCursor: rest && Buffer.from(JSON.stringify(rest)).toString('base64url'),
+  };
+}

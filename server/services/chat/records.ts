@@ -1,0 +1,32 @@
+/** Messages for those who are not chatting: the operator, the export and the deletion. */
+import type { Reader } from '@tamis/shared/constants/locales';
+import type { Db } from '../../database/connection';
+import { findSides } from '../../database/queries/inbox';
+import { findMessages } from '../../database/queries/messages';
+import { wordMessage, type Message } from './wording';
+
+export {
+  blankTextsBy as eraseMessages,
+  findTextsBy as exportMessages,
+} from '../../database/queries/messages';
+
+const TRANSCRIPT_LENGTH = 500;
+
+/** The end of a thread, oldest first, with each event naming who caused it. */
+export async function readTranscript(db: Db, matchId: string, reader: Reader): Promise<Message[]> {
+  const [one, other] = await findSides(db, matchId);
+  if (!one || !other) return [];
+  const stretch = { after: one.lastSeq - TRANSCRIPT_LENGTH, upTo: one.lastSeq };
+  const rows = await findMessages(db, one.threadId, stretch);
+  return rows.map((row) => wordMessage(row, row.authorId === one.userId ? other : one, reader));
+}
+
+export async function isInThread(
+  db: Db,
+  matchId: string,
+  userId: string,
+  otherId: string,
+): Promise<boolean> {
+  const sides = await findSides(db, matchId);
+  return sides.some((side) => side.userId === userId && side.partnerId === otherId);
+}
