@@ -1,4 +1,5 @@
 /** The groups of pushes that a player can switch off, and where a tap on one leads. */
+import type { Sport } from './sports';
 
 export const NOTIFICATION_GROUPS = [
   'challenges',
@@ -12,4 +13,5 @@ export type NotificationGroup = (typeof NOTIFICATION_GROUPS)[number];
 export type PushTarget =
   | { screen: 'match' | 'chat'; matchId: string }
   | { screen: 'player'; playerId: string }
-  | { screen: 'wallet' | 'suggestions' | 'settings' };
+  | { screen: 'suggestions'; sport: Sport }
+  | { screen: 'wallet' | 'settings' };

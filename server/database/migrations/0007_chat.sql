@@ -20,7 +20,8 @@ create table thread_members (
   primary key (thread_id, user_id)
 );
 create index on thread_members (user_id, last_at, thread_id) where last_at is not null;
-create index on thread_members (user_id, partner_id) where unread > 0;
+create index on thread_members (user_id, partner_id);
+create index on thread_members (user_id) where unread > 0;
 
 create table introductions (
   thread_id uuid primary key references threads,
