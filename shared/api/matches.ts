@@ -99,6 +99,8 @@ export const match = z.object({
   funding,
   challengerResult: result.nullable(),
   slicerResult: result.nullable(),
+  /** The card hold. Only the Challenger reads it. */
+  paymentIntentId: z.string().nullable(),
   lastReminderAt: instant.nullable(),
   createdAt: instant,
 

@@ -66,7 +66,7 @@ create table match_events (
   id bigint generated always as identity primary key,
   match_id uuid not null references matches,
   event text not null,
-  from_state text,
+  from_state text not null,
   to_state text not null,
   actor_id uuid references users,
   at timestamptz not null

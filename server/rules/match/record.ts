@@ -29,6 +29,7 @@ export interface MatchRecord {
   state: MatchState;
   moneyGoal: MoneyGoal;
   funding: Funding;
+  paymentIntentId: string | null;
   challengerResult: MatchResult | null;
   slicerResult: MatchResult | null;
   challengerStatement: string | null;
@@ -46,6 +47,10 @@ export interface MatchRecord {
   reasonBy: string | null;
   stateSince: Date;
   updatedAt: Date;
+  challengerName: string | null;
+  slicerName: string | null;
+  challengerPhotoId: string | null;
+  slicerPhotoId: string | null;
   /** One has blocked the other, or is suspended or deleted. */
   cutOff: boolean;
 }
@@ -75,6 +80,10 @@ export function sidesOf(match: MatchRecord, userId: string | null): { mine: Side
 
 export function roleOf(match: MatchRecord, userId: string): Role {
   return match.challengerLevel === match.slicerLevel ? 'equal' : sidesOf(match, userId).mine;
+}
+
+export function pays(match: MatchRecord, userId: string | null): boolean {
+  return userId === match.challengerId && match.priceCents > 0;
 }
 
 /** Requests for a change of plan are numbered from 1. This is the latest. */

@@ -1,0 +1,34 @@
+/** Why a match ended or is in dispute, as its players are told. */
+import type { MatchCause } from '@tamis/shared/api/matches';
+import type { MatchRecord } from './record';
+import type { TransitionName } from './table';
+
+const ROWS: Record<MatchCause, TransitionName[]> = {
+  unanswered: ['expired', 'draft_dropped'],
+  declined: ['declined'],
+  withdrawn: ['withdrawn', 'draft_abandoned'],
+  closed: ['closed', 'draft_closed'],
+  cancelled: ['cancelled_in_time', 'cancelled_late'],
+  cancelled_with_fee: ['cancelled_with_fee'],
+  called_off: ['called_off'],
+  hold_lapsed: ['hold_lapsed'],
+  played: ['both_confirm', 'uncontested', 'conceded_played', 'ruled_played'],
+  not_played: [
+    'both_deny',
+    'denied_alone',
+    'conceded_unplayed',
+    'ruled_void',
+    'free_dispute_lapsed',
+  ],
+  disagreement: ['answers_conflict', 'payer_denied_alone'],
+  no_show: ['no_show_reported', 'no_show_admitted', 'no_show_upheld'],
+  refunded: ['match_refunded', 'fee_refunded'],
+};
+
+const CAUSES = new Map<string | null, MatchCause>(
+  Object.entries(ROWS).flatMap(([cause, rows]) => rows.map((row) => [row, cause as MatchCause])),
+);
+
+export function causeOf(match: MatchRecord): MatchCause | null {
+  return CAUSES.get(match.reason) ?? null;
+}

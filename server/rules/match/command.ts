@@ -1,0 +1,60 @@
+/** What can be asked of a match, and the facts that each request writes into it. */
+import type { LevelAnswer, MatchResult } from '@tamis/shared/api/matches';
+import { sidesOf, type MatchRecord } from './record';
+
+export type Command =
+  | { event: 'send' | 'decline' | 'cancel' | 'remind' | 'book_court' }
+  | { event: 'accept'; commissionCents: number }
+  | { event: 'ask_move'; startAt: Date }
+  | { event: 'ask_call_off' | 'agree' | 'disagree' }
+  | { event: 'result'; result: MatchResult }
+  | { event: 'no_show' | 'concede' }
+  | { event: 'statement'; statement: string }
+  | { event: 'rate_level'; answer: LevelAnswer }
+  | { event: 'close' | 'rule_pay' | 'rule_refund' | 'refund' }
+  | { event: 'time' | 'lapse' };
+
+/** A command on its way to a match. A deadline or Tamis itself has no actor. */
+export interface Attempt {
+  match: MatchRecord;
+  command: Command;
+  actorId: string | null;
+  at: Date;
+}
+
+export const NO_CHANGE = { changeBy: null, changeStartAt: null };
+
+export function factsOf({ match, command, actorId, at }: Attempt): Partial<MatchRecord> {
+  const { mine } = sidesOf(match, actorId);
+  const asking = { changeBy: actorId, [`${mine}Changes`]: match[`${mine}Changes`] + 1 };
+
+  switch (command.event) {
+    case 'send':
+      return { sentAt: at };
+    case 'accept':
+      return { commissionCents: command.commissionCents };
+    case 'remind':
+      return { lastReminderAt: at };
+    case 'book_court':
+      return { courtBookerId: actorId };
+    case 'ask_move':
+      return { ...asking, changeStartAt: command.startAt };
+    case 'ask_call_off':
+      return asking;
+    case 'agree':
+      return { ...NO_CHANGE, startAt: match.changeStartAt ?? match.startAt };
+    case 'disagree':
+    case 'lapse':
+      return NO_CHANGE;
+    case 'result':
+      return { [`${mine}Result`]: command.result };
+    case 'no_show':
+      return { slicerResult: null };
+    case 'statement':
+      return { [`${mine}Statement`]: command.statement };
+    case 'rate_level':
+      return { [`${mine}LevelAnswer`]: command.answer };
+    default:
+      return {};
+  }
+}
