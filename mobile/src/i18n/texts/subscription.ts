@@ -1,7 +1,141 @@
-/** Words for subscription. */
+/** Words for the subscription and a subscriber's prices. */
 
-const en = {};
+const en = {
+  title: 'Subscription',
+  offer: {
+    eyebrow: 'Tamis subscription',
+    title: 'Keep all that you earn',
+    line: 'For players who are often the Slicer.',
+    missed: 'It would have saved you {{amount}} in the last {{days}} days.',
+  },
+  benefits: {
+    title: 'Your benefits',
+    price: 'Set your own price',
+    priceHelp: 'From 0 € to 50 € a match, in each sport',
+    listing: 'Top listing',
+    listingHelp: 'First in Discover, with the subscriber badge',
+    commission: 'No commission',
+    commissionHelp: 'You keep the 15% that Tamis takes otherwise',
+  },
+  choose: 'Choose your plan',
+  plans: { month: 'Monthly', quarter: '3 months', half: '6 months' },
+  every: { month: 'every month', quarter: 'every 3 months', half: 'every 6 months' },
+  perMonth: '{{amount}} a month',
+  discount: 'Save {{percent}}%',
+  subscribe: 'Subscribe',
+  commitment: '{{amount}} {{every}}, renewing until you cancel.',
+  smallPrint:
+    'Your store account is charged now and at each renewal. To stop, cancel in the store at least 24 hours before the period ends.',
+  storeFailed: 'The store could not finish that. Try again.',
+  unavailable: 'Purchases are unavailable',
+  unavailableHelp:
+    'This version of Tamis cannot reach the store. A subscription already on your account still applies.',
+  restore: 'Restore purchases',
+  restored: 'Your subscription is restored.',
+  nothingToRestore: 'This store account has no running subscription.',
+  terms: 'Terms',
+  privacy: 'Privacy',
+  active: {
+    title: 'You’re a subscriber',
+    plans: { month: 'Monthly plan', quarter: '3-month plan', half: '6-month plan' },
+    renews: 'Renews on {{date}}',
+    ends: 'Runs until {{date}}',
+    saved: 'You saved {{amount}} in commission in the last {{days}} days.',
+  },
+  manage: 'Change or cancel plan',
+  stores: { ios: 'In the App Store', android: 'In Google Play' },
+  grace: {
+    title: 'Your renewal did not go through',
+    text: 'Update your payment method in the store by {{date}} to keep your benefits.',
+    action: 'Open the store',
+  },
+  lapsed: {
+    title: 'Your subscription ended on {{date}}',
+    text: 'New matches use the standard price and commission.',
+    pricesKept: 'Your own prices are kept for when you subscribe again.',
+  },
+  prices: {
+    title: 'Your prices as Slicer',
+    standard: 'Standard',
+    standardHelp: '6 € to 20 €, by level gap',
+    ownHelp: 'Whatever the level gap',
+    edit: '{{sport}} price: {{price}}',
+    sheetTitle: '{{sport}} price',
+    label: 'Price per match, in euros',
+    help: 'Whole euros, from 0 to 50.',
+    applies:
+      'Challengers ranked below {{level}} pay it, and you keep all of it. Challenges already sent keep their price.',
+    reset: 'Use the standard price',
+  },
+};
 
-const fr: typeof en = {};
+const fr: typeof en = {
+  title: 'Abonnement',
+  offer: {
+    eyebrow: 'Abonnement Tamis',
+    title: 'Gardez tout ce que vous recevez',
+    line: 'Pour celles et ceux qui sont souvent Slicer.',
+    missed: 'Vous auriez économisé {{amount}} ces {{days}} derniers jours.',
+  },
+  benefits: {
+    title: 'Vos avantages',
+    price: 'Fixez votre prix',
+    priceHelp: 'De 0 € à 50 € le match, dans chaque sport',
+    listing: 'En tête de liste',
+    listingHelp: 'En premier dans Explorer, avec le badge Abonné',
+    commission: 'Aucune commission',
+    commissionHelp: 'Vous gardez les 15 % que Tamis prélève sinon',
+  },
+  choose: 'Choisissez votre formule',
+  plans: { month: 'Mensuel', quarter: '3 mois', half: '6 mois' },
+  every: { month: 'par mois', quarter: 'tous les 3 mois', half: 'tous les 6 mois' },
+  perMonth: '{{amount}} par mois',
+  discount: '−{{percent}} %',
+  subscribe: 'S’abonner',
+  commitment: '{{amount}} {{every}}, jusqu’à résiliation.',
+  smallPrint:
+    'Le compte de votre boutique est débité maintenant, puis à chaque renouvellement automatique. Pour arrêter, résiliez dans la boutique au moins 24 heures avant la fin de la période.',
+  storeFailed: 'La boutique n’a pas pu terminer l’opération. Réessayez.',
+  unavailable: 'Les achats sont indisponibles',
+  unavailableHelp:
+    'Cette version de Tamis n’a pas accès à la boutique. Un abonnement déjà lié à votre compte reste valable.',
+  restore: 'Restaurer mes achats',
+  restored: 'Votre abonnement est restauré.',
+  nothingToRestore: 'Aucun abonnement en cours sur ce compte de la boutique.',
+  terms: 'Conditions',
+  privacy: 'Confidentialité',
+  active: {
+    title: 'Abonnement actif',
+    plans: { month: 'Formule mensuelle', quarter: 'Formule 3 mois', half: 'Formule 6 mois' },
+    renews: 'Renouvellement le {{date}}',
+    ends: 'Valable jusqu’au {{date}}',
+    saved: 'Vous avez économisé {{amount}} de commission ces {{days}} derniers jours.',
+  },
+  manage: 'Modifier ou résilier',
+  stores: { ios: 'Dans l’App Store', android: 'Dans Google Play' },
+  grace: {
+    title: 'Le renouvellement a échoué',
+    text: 'Mettez à jour votre moyen de paiement dans la boutique avant le {{date}} pour garder vos avantages.',
+    action: 'Ouvrir la boutique',
+  },
+  lapsed: {
+    title: 'Votre abonnement a pris fin le {{date}}',
+    text: 'Les nouveaux matchs suivent le prix et la commission standard.',
+    pricesKept: 'Vos prix sont conservés pour un prochain abonnement.',
+  },
+  prices: {
+    title: 'Vos prix de Slicer',
+    standard: 'Standard',
+    standardHelp: 'De 6 € à 20 €, selon l’écart',
+    ownHelp: 'Quel que soit l’écart',
+    edit: '{{sport}}, prix : {{price}}',
+    sheetTitle: '{{sport}} : votre prix',
+    label: 'Prix par match, en euros',
+    help: 'En euros entiers, de 0 à 50.',
+    applies:
+      'Les Challengers classés en dessous de {{level}} le paient, et il vous revient en entier. Les défis déjà envoyés gardent leur prix.',
+    reset: 'Revenir au prix standard',
+  },
+};
 
 export const subscription = { en, fr };
