@@ -17,8 +17,8 @@ export interface Purchase {
   id: string;
   plan: Plan;
   state: PurchaseState;
-  /** The end of the paid period or, in `grace`, of the grace period. */
-  expiresAt: Date;
+  /** The end of the paid period or, in `grace`, of the grace period. Null if never paid. */
+  expiresAt: Date | null;
   renews: boolean;
   /** The user that the app named when buying. */
   accountId: string | null;

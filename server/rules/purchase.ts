@@ -22,20 +22,15 @@ function earlier(a: Date, b: Date): Date {
 
 export function entitlementOf(purchase: Purchase, now: Date): Entitlement {
   const { state, expiresAt, renews, acknowledge } = purchase;
-  switch (state) {
-    case 'pending':
-      return { accessUntil: null, checkAt: later(now, HOUR) };
-    case 'on_hold':
-      return { accessUntil: earlier(expiresAt, now), checkAt: later(now, DAY) };
-    case 'ended':
-      return { accessUntil: earlier(expiresAt, now), checkAt: null };
-    case 'active':
-    case 'grace': {
-      const routine = later(now, acknowledge ? 10 * MINUTE : DAY);
-      return {
-        accessUntil: state === 'active' && renews ? later(expiresAt, RENEWAL_LEEWAY) : expiresAt,
-        checkAt: earlier(routine, expiresAt > now ? expiresAt : later(now, HOUR)),
-      };
-    }
-  }
+  if (state === 'pending') return { accessUntil: null, checkAt: later(now, HOUR) };
+  if (!expiresAt) return { accessUntil: null, checkAt: null };
+  if (state === 'ended') return { accessUntil: earlier(expiresAt, now), checkAt: null };
+  if (state === 'on_hold')
+    return { accessUntil: earlier(expiresAt, now), checkAt: later(now, DAY) };
+
+  const routine = later(now, acknowledge ? 10 * MINUTE : DAY);
+  return {
+    accessUntil: state === 'active' && renews ? later(expiresAt, RENEWAL_LEEWAY) : expiresAt,
+    checkAt: earlier(routine, expiresAt > now ? expiresAt : later(now, HOUR)),
+  };
 }

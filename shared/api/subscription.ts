@@ -24,7 +24,9 @@ export const subscription = z.object({
 export type Subscription = Wire<typeof subscription>;
 
 export const subscriptionExport = z.object({
-  purchases: z.array(z.object({ platform, plan, expiresAt: instant, renews: z.boolean() })),
+  purchases: z.array(
+    z.object({ platform, plan, expiresAt: instant.nullable(), renews: z.boolean() }),
+  ),
   prices,
 });
 

@@ -1,8 +1,73 @@
-/** Stand-ins for stores. */
-import { Router } from 'express';
-import type { StorePorts } from '../../../server/ports/stores';
-import type { StandIn, Surroundings } from '../standIn';
+/** A local App Store and Google Play, with the real adapters pointed at them. */
+import { createServer } from 'node:http';
+import type { StorePlatform } from '@tamis/shared/constants/plans';
+import express, { Router } from 'express';
+import { createAppStore } from '../../../server/adapters/appStore';
+import {
+  createPlayStore,
+  PLAY_SCOPE,
+  type PlayStoreOptions,
+} from '../../../server/adapters/playStore';
+import type { Store, StorePorts } from '../../../server/ports/stores';
+import { startGoogleAuth } from '../googleAuth';
+import { listen, type StandIn, type Surroundings } from '../standIn';
+import { createLocalApple, type LocalApple } from './apple';
+import { openBooks, type Books } from './books';
+import { localGoogleApi, PACKAGE_NAME } from './google';
+import { tillRoutes } from './till';
 
-export async function startStoreStandIns(_around: Surroundings): Promise<StandIn<StorePorts>> {
-  return { ports: {}, routes: Router(), stop: async () => undefined };
+interface StoreStandIns extends StandIn<StorePorts> {
+  books: Books;
+  apple: LocalApple;
+  google: { options: PlayStoreOptions; revokeTokens: () => void };
+  /** Calls whose path matches get this status, or no answer. With no trouble, the stores mend. */
+  disturb: (trouble?: { answer: number | 'silence'; path?: RegExp }) => void;
+}
+
+export async function startStoreStandIns(around: Surroundings): Promise<StoreStandIns> {
+  const books = openBooks(around);
+  const googleAuth = await startGoogleAuth();
+  let trouble: Parameters<StoreStandIns['disturb']>[0];
+
+  const app = express();
+  const server = createServer(app);
+  const url = `http://127.0.0.1:${await listen(server)}`;
+  const apple = createLocalApple(books, around.clock, url);
+  const play = { packageName: PACKAGE_NAME, serviceAccount: googleAuth.account, apiUrl: url };
+  app.use((request, response, next) => {
+    if (!trouble || trouble.path?.test(request.path) === false) next();
+    else if (trouble.answer !== 'silence') response.sendStatus(trouble.answer);
+  });
+  app.use(apple.api);
+  app.use(localGoogleApi(books, (header) => googleAuth.grants(header, PLAY_SCOPE)));
+
+  /** Turns a test receipt into a sale, and hands the adapter what a phone would have got for it. */
+  function takingTestReceipts<Real extends Store>(platform: StorePlatform, store: Real): Real {
+    return {
+      ...store,
+      async readReceipt(receipt) {
+        const sale = await books.sell(platform, receipt);
+        if (!sale) return store.readReceipt(receipt);
+        return store.readReceipt(platform === 'ios' ? await apple.receiptFor(sale) : sale.id);
+      },
+    };
+  }
+
+  return {
+    ports: {
+      stores: {
+        ios: takingTestReceipts('ios', createAppStore(apple.options)),
+        android: takingTestReceipts('android', createPlayStore(play)),
+      },
+    },
+    routes: Router().use('/stores', tillRoutes(books, apple, around.config)),
+    books,
+    apple,
+    google: { options: play, revokeTokens: () => googleAuth.revokeAll() },
+    disturb: (next) => void (trouble = next),
+    async stop() {
+      server.close().closeAllConnections();
+      await googleAuth.stop();
+    },
+  };
 }

@@ -7,8 +7,8 @@ create table purchases (
   user_id uuid not null references users,
   plan text not null check (plan in ('month', 'quarter', 'half')),
   state text not null check (state in ('pending', 'active', 'grace', 'on_hold', 'ended')),
-  expires_at timestamptz not null,
-  -- Null for a purchase that has never been paid.
+  -- Both are null for a purchase that has never been paid.
+  expires_at timestamptz,
   access_until timestamptz,
   renews boolean not null,
   -- The purchase that this one took over from, at a change of plan.

@@ -14,7 +14,7 @@ export interface PurchaseRow extends PurchaseKey {
   userId: string;
   plan: Plan;
   state: PurchaseState;
-  expiresAt: Date;
+  expiresAt: Date | null;
   renews: boolean;
   readAt: Date;
 }
@@ -61,8 +61,8 @@ export async function savePurchase(
     on conflict (platform, id) do update set
       user_id = excluded.user_id, plan = excluded.plan, state = excluded.state,
       expires_at = excluded.expires_at, renews = excluded.renews, read_at = excluded.read_at,
-      replaces = excluded.replaces, access_until = excluded.access_until,
-      check_at = excluded.check_at`);
+      replaces = coalesce(excluded.replaces, purchases.replaces),
+      access_until = excluded.access_until, check_at = excluded.check_at`);
 }
 
 export async function endPurchase(db: Db, { platform, id }: PurchaseKey, now: Date): Promise<void> {
