@@ -1,0 +1,22 @@
+/** The beginning and the end of a user's row. */
+import type { Locale } from '@tamis/shared/constants/locales';
+import sql from 'sql-template-tag';
+import type { Db } from '../connection';
+
+/** An address that the person has proved to be theirs, if any. */
+export type Contact = { email?: string; phone?: never } | { phone: string; email?: never };
+
+/** Gives the id of the user with this contact, locked, creating them if there is none. */
+export async function findOrCreateUser(
+  tx: Db,
+  { email, phone }: Contact,
+  locale: Locale,
+  now: Date,
+): Promise<string> {
+  const { id } = await tx.one<{ id: string }>(sql`
+    insert into users (email, phone, locale, created_at, last_active_at)
+    values (${email}, ${phone}, ${locale}, ${now}, ${now})
+    on conflict (${phone ? sql`phone` : sql`email`}) do update set last_active_at = ${now}
+    returning id`);
+  return id;
+}
