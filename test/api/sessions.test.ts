@@ -1,0 +1,115 @@
+import { once } from 'node:events';
+import sql from 'sql-template-tag';
+import { expect, test } from 'vitest';
+import { WebSocket } from 'ws';
+import { createClient } from '../support/client';
+import { fileWorld } from '../support/fileWorld';
+import { newEmail, signIn, takeBrowserStep } from '../support/signIn';
+
+const world = fileWorld();
+
+const refresh = ({ refreshToken }) => world.nobody.try.post('/auth/refresh', { refreshToken });
+const signOut = ({ refreshToken }) => world.nobody.post('/auth/sign-out', { refreshToken });
+const opens = async (token) =>
+  (await createClient(world.url, { token }).try.get('/me')).status === 200;
+
+test('an access token lasts 15 minutes, and a refresh gives a new pair', async () => {
+  const lea = await signIn(world);
+  await world.advance({ minutes: 15, ms: -1 });
+  expect(await opens(lea.token)).toBe(true);
+  await world.advance({ ms: 1 });
+  expect((await lea.try.get('/me')).status).toBe(401);
+
+  const { body: fresh } = await refresh(lea);
+  expect(fresh.refreshToken).not.toBe(lea.refreshToken);
+  expect(await opens(fresh.accessToken)).toBe(true);
+});
+
+test('a refresh token lasts 60 days from its own issue', async () => {
+  const [regular, absent] = [await signIn(world), await signIn(world)];
+  await world.advance({ days: 60, ms: -1 });
+  const { body: fresh } = await refresh(regular);
+  await world.advance({ ms: 1 });
+  expect((await refresh(absent)).status).toBe(401);
+  await world.advance({ days: 59 });
+  expect((await refresh(fresh)).status).toBe(200);
+});
+
+test('a lost reply can be asked for again within a minute', async () => {
+  const lea = await signIn(world);
+  const { body: lost } = await refresh(lea);
+  await world.advance({ minutes: 1, ms: -1 });
+  const { body: again } = await refresh(lea);
+  expect(again.refreshToken).toBe(lost.refreshToken);
+  expect(await opens(again.accessToken)).toBe(true);
+});
+
+test('reuse after the grace ends that sign-in, and no other', async () => {
+  const phone = await signIn(world);
+  const tablet = await signIn(world, phone.email);
+  const { body: fresh } = await refresh(phone);
+  await world.advance({ minutes: 1 });
+
+  expect(await refresh(phone)).toMatchObject({ status: 401, body: { code: 'unauthenticated' } });
+  expect((await refresh(fresh)).status).toBe(401);
+  expect(await opens(fresh.accessToken)).toBe(false);
+  expect(await opens(tablet.token)).toBe(true);
+});
+
+test('there is no grace once the successor has been used', async () => {
+  const lea = await signIn(world);
+  const { body: third } = await refresh((await refresh(lea)).body);
+  expect((await refresh(lea)).status).toBe(401);
+  expect(await opens(third.accessToken)).toBe(false);
+});
+
+test('20 refreshes at once leave one line of tokens', async () => {
+  const lea = await signIn(world);
+  const answers = await Promise.all(Array.from({ length: 20 }, () => refresh(lea)));
+  expect(answers.map(({ status }) => status)).toEqual(Array(20).fill(200));
+  expect(new Set(answers.map(({ body }) => body.refreshToken)).size).toBe(1);
+  await world.advance({ minutes: 20 });
+  expect((await refresh(answers[7].body)).status).toBe(200);
+});
+
+test('neither kind of token stands for the other, and a made-up one is 401', async () => {
+  const lea = await signIn(world);
+  expect(await opens(lea.refreshToken)).toBe(false);
+  for (const refreshToken of [lea.token, '', '.', 'a.b'])
+    expect((await refresh({ refreshToken })).status).toBe(401);
+  expect(await opens(lea.token)).toBe(true);
+});
+
+test('signing out ends one sign-in and closes its socket, and is harmless twice', async () => {
+  const phone = await signIn(world, (await world.player()).email);
+  const tablet = await signIn(world, phone.email);
+  const sockets = [phone, tablet].map(
+    ({ token }) => new WebSocket(`${world.url}/ws?token=${token}`),
+  );
+  await Promise.all(sockets.map((socket) => once(socket, 'open')));
+
+  await Promise.all([once(sockets[0], 'close'), signOut(phone)]);
+  await signOut(phone);
+  expect(await opens(phone.token)).toBe(false);
+  expect((await refresh(phone)).status).toBe(401);
+  expect(await opens(tablet.token)).toBe(true);
+  expect(sockets[1].readyState).toBe(WebSocket.OPEN);
+  sockets[1].close();
+});
+
+test('what has expired is cleared within the hour', async () => {
+  const { id } = await signIn(world);
+  await takeBrowserStep(world, 'apple', { email: newEmail() });
+  const left = () =>
+    world.db.one(sql`
+      select exists (table sign_in_codes) as code, exists (table identity_grants) as grant,
+             exists (select from sessions where user_id = ${id}) as session,
+             exists (select from access_tokens join sessions s on s.id = session_id
+                     where user_id = ${id}) as access`);
+
+  expect(await left()).toEqual({ code: true, grant: true, session: true, access: true });
+  await world.advance({ hours: 1, minutes: 15 });
+  expect(await left()).toEqual({ code: true, grant: false, session: true, access: false });
+  await world.advance({ days: 60 });
+  expect(await left()).toEqual({ code: false, grant: false, session: false, access: false });
+});
