@@ -1,0 +1,32 @@
+/** The saved card. */
+import type { SavedCard } from '@tamis/shared/api/money';
+import type { Db } from '../../database/connection';
+import { countHeldMatches, deleteCards, findSavedCard } from '../../database/queries/cards';
+import { lockUsers } from '../../database/queries/pairs';
+import { enqueue } from '../../database/queries/queue';
+import type { Context } from '../context';
+import { PROVIDER_JOB_PRIORITY } from './plan';
+
+export async function readSavedCard({ db }: Context, userId: string): Promise<SavedCard> {
+  const card = await findSavedCard(db, userId);
+  if (!card) return { card: null, heldMatches: 0 };
+  const { brand, last4 } = card;
+  return { card: { brand, last4 }, heldMatches: await countHeldMatches(db, userId) };
+}
+
+/** Has the provider delete these cards or bank accounts, once the transaction commits. */
+export function forgetAtProvider(tx: Db, ids: string[]): Promise<void> {
+  const job = { task: 'forgetPaymentMethod', priority: PROVIDER_JOB_PRIORITY };
+  return enqueue(
+    tx,
+    ids.map((id) => ({ ...job, payload: { id } })),
+  );
+}
+
+/** Holds stay in place. When one is next renewed, the player is asked for a card. */
+export function removeCards(ctx: Context, userId: string): Promise<void> {
+  return ctx.db.transaction(async (tx) => {
+    await lockUsers(tx, [userId]);
+    await forgetAtProvider(tx, await deleteCards(tx, userId));
+  });
+}
