@@ -5,13 +5,17 @@ import { Refusal } from './refusal';
 
 export const PAGE_SIZE = 20;
 
+export function writeCursor(key: unknown): string {
+  return Buffer.from(JSON.stringify(key)).toString('base64url');
+}
+
 /** Makes a page of `rows`, which hold one more than `PAGE_SIZE` when another page follows. */
 export function toPage<Row>(rows: Row[], keyOf: (last: Row) => unknown[]): Page<Row> {
   const items = rows.slice(0, PAGE_SIZE);
   const last = rows.length > PAGE_SIZE ? items.at(-1) : undefined;
   return {
     items,
-    nextCursor: last ? Buffer.from(JSON.stringify(keyOf(last))).toString('base64url') : null,
+    nextCursor: last ? writeCursor(keyOf(last)) : null,
   };
 }
 

@@ -8,7 +8,7 @@ import { createStore, type Store } from '../utils/store';
 import { toApiError } from './errors';
 import type { Session } from './session';
 
-const TIME_OUT = 15 * SECOND;
+export const TIME_OUT = 15 * SECOND;
 /** The Date header counts whole seconds, so a smaller change in the lead is noise. */
 const CLOCK_TOLERANCE = 5 * SECOND;
 
