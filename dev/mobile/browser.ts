@@ -1,5 +1,6 @@
 /** Stand-ins for what a browser lacks. */
 import { maybeCompleteAuthSession } from 'expo-web-browser';
+import { lazy } from 'react';
 import { enableScreens } from 'react-native-screens';
 import { buildSettings } from '../../mobile/src/config/build';
 import { i18n } from '../../mobile/src/i18n';
@@ -70,6 +71,7 @@ export const services: Services | null = isPopUp
       secrets,
       push: createBrowserPush(apiUrl),
       billing: createLocalBilling({ secrets, apiUrl }),
+      PinMap: lazy(() => import('./LeafletMap')),
       watchNetwork,
       toUpload: async (uri) => (await fetch(uri)).blob(),
       addToCalendar: ({ title, startDate, location }) =>

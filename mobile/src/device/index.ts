@@ -7,6 +7,7 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import { buildSettings } from '../config/build';
 import type { Services } from '../services';
+import { DeviceMap } from './DeviceMap';
 import { devicePush } from './push';
 
 // Left on, NetInfo would ping a third party. Our own server tells us whether it can be reached.
@@ -16,6 +17,7 @@ export const deviceServices: Omit<Services, 'reportCrash'> = {
   apiUrl: buildSettings.apiUrl,
   secrets: { read: getItemAsync, write: setItemAsync, remove: deleteItemAsync },
   push: devicePush,
+  PinMap: DeviceMap,
   watchNetwork: (listener) =>
     NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
   // React Native's FormData streams a file from its address.

@@ -1,5 +1,7 @@
 /** What the app needs from the device. An entry point hands these in. */
+import type { ComponentType } from 'react';
 import type { BillingService } from './billing';
+import type { PinMapProps } from './map';
 import type { PushService } from './push';
 
 export interface SecretStore {
@@ -26,6 +28,7 @@ export interface Services {
   apiUrl: string;
   secrets: SecretStore;
   push: PushService;
+  PinMap: ComponentType<PinMapProps>;
   /** Absent from a build that cannot make purchases. */
   billing?: BillingService;
   /** Reports whether the device has a network, now and at each change. Gives a way to stop. */

@@ -1,7 +1,119 @@
-/** Words for players. */
+/** Words for another player's card and profile. */
 
-const en = {};
+const en = {
+  title: 'Player profile',
+  km: '{{km}} km',
+  nextDoor: '< 1 km',
+  myRole: 'You: {{role}}',
+  noSharedTime: 'No shared slot',
+  challenge: 'Challenge',
+  chat: 'Start a chat',
+  paused: '{{name}} is taking a break and can’t be challenged for now.',
+  noSharedSport: 'You have no sport in common. Add one of theirs to challenge them.',
+  addSport: 'Add a sport',
+  own: 'This is how other players see you.',
+  active: {
+    today: 'Active today',
+    this_week: 'Active this week',
+    this_month: 'Active this month',
+    earlier: 'Not active lately',
+  },
+  figures: {
+    played_one: 'Match played',
+    played_other: 'Matches played',
+    turnsUp: 'Turns up',
+    asStated: 'Level as stated',
+    percent: '{{value}}%',
+  },
+  missed: {
+    lateCancels_one: '{{count}} late cancellation',
+    lateCancels_other: '{{count}} late cancellations',
+    noShows_one: '{{count}} no-show',
+    noShows_other: '{{count}} no-shows',
+  },
+  levels: {
+    title: 'Sports and levels',
+    challenger_one: '{{count}} step above you',
+    challenger_other: '{{count}} steps above you',
+    slicer_one: '{{count}} step below you',
+    slicer_other: '{{count}} steps below you',
+    raised: 'Raised from {{level}} on {{day}}',
+    lowered: 'Lowered from {{level}} on {{day}}',
+    unconfirmed: 'Self-declared. No partner has confirmed it yet.',
+    question: 'Level as stated? Partners say:',
+    answers: {
+      weaker: '{{total}} weaker',
+      asStated: '{{total}} as stated',
+      stronger: '{{total}} stronger',
+    },
+  },
+  week: {
+    title: 'Availability',
+    theirs: 'Available',
+    shared: 'Free for both of you',
+    none: 'No weekly slots yet. You can still propose a time.',
+    day: '{{day}}: {{times}}',
+    sharedDay: '{{day}}: {{times}}. Both free {{shared}}',
+    busy: 'not available',
+  },
+};
 
-const fr: typeof en = {};
+const fr: typeof en = {
+  title: 'Profil du joueur',
+  km: '{{km}} km',
+  nextDoor: '< 1 km',
+  myRole: 'Vous : {{role}}',
+  noSharedTime: 'Aucun créneau commun',
+  challenge: 'Défier',
+  chat: 'Discuter',
+  paused: '{{name}} fait une pause et ne reçoit pas de défis pour le moment.',
+  noSharedSport: 'Vous n’avez aucun sport en commun. Ajoutez l’un des siens pour lancer un défi.',
+  addSport: 'Ajouter un sport',
+  own: 'Voici comment les autres joueurs vous voient.',
+  active: {
+    today: 'En ligne aujourd’hui',
+    this_week: 'En ligne cette semaine',
+    this_month: 'En ligne ce mois-ci',
+    earlier: 'Aucune activité récente',
+  },
+  figures: {
+    played_one: 'Match joué',
+    played_other: 'Matchs joués',
+    turnsUp: 'Présence',
+    asStated: 'Niveau confirmé',
+    percent: '{{value}} %',
+  },
+  missed: {
+    lateCancels_one: '{{count}} annulation tardive',
+    lateCancels_other: '{{count}} annulations tardives',
+    noShows_one: '{{count}} absence',
+    noShows_other: '{{count}} absences',
+  },
+  levels: {
+    title: 'Sports et niveaux',
+    challenger_one: '{{count}} échelon au-dessus de vous',
+    challenger_other: '{{count}} échelons au-dessus de vous',
+    slicer_one: '{{count}} échelon en dessous de vous',
+    slicer_other: '{{count}} échelons en dessous de vous',
+    raised: 'Relevé le {{day}} (avant : {{level}})',
+    lowered: 'Abaissé le {{day}} (avant : {{level}})',
+    unconfirmed: 'Niveau déclaré, pas encore confirmé par un partenaire.',
+    question: 'Niveau conforme ? Selon ses partenaires :',
+    answers: {
+      weaker: 'Moins fort : {{total}}',
+      asStated: 'Conforme : {{total}}',
+      stronger: 'Plus fort : {{total}}',
+    },
+  },
+  week: {
+    title: 'Disponibilités',
+    theirs: 'Disponible',
+    shared: 'Libres tous les deux',
+    none: 'Aucun créneau pour l’instant. Vous pouvez tout de même proposer une heure.',
+    day: '{{day}} : {{times}}',
+    sharedDay: '{{day}} : {{times}}. En commun : {{shared}}',
+    busy: 'indisponible',
+  },
+};
 
 export const players = { en, fr };

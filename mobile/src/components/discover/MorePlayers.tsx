@@ -1,0 +1,101 @@
+/** The ways to more partners: a wider radius that really finds some, an alert, an invitation. */
+import type { Sport } from '@tamis/shared/constants/sports';
+import { sportName } from '@tamis/shared/utils/sports';
+import { useQueryClient } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation, useApiQuery } from '../../api/hooks';
+import { useMe } from '../../contexts/MeContext';
+import { useServices } from '../../contexts/RuntimeContext';
+import { useOffline } from '../../hooks/useOffline';
+import { useLocale } from '../../hooks/useReader';
+import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
+import { ErrorNotice, LinkRow, Notice, RowGroup, SwitchRow } from '../ui';
+
+function WiderRadii({ sport, alone }: { sport: Sport; alone?: boolean }): ReactNode {
+  const { t } = useTranslation('discover');
+  const offline = useOffline();
+  const radii = useApiQuery('GET /discover/wider', { query: { sport } }).data?.items;
+  const widen = useApiMutation('PATCH /me', { changes: ['me'] });
+  useRefreshOnReturn('GET /discover/wider');
+  if (!radii) return null;
+
+  const worthwhile = radii.filter(
+    ({ morePlayers }, index) => morePlayers > (radii[index - 1]?.morePlayers ?? 0),
+  );
+  if (worthwhile.length === 0) return alone && <Notice icon="flag" text={t('empty.first')} />;
+  return (
+    <>
+      <RowGroup>
+        {worthwhile.map(({ radiusKm, morePlayers, capped }) => (
+          <LinkRow
+            key={radiusKm}
+            icon="expand"
+            title={t('more.widen', { km: radiusKm })}
+            help={
+              capped
+                ? t('more.capped', { players: morePlayers })
+                : t('more.players', { count: morePlayers })
+            }
+            disabled={offline || widen.isPending}
+            onPress={() => widen.mutate({ body: { radiusKm } })}
+          />
+        ))}
+      </RowGroup>
+      <ErrorNotice error={widen.error} />
+    </>
+  );
+}
+
+function JoinAlertRow({ sport }: { sport: Sport }): ReactNode {
+  const { t } = useTranslation('discover');
+  const cache = useQueryClient();
+  const offline = useOffline();
+  const isOn = useApiQuery('GET /me/join-alerts', {}).data?.sports.includes(sport) ?? false;
+  const onSuccess = (alerts: object): unknown =>
+    cache.setQueryData(['GET /me/join-alerts', {}], alerts);
+  const start = useApiMutation('PUT /me/join-alerts/:sport', { onSuccess });
+  const stop = useApiMutation('DELETE /me/join-alerts/:sport', { onSuccess });
+  const toggle = isOn ? stop : start;
+
+  return (
+    <>
+      <SwitchRow
+        icon="notifications"
+        tone="violet"
+        title={t('more.alert')}
+        help={t('more.alertHelp')}
+        value={isOn}
+        disabled={offline || toggle.isPending}
+        onChange={() => toggle.mutate({ params: { sport } })}
+      />
+      <ErrorNotice error={toggle.error} />
+    </>
+  );
+}
+
+/** `alone`: the player's own radius finds nobody. */
+export function MorePlayers({ sport, alone }: { sport: Sport; alone?: boolean }): ReactNode {
+  const { t } = useTranslation('discover');
+  const { shareText, reportCrash } = useServices();
+  const invitation = t('more.invitation', {
+    sport: sportName(sport, useLocale()).toLowerCase(),
+    place: useMe().home?.districtLabel,
+  });
+
+  return (
+    <>
+      <WiderRadii sport={sport} alone={alone} />
+      <RowGroup>
+        <JoinAlertRow sport={sport} />
+        <LinkRow
+          icon="share-social"
+          tone="sky"
+          title={t('more.invite')}
+          help={t('more.inviteHelp')}
+          onPress={() => void shareText(invitation).catch(reportCrash)}
+        />
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,115 @@
+/** A proposed partner and time, one tap from the composer. */
+import type { Suggestion } from '@tamis/shared/api/players';
+import { MINUTE } from '@tamis/shared/constants/durations';
+import { formatDay, formatDayAndTime, formatTime, later } from '@tamis/shared/utils/time';
+import { useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useApiMutation } from '../../api/hooks';
+import { space, themedStyles } from '../../constants/theme';
+import { useOffline } from '../../hooks/useOffline';
+import { useReader } from '../../hooks/useReader';
+import { openProfile } from '../players/PlayerCard';
+import { RankedAvatar } from '../players/RankedAvatar';
+import { StakeLine } from '../players/StakeLine';
+import { SubscriberBadge } from '../players/SubscriberBadge';
+import {
+  Button,
+  Card,
+  Column,
+  ErrorNotice,
+  IconButton,
+  IconTile,
+  Pill,
+  Row,
+  Text,
+  Touchable,
+} from '../ui';
+
+export function ProposalCard({ proposal }: { proposal: Suggestion }): ReactNode {
+  const { t } = useTranslation('discover');
+  const styles = useStyles();
+  const reader = useReader();
+  const cache = useQueryClient();
+  const offline = useOffline();
+  const dismiss = useApiMutation('POST /suggestions/:id/dismiss', {
+    onSuccess: () => cache.invalidateQueries({ queryKey: ['GET /suggestions'] }),
+  });
+  const { player, startAt, durationMin, reasons } = proposal;
+  const { id, displayName: name, level } = player;
+
+  const compose = (): void =>
+    router.push({
+      pathname: '/challenge/[id]',
+      params: { id, sport: level.sport, startAt, durationMin },
+    });
+
+  return (
+    <Card style={styles.card}>
+      <Touchable onPress={() => openProfile(player)}>
+        <Row gap="ms">
+          <RankedAvatar player={player} />
+          <Column gap="xs" grow>
+            <View style={styles.titles}>
+              <Text variant="eyebrow" color="brand">
+                {t(
+                  `proposals.kinds.${player.myRole === 'slicer' && player.priceCents === 0 ? 'friendly' : player.myRole}`,
+                )}
+              </Text>
+              <Text variant="name" numberOfLines={1}>
+                {name}
+              </Text>
+            </View>
+            <StakeLine quote={player} />
+          </Column>
+        </Row>
+      </Touchable>
+      <Row gap="xs" wrap>
+        {reasons.map((reason) => (
+          <Pill key={reason} label={reason} />
+        ))}
+        {player.subscriber && <SubscriberBadge />}
+      </Row>
+      <Row style={styles.when}>
+        <IconTile icon="calendar" square />
+        <Column accessible gap="none" grow>
+          <Text variant="label">{formatDay(startAt, reader)}</Text>
+          <Text variant="caption" color="muted">
+            {formatTime(startAt, reader)}–{formatTime(later(startAt, durationMin * MINUTE), reader)}
+          </Text>
+        </Column>
+        <Button
+          small
+          writes
+          icon="flash"
+          label={t('proposals.challenge')}
+          spokenLabel={t('proposals.challengeAt', {
+            name,
+            time: formatDayAndTime(startAt, reader),
+          })}
+          disabled={dismiss.isPending}
+          onPress={compose}
+        />
+      </Row>
+      <ErrorNotice error={dismiss.error} />
+      <View style={styles.corner}>
+        <IconButton
+          icon="close"
+          color="muted"
+          label={t('proposals.dismiss', { name })}
+          disabled={offline || dismiss.isPending}
+          onPress={() => dismiss.mutate({ params: { id } })}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: { padding: space.ms, paddingBottom: space.sm },
+  titles: { marginRight: space.xl },
+  when: { paddingTop: space.sm, borderTopWidth: 1, borderTopColor: colors.faintLine },
+  corner: { position: 'absolute', top: 0, right: 0 },
+}));

@@ -1,0 +1,66 @@
+/** The foot of a profile: chat, challenge, or why one cannot. */
+import type { Player } from '@tamis/shared/api/players';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useApiMutation } from '../../api/hooks';
+import { Button, ErrorNotice, Notice, Row } from '../ui';
+
+interface Props {
+  player: Player;
+  /** The sport in which the player was found. */
+  sport?: string;
+}
+
+export function PlayerActions({ player, sport }: Props): ReactNode {
+  const { t } = useTranslation('players');
+  const chat = useApiMutation('POST /players/:id/chat');
+  const quote = player.quotes.find((each) => each.sport === sport) ?? player.quotes[0];
+
+  const startChat = (): void =>
+    chat.mutate(
+      { params: { id: player.id } },
+      { onSuccess: ({ matchId }) => router.navigate(`/chat/${matchId}`) },
+    );
+
+  return (
+    <>
+      {player.paused && (
+        <Notice
+          tone="warning"
+          icon="pause-circle"
+          text={t('paused', { name: player.displayName })}
+        />
+      )}
+      {!player.paused && !quote && (
+        <Notice
+          text={t('noSharedSport')}
+          action={{ label: t('addSport'), onPress: () => router.push('/settings/levels') }}
+        />
+      )}
+      <ErrorNotice error={chat.error} />
+      <Row wrap>
+        <Button
+          writes
+          variant="soft"
+          icon="chatbubble-outline"
+          label={t('chat')}
+          busy={chat.isPending}
+          onPress={startChat}
+          style={styles.action}
+        />
+        <Button
+          writes
+          icon="flash"
+          label={t('challenge')}
+          disabled={!quote}
+          onPress={() => router.push(`/challenge/${player.id}?sport=${quote?.sport}`)}
+          style={styles.action}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

@@ -1,0 +1,45 @@
+/** Where things fall on a map of a few dozen kilometres, over which the Earth is flat enough. */
+import type { Point } from '@tamis/shared/api/fields';
+import type { Disc } from '../services/map';
+
+const KM_PER_DEGREE = 111.2;
+const CLOSEST_VIEW_KM = 1.5;
+
+export type Cluster<Item> = [Item, ...Item[]];
+
+const squeeze = ({ lat }: Point): number => Math.cos((lat * Math.PI) / 180);
+
+/** In degrees of longitude, which all have the same width on the screen. */
+function gap(a: Point, b: Point): number {
+  return Math.hypot(a.lng - b.lng, (a.lat - b.lat) / squeeze(a));
+}
+
+/** The height and width, in degrees, of a view that holds the disc with a margin. */
+export function spanOf(disc: Disc): Point {
+  const lat = (2.2 * disc.radiusKm) / KM_PER_DEGREE;
+  return { lat, lng: lat / squeeze(disc) };
+}
+
+export function discAround(centre: Point, points: readonly Point[]): Disc {
+  const furthest = Math.max(...points.map((point) => gap(centre, point)));
+  const radiusKm = furthest * squeeze(centre) * KM_PER_DEGREE;
+  return { ...centre, radiusKm: Math.max(1.25 * radiusKm, CLOSEST_VIEW_KM) };
+}
+
+/**
+ * Gathers what would overlap. A cluster stands on its first item, so no two are closer than
+ * `spacing` degrees, and one that is on show stays put when more items follow.
+ */
+export function cluster<Item>(
+  items: readonly Item[],
+  pointOf: (item: Item) => Point,
+  spacing: number,
+): Cluster<Item>[] {
+  const clusters: Cluster<Item>[] = [];
+  for (const item of items) {
+    const near = clusters.find(([first]) => gap(pointOf(first), pointOf(item)) <= spacing);
+    if (near) near.push(item);
+    else clusters.push([item]);
+  }
+  return clusters;
+}
