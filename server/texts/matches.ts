@@ -13,6 +13,10 @@ const EVENTS = {
   closed: { en: 'The challenge was cancelled.', fr: 'Le défi a été annulé.' },
   reminded: { en: '{who} sent a reminder.', fr: '{who} envoyé un rappel.' },
   cancelled: { en: '{who} cancelled the match.', fr: '{who} annulé le match.' },
+  stopped: {
+    en: 'Tamis cancelled the match, without a fee.',
+    fr: 'Tamis a annulé le match, sans frais.',
+  },
   hold_lapsed: {
     en: 'The match was cancelled without a fee: the card hold lapsed.',
     fr: 'Le match a été annulé sans frais\u00a0: l’empreinte bancaire a expiré.',

@@ -77,6 +77,7 @@ const cause = z.enum([
   'cancelled',
   'cancelled_with_fee',
   'called_off',
+  'stopped',
   'hold_lapsed',
   'played',
   'not_played',
@@ -121,6 +122,8 @@ export const match = z.object({
   /** Set for a player who has a fee to fear. From this instant on, cancelling is late. */
   freeCancelUntil: instant.nullable(),
   cancelFeeCents: cents,
+  /** Cancelling now would count against the reader's record. */
+  cancelIsLate: z.boolean(),
   /** Set while only the reminder limit stands in the way of a reminder. */
   nextReminderAt: instant.nullable(),
   change: z

@@ -11,6 +11,7 @@ const ROWS: Record<MatchCause, TransitionName[]> = {
   cancelled: ['cancelled_in_time', 'cancelled_late'],
   cancelled_with_fee: ['cancelled_with_fee'],
   called_off: ['called_off'],
+  stopped: ['stopped'],
   hold_lapsed: ['hold_lapsed'],
   played: ['both_confirm', 'uncontested', 'conceded_played', 'ruled_played'],
   not_played: [

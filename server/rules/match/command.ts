@@ -11,7 +11,7 @@ export type Command =
   | { event: 'no_show' | 'concede' }
   | { event: 'statement'; statement: string }
   | { event: 'rate_level'; answer: LevelAnswer }
-  | { event: 'close' | 'rule_pay' | 'rule_refund' | 'refund' }
+  | { event: 'close' | 'stop' | 'rule_pay' | 'rule_refund' | 'refund' }
   | { event: 'time' | 'lapse' };
 
 /** A command on its way to a match. A deadline or Tamis itself has no actor. */

@@ -35,6 +35,7 @@ export const equals: Guard = ({ match }) => match.challengerLevel === match.slic
 export const free: Guard = ({ match }) => match.priceCents === 0;
 export const charged: Guard = ({ match }) => match.moneyGoal === 'pay';
 export const late: Guard = ({ match, at }) => at >= freeCancelLimit(match);
+export const unstarted: Guard = ({ match, at }) => at < match.startAt;
 export const inTouch: Guard = ({ match }) => !match.cutOff || 'partner_out_of_reach';
 
 /** A deadline that changes no state fires once, and only if it lay ahead of the last step. */
@@ -44,7 +45,7 @@ export const funded: Guard = (attempt) =>
   !PARTIES.payer(attempt) || attempt.match.funding === 'held' || 'hold_required';
 
 /** Players already on court finish their match, and the Challenger settles afterwards. */
-export const lapsed: Guard = ({ match, at }) => match.funding === 'lapsed' && at < match.startAt;
+export const lapsed: Guard = (attempt) => attempt.match.funding === 'lapsed' && unstarted(attempt);
 
 export const mayRemind: Guard = (attempt) => {
   if (attempt.match.cutOff) return inTouch(attempt);

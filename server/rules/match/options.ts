@@ -3,6 +3,7 @@ import type { MatchAction, MatchState } from '@tamis/shared/api/matches';
 import type { Command } from './command';
 import { freeCancelLimit, latenessLimit, nextReminder } from './deadlines';
 import { decide, nextDeadline, type Step } from './life';
+import { marksOf } from './marks';
 import { pays, type MatchRecord } from './record';
 
 const FINISHED: MatchState[] = ['declined', 'cancelled', 'expired', 'completed', 'refunded'];
@@ -29,6 +30,7 @@ export interface Options {
   expiresAt: Date | null;
   freeCancelUntil: Date | null;
   cancelFeeCents: number;
+  cancelIsLate: boolean;
   nextReminderAt: Date | null;
 }
 
@@ -90,6 +92,7 @@ export function optionsOf(match: MatchRecord, userId: string, now: Date): Option
     expiresAt: accepted ? null : stateLimit(deadline),
     freeCancelUntil,
     cancelFeeCents: cancellation ? feeOf(cancellation) : 0,
+    cancelIsLate: cancellation !== undefined && marksOf(cancellation).length > 0,
     nextReminderAt,
   };
 }
