@@ -1,0 +1,57 @@
+/** How a match presents itself to the player who reads it. */
+import type { Match } from '@tamis/shared/api/matches';
+import { MINUTE } from '@tamis/shared/constants/durations';
+import type { Reader } from '@tamis/shared/constants/locales';
+import { formatTime, later } from '@tamis/shared/utils/time';
+import type { Tone } from '../../constants/theme';
+
+export const PHASE_TONES = {
+  draft: 'neutral',
+  incoming: 'violet',
+  sent: 'sky',
+  accepted: 'success',
+  awaiting_result: 'warning',
+  disputed: 'danger',
+  completed: 'brand',
+  no_show: 'neutral',
+  not_played: 'neutral',
+  refunded: 'neutral',
+  declined: 'neutral',
+  cancelled: 'neutral',
+  called_off: 'neutral',
+  expired: 'neutral',
+} satisfies Record<string, Tone>;
+
+export type Phase = keyof typeof PHASE_TONES;
+export type MoneyPhase = 'free' | 'due' | 'paid' | 'unsettled' | 'uncharged' | 'refunded';
+
+export function phaseOf({ state, cause, proposerId, partner }: Match): Phase {
+  if (state === 'proposed' || state === 'equal_level')
+    return proposerId === partner.id ? 'incoming' : 'sent';
+  if (state === 'completed' && cause === 'no_show') return cause;
+  return cause === 'not_played' || cause === 'called_off' ? cause : state;
+}
+
+export function moneyPhaseOf({ state, cause, funding, priceCents }: Match): MoneyPhase {
+  if (priceCents === 0) return 'free';
+  const charged = funding === 'captured' || funding === 'refunded';
+  if (state === 'refunded') return charged ? 'refunded' : 'uncharged';
+  if (charged) return 'paid';
+  if (funding === 'capture_refused') return 'unsettled';
+  const unplayed = state === 'declined' || state === 'expired' || state === 'cancelled';
+  return unplayed && cause !== 'cancelled_with_fee' ? 'uncharged' : 'due';
+}
+
+/** What the reader pays, or receives net. */
+export function stakeOf({ myRole, priceCents, commissionCents }: Match): number {
+  return myRole === 'slicer' ? priceCents - commissionCents : priceCents;
+}
+
+export function endOf({ startAt, durationMin }: Match): Date {
+  return later(startAt, durationMin * MINUTE);
+}
+
+/** "19:00–20:30" */
+export function formatHours(match: Match, reader: Reader): string {
+  return `${formatTime(match.startAt, reader)}–${formatTime(endOf(match), reader)}`;
+}

@@ -1,0 +1,59 @@
+/** Sends one kind of command about a match, and shows its outcome at once wherever the match is. */
+import type { Page } from '@tamis/shared/api/fields';
+import type { Match, matchesApi } from '@tamis/shared/api/matches';
+import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import type { Input } from '../api/client';
+import type { ApiError } from '../api/errors';
+import { useApiMutation } from '../api/hooks';
+import { useRuntime } from '../contexts/RuntimeContext';
+import { feelFailure, feelSuccess } from '../utils/haptics';
+
+type CommandRoute = Extract<keyof typeof matchesApi, `POST /matches/:id/${string}`>;
+type BodyOf<R extends CommandRoute> = Input<R> extends { body: infer Body } ? [body: Body] : [];
+
+export interface MatchCommand<R extends CommandRoute> {
+  send: (...body: BodyOf<R>) => void;
+  busy: boolean;
+  /** For `ErrorNotice`. */
+  failure: { error: ApiError | null; onRetry: () => void };
+  reset: () => void;
+}
+
+function remember(cache: QueryClient, match: Match): void {
+  cache.setQueryData(['GET /matches/:id', { params: { id: match.id } }], match);
+  cache.setQueriesData<InfiniteData<Page<Match>>>(
+    { queryKey: ['GET /matches', {}, 'pages'] },
+    (list) =>
+      list && {
+        ...list,
+        pages: list.pages.map((page) => ({
+          ...page,
+          items: page.items.map((item) => (item.id === match.id ? match : item)),
+        })),
+      },
+  );
+}
+
+export function useMatchCommand<R extends CommandRoute>(
+  route: R,
+  { id }: Match,
+  onDone?: () => void,
+): MatchCommand<R> {
+  const { cache } = useRuntime();
+  const { mutate, variables, isPending, error, reset } = useApiMutation(route, {
+    changes: ['matches', 'wallet', 'chats'],
+    onSuccess(match) {
+      feelSuccess();
+      onDone?.();
+      remember(cache, match as Match);
+    },
+    onError: feelFailure,
+  });
+
+  return {
+    send: (...[body]) => mutate({ params: { id }, body } as Input<R>),
+    busy: isPending,
+    failure: { error, onRetry: () => variables && mutate(variables) },
+    reset,
+  };
+}
