@@ -1,4 +1,13 @@
-/** Background work about money. */
+/** Calls to the payment provider, and the sweep that leaves none unresolved. */
+import { moveMoney, nextMoneyDue, sweepMoney } from '../services/money/move';
+import { rereadMoney } from '../services/money/webhooks';
 import type { Work } from './work';
 
-export const moneyWork: Work = {};
+export const moneyWork: Work = {
+  tasks: {
+    moveMoney: (ctx, { matchId }: { matchId: string }) => moveMoney(ctx, matchId),
+    rereadMoney,
+    forgetPaymentMethod: (ctx, { id }: { id: string }) => ctx.ports.payments.forget(id),
+  },
+  duties: { money: { nextDue: nextMoneyDue, run: sweepMoney } },
+};

@@ -61,7 +61,7 @@ export const MONEY_PUSHES: MoneyPush[] = [
     }),
     fr: ({ amount }) => ({
       title: `${amount} vous attendent`,
-      body: 'Configurez vos versements dans votre portefeuille pour les recevoir.',
+      body: 'Configurez vos versements dans l’onglet Solde pour les recevoir.',
     }),
   },
   {

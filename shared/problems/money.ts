@@ -20,7 +20,7 @@ export const moneyProblems = {
   payment_unsettled: {
     status: 409,
     en: 'A payment for an earlier match was refused. Settle it from your Wallet first.',
-    fr: 'Le paiement d’un match précédent a été refusé. Réglez-le d’abord depuis votre portefeuille.',
+    fr: 'Le paiement d’un match précédent a été refusé. Réglez-le d’abord depuis l’onglet Solde.',
   },
   too_many_card_tries: {
     status: 429,

@@ -1,8 +1,53 @@
-/** Stand-ins for money. */
+/** The real payment adapter, wired to the stand-in switch. */
 import { Router } from 'express';
+import { createHyperswitch } from '../../../server/adapters/hyperswitch';
 import type { MoneyPorts } from '../../../server/ports/money';
 import type { StandIn, Surroundings } from '../standIn';
+import { list } from './books';
+import { pageRoutes } from './pages';
+import { serveSwitch, type RunningSwitch } from './serve';
+import { catchUp, SWITCH_KEYS, type Switch } from './switch';
 
-export async function startMoneyStandIns(_around: Surroundings): Promise<StandIn<MoneyPorts>> {
-  return { ports: {}, routes: Router(), stop: async () => undefined };
+export interface MoneyStandIns extends StandIn<MoneyPorts> {
+  switch: RunningSwitch;
+}
+
+async function rowsOf({ db }: Switch, kind: 'payment' | 'payout' | 'refund'): Promise<object[]> {
+  return (await list(db, kind)).map(({ status, details }) => ({
+    matchId: details.metadata?.match_id,
+    amountCents: details.amount,
+    status,
+  }));
+}
+
+export async function startMoneyStandIns({
+  db,
+  clock,
+  config,
+}: Surroundings): Promise<MoneyStandIns> {
+  const running = await serveSwitch({
+    db,
+    clock,
+    webhookUrl: `${config.publicUrl}/payments/webhook`,
+    // The switch's port changes at each start. On the server's, a page left open still works.
+    pagesUrl: `${config.publicUrl}/dev/switch`,
+  });
+
+  const routes = Router()
+    .use('/switch', pageRoutes(running))
+    .get('/payments', async (_request, response) => {
+      await catchUp(running);
+      response.json({
+        payments: await rowsOf(running, 'payment'),
+        payouts: await rowsOf(running, 'payout'),
+        refunds: await rowsOf(running, 'refund'),
+      });
+    });
+
+  return {
+    switch: running,
+    ports: { payments: createHyperswitch({ url: running.url, ...SWITCH_KEYS }) },
+    routes,
+    stop: () => running.stop(),
+  };
 }

@@ -47,8 +47,8 @@ export async function setHoldTerm(
 export function findHold(
   db: Db,
   id: string,
-): Promise<{ matchId: string; status: HoldStatus; returnUrl: string | null } | undefined> {
-  return db.maybe(sql`select match_id, status, return_url from holds where id = ${id}`);
+): Promise<{ matchId: string; returnUrl: string | null } | undefined> {
+  return db.maybe(sql`select match_id, return_url from holds where id = ${id}`);
 }
 
 /** An expression: the provider's id for the latest payment that was held for a match. */

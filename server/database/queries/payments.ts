@@ -1,6 +1,7 @@
 /** Each paid match's money: the facts, and where it stands. */
 import type { Held } from '@tamis/shared/api/endpoint';
 import type { AttentionReason, moneyAttention } from '@tamis/shared/api/money';
+import type { Locale } from '@tamis/shared/constants/locales';
 import sql from 'sql-template-tag';
 import type { MoneyFacts, Stages } from '../../rules/money/facts';
 import { PAGE_SIZE } from '../../rules/paging';
@@ -133,4 +134,9 @@ export async function readNames(db: Db, userIds: string[]): Promise<Map<string, 
   const rows = await db.many<{ id: string; displayName: string | null }>(sql`
     select id, display_name from users where id = any(${userIds})`);
   return new Map(rows.map(({ id, displayName }) => [id, displayName]));
+}
+
+export async function readLocale(db: Db, userId: string): Promise<Locale> {
+  return (await db.one<{ locale: Locale }>(sql`select locale from users where id = ${userId}`))
+    .locale;
 }

@@ -10,7 +10,7 @@ import { insertHolds, listHolds } from '../../database/queries/holds';
 import { listTransfers } from '../../database/queries/ledger';
 import { dismissFailures, listOperations } from '../../database/queries/moneyOperations';
 import { listAttention, readMoneyFacts, setPayoutHeld } from '../../database/queries/payments';
-import { isOpen } from '../../rules/money/facts';
+import { isOpen, unresolved } from '../../rules/money/facts';
 import { readCursor, toPage } from '../../rules/paging';
 import type { Context } from '../context';
 import { planMoney, queueMoney, updateBooks } from './plan';
@@ -27,12 +27,18 @@ export async function releasePayout(ctx: Context, tx: Db, matchId: string): Prom
   await planMoney(ctx, tx, [matchId]);
 }
 
-/** Sends a failed payout or refund anew, tries the saved card for a refused charge, or asks again. */
-export async function retryMoney(ctx: Context, tx: Db, matchId: string): Promise<void> {
+/**
+ * Sends a failed payout or refund anew, tries the saved card for a refused charge, or asks again
+ * about what is unresolved. Gives false when there is nothing of the kind.
+ */
+export async function retryMoney(ctx: Context, tx: Db, matchId: string): Promise<boolean> {
   const [facts] = await readMoneyFacts(tx, [matchId]);
-  if (!facts) return;
+  if (!facts) return false;
   const unsettled = facts.chargeStage === 'card_refused' && !facts.holds.some(isOpen);
   const card = unsettled && (await findSavedCard(tx, facts.payerId));
+  const failed = facts.payoutStage === 'bank_refused' || facts.refundStage === 'refund_delayed';
+  if (!card && !failed && !unresolved(facts)) return false;
+
   if (card) {
     const hold = { id: randomUUID(), matchId, source: 'renewal', cardId: card.id } as const;
     await insertHolds(tx, [hold], ctx.clock.now());
@@ -40,6 +46,7 @@ export async function retryMoney(ctx: Context, tx: Db, matchId: string): Promise
   await dismissFailures(tx, [matchId], ['payout', 'refund']);
   await updateBooks(ctx, tx, [matchId]);
   await queueMoney(tx, [matchId]);
+  return true;
 }
 
 export async function listMoneyNeedingAttention(
