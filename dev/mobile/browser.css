@@ -25,3 +25,8 @@
   overflow-wrap: anywhere;
   pointer-events: none;
 }
+
+/* A multiline field grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}

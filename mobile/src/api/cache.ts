@@ -22,7 +22,8 @@ const LIFETIME = 14 * DAY;
 const STORED_ANSWERS = 80;
 
 const ROUTES_BY_TOPIC: Record<Topic, RegExp> = {
-  matches: /^GET \/matches(?!.*messages)/,
+  // A match also takes a shared time, and the place of a proposal.
+  matches: /^GET \/(matches(?!.*messages)|suggestions|players)/,
   wallet: /^GET \/wallet/,
   chats: /^GET \/chats/,
   // Whom one finds, and at what price, follows from one's own profile.
