@@ -9,6 +9,8 @@ import { DAY_MINUTES, type Slot } from './week';
 export type ProfileProblem = keyof typeof profileProblems;
 export type ChosenLevel = Pick<Level, 'sport' | 'ladderIndex'>;
 
+export const MAX_PLACE_LENGTH = 200;
+
 /** What shows as nothing or turns text around. Joiners stay: Persian and emoji need them. */
 const INVISIBLE = /[^\P{Cf}\u200c-\u200d]|[\u115f\u1160\u2800\u3164\uffa0]/gu;
 

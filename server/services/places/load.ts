@@ -1,7 +1,36 @@
-/** Fills the geocoder's tables, once. */
+/** Fills the geocoder's tables, once. Any number of processes may ask at the same time. */
+import type { Readable } from 'node:stream';
+import { MINUTE } from '@tamis/shared/constants/durations';
 import type { Database } from '../../database/connection';
-import { ping } from '../../database/queries/health';
+import {
+  analyzeGazetteer,
+  claimEmptyGazetteer,
+  insertRows,
+  type GazetteerRows,
+} from '../../database/queries/gazetteer';
+import { runApart } from '../apart';
 
-export async function loadPlaces(db: Database): Promise<void> {
-  await ping(db);
+const PRINTER = new URL('gazetteer/print.ts', import.meta.url);
+
+/** Unlike readline, this reads no further ahead than its consumer. */
+async function* linesOf(output: Readable): AsyncGenerator<string> {
+  let unfinished = '';
+  for await (const chunk of output.setEncoding('utf8')) {
+    const lines = (unfinished + String(chunk)).split('\n');
+    unfinished = lines.pop() ?? '';
+    yield* lines;
+  }
+}
+
+export function loadPlaces(db: Database): Promise<void> {
+  return db.transaction(async (tx) => {
+    if (!(await claimEmptyGazetteer(tx))) return;
+    const { output, succeeded } = runApart(PRINTER, [], 10 * MINUTE);
+    for await (const line of linesOf(output)) {
+      const [table, rows] = line.split('\t') as [keyof GazetteerRows, string];
+      await insertRows(tx, table, rows);
+    }
+    if (!(await succeeded)) throw new Error('The place data could not be read.');
+    await analyzeGazetteer(tx);
+  });
 }
