@@ -14,7 +14,12 @@ export interface Call<E extends Endpoint> {
   operator: E['access'] extends 'operator' ? Operator : undefined;
   params: Part<E, 'params'>;
   query: Part<E, 'query'>;
-  body: E extends { encoding: 'photo' | 'raw' } ? Buffer : Part<E, 'body'>;
+  /** A photo comes as the path of a temporary file. */
+  body: E extends { encoding: 'photo' }
+    ? string
+    : E extends { encoding: 'raw' }
+      ? Buffer
+      : Part<E, 'body'>;
   request: Pick<Request, 'ip' | 'get'>;
 }
 

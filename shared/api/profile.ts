@@ -2,8 +2,28 @@
 import { z } from 'zod';
 import { RADIUS_KM } from '../constants/limits';
 import { LOCALES } from '../constants/locales';
+import {
+  levelsProblem,
+  MAX_PLACE_LENGTH,
+  nameProblem,
+  slotsProblem,
+  tidyName,
+  type ProfileProblem,
+} from '../utils/profile';
 import type { Endpoints, Held, Wire } from './endpoint';
-import { id, instant, level, page, point, slot, sport, storable } from './fields';
+import {
+  id,
+  idParams,
+  instant,
+  level,
+  page,
+  point,
+  refusing,
+  slot,
+  sport,
+  storable,
+  text,
+} from './fields';
 
 export const me = z.object({
   id,
@@ -27,33 +47,48 @@ export const me = z.object({
 export type Me = Wire<typeof me>;
 export type HeldMe = Held<typeof me>;
 
+/** A refinement from a rule that the forms apply too. */
+function obeying<Value>(rule: (value: Value) => ProfileProblem | undefined) {
+  return (value: Value, check: z.RefinementCtx<Value>): void => {
+    const problem = rule(value);
+    if (problem) check.addIssue({ code: 'custom', ...refusing(problem) });
+  };
+}
+
+const profileEdit = z
+  .object({
+    displayName: storable.overwrite(tidyName).superRefine(obeying(nameProblem)),
+    home: point.extend({ districtLabel: text(MAX_PLACE_LENGTH).optional() }),
+    radiusKm: z.int().min(RADIUS_KM.min).max(RADIUS_KM.max),
+    /** Also confirms being 18 or older. */
+    acceptTerms: z.boolean().refine(Boolean, refusing('terms_required')),
+    locale: z.enum(LOCALES),
+    paused: z.boolean(),
+  })
+  .partial();
+export type ProfileEdit = Held<typeof profileEdit>;
+
+const chosenLevels = z.array(z.object({ sport, ladderIndex: z.int() }));
+const weeklySlots = z.array(slot.extend({ weekday: z.int().min(0).max(6) }));
+
 export const profileApi = {
   'GET /me': { summary: 'The signed-in user', access: 'account', response: me },
   'PATCH /me': {
-    summary: 'Changes the given fields of the profile',
+    summary: 'Changes the given fields of the profile. A home is moved to a grid of about 1 km',
     access: 'member',
-    body: z
-      .object({
-        displayName: storable,
-        home: point.extend({ districtLabel: storable.optional() }),
-        radiusKm: z.int().min(RADIUS_KM.min).max(RADIUS_KM.max),
-        acceptTerms: z.literal(true),
-        locale: z.enum(LOCALES),
-        paused: z.boolean(),
-      })
-      .partial(),
+    body: profileEdit,
     response: me,
   },
   'PUT /me/levels': {
     summary: 'Replaces the sports played and their levels',
     access: 'member',
-    body: z.object({ levels: z.array(z.object({ sport, ladderIndex: z.int() })) }),
+    body: z.object({ levels: chosenLevels.superRefine(obeying(levelsProblem)) }),
     response: me,
   },
   'PUT /me/slots': {
     summary: 'Replaces the weekly availability',
     access: 'member',
-    body: z.object({ slots: z.array(slot) }),
+    body: z.object({ slots: weeklySlots.superRefine(obeying(slotsProblem)) }),
     response: me,
   },
   'POST /me/photo': {
@@ -61,6 +96,13 @@ export const profileApi = {
     access: 'member',
     encoding: 'photo',
     response: me,
+  },
+  'DELETE /me/photo': { summary: 'Removes the profile photo', access: 'member', response: me },
+  'GET /photos/:id': {
+    summary: 'A profile photo, at the address that `photoUrl` gives',
+    access: 'public',
+    params: idParams,
+    document: 'image/jpeg',
   },
   'GET /ladders': {
     summary: 'The ranking ladder of each sport, weakest first',

@@ -1,5 +1,5 @@
 /** Refusals of a name, a level, a week or a photo. */
-import { MAX_SLOTS, NAME_LENGTH, RADIUS_KM } from '../constants/limits';
+import { MAX_SLOTS, NAME_LENGTH } from '../constants/limits';
 import type { Problems } from './problem';
 
 export const profileProblems = {
@@ -27,11 +27,6 @@ export const profileProblems = {
     status: 400,
     en: 'To use Tamis you must be 18 or older and accept the terms.',
     fr: 'Pour utiliser Tamis, il faut avoir 18 ans ou plus et accepter les conditions.',
-  },
-  radius_out_of_range: {
-    status: 400,
-    en: `Choose a radius from ${RADIUS_KM.min} to ${RADIUS_KM.max} km.`,
-    fr: `Choisissez un rayon de ${RADIUS_KM.min} à ${RADIUS_KM.max} km.`,
   },
   no_sport: {
     status: 400,
@@ -83,14 +78,19 @@ export const profileProblems = {
     en: 'This file is damaged or is not a photo. Choose a JPEG, PNG or WebP image.',
     fr: 'Ce fichier est abîmé ou n’est pas une photo. Choisissez une image JPEG, PNG ou WebP.',
   },
-  photo_format: {
+  photo_heic: {
     status: 415,
-    en: '{format} images cannot be used. Choose a JPEG, PNG or WebP image.',
-    fr: 'Les images {format} ne sont pas acceptées. Choisissez une image JPEG, PNG ou WebP.',
+    en: 'This photo is in HEIC format, which cannot be read. Save it as a JPEG first.',
+    fr: 'Cette photo est au format HEIC, qui n’est pas lu. Enregistrez-la d’abord en JPEG.',
   },
   photo_too_many_pixels: {
     status: 413,
     en: 'This photo has more than {max} megapixels. Choose a smaller one.',
     fr: 'Cette photo dépasse {max} mégapixels. Choisissez-en une plus petite.',
+  },
+  photos_busy: {
+    status: 429,
+    en: 'Too many photos are being sent right now. Try again in a moment.',
+    fr: 'Trop de photos sont en cours d’envoi. Réessayez dans un instant.',
   },
 } satisfies Problems;

@@ -1,6 +1,7 @@
 /** Levels move money, so once a player is onboarded every change of one is on record. */
+import type { Page } from '@tamis/shared/api/fields';
 import type { HeldMe } from '@tamis/shared/api/profile';
-import type { Sport } from '@tamis/shared/constants/sports';
+import { LADDERS, SPORTS, type Sport } from '@tamis/shared/constants/sports';
 import { isOnLadder } from '@tamis/shared/utils/profile';
 import { levelAt } from '@tamis/shared/utils/sports';
 import type { Db } from '../../database/connection';
@@ -16,6 +17,10 @@ import { lockUsers } from '../../database/queries/pairs';
 import { Refusal } from '../../rules/refusal';
 import type { Context } from '../context';
 import { announceEdit, editProfile } from './me';
+
+export function listLadders(): Page<{ sport: Sport; labels: string[] }> {
+  return { items: SPORTS.map((sport) => ({ sport, labels: LADDERS[sport] })), nextCursor: null };
+}
 
 export function replaceLevels(ctx: Context, userId: string, levels: LevelRow[]): Promise<HeldMe> {
   const sports = levels.map(({ sport }) => sport);
