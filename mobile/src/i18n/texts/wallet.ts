@@ -1,7 +1,115 @@
-/** Words for wallet. */
+/** Words for the Wallet. */
 
-const en = {};
+const en = {
+  earned: 'Earned on Tamis',
+  paid: 'Paid',
+  pending: 'Pending',
+  payouts: {
+    none: 'Payouts are not set up. Add a bank account to receive your rewards.',
+    pending: 'Payout set-up is not finished. Add a bank account to receive your rewards.',
+    enabled: 'Payouts enabled',
+    account: 'To the account ending in {{last4}}',
+    setUp: 'Set up payouts',
+    change: 'Change',
+    changeAccount: 'Change bank account',
+    refused: 'A payout did not go through',
+    refusedHelp: 'Your money is safe. Enter your bank details again and we will send it anew.',
+  },
+  unsettled: {
+    title: 'A payment was refused',
+    help: 'Settle it to play paid matches again.',
+    action: 'Settle now',
+  },
+  chart: { title: 'By month', bar: '{{month}}: {{amount}}' },
+  statement: {
+    open: 'Statement',
+    title: 'Yearly statement',
+    help: 'Every payment, payout and refund of a year, as a CSV file for a spreadsheet.',
+    year: '{{year}} statement',
+  },
+  history: 'Transactions',
+  empty: 'No transactions yet',
+  emptyHelp: 'Rewards that you earn as a Slicer, and pay as a Challenger, show up here.',
+  findPartner: 'Find a partner',
+  types: { charge: 'Payment', payout: 'Payout', refund: 'Refund', commission: 'Commission' },
+  stages: {
+    held: 'Held until the match is played',
+    card_needed: 'Waiting for a new card',
+    charging: 'Waiting for your bank',
+    charged: 'Charged',
+    card_refused: 'Refused, to be settled',
+    released: 'Released, never charged',
+    awaiting_charge: 'Waiting for your partner’s payment',
+    under_review: 'Being checked by Tamis',
+    awaiting_account: 'Waiting for payout set-up',
+    sending: 'On its way to your bank',
+    bank_refused: 'Waiting for new bank details',
+    paid: 'Sent to your bank',
+    withdrawn: 'Cancelled, match refunded',
+    kept: 'Already taken from the reward',
+    refunding: 'On its way to your card',
+    refund_delayed: 'Delayed, Tamis is on it',
+    refunded: 'Returned to your card',
+  },
+};
 
-const fr: typeof en = {};
+const fr: typeof en = {
+  earned: 'Gagné sur Tamis',
+  paid: 'Versé',
+  pending: 'En attente',
+  payouts: {
+    none: 'Versements non configurés. Ajoutez un compte bancaire pour recevoir vos récompenses.',
+    pending: 'Configuration inachevée. Ajoutez un compte bancaire pour recevoir vos récompenses.',
+    enabled: 'Versements activés',
+    account: 'Sur le compte finissant par {{last4}}',
+    setUp: 'Configurer les versements',
+    change: 'Modifier',
+    changeAccount: 'Modifier le compte bancaire',
+    refused: 'Un versement n’a pas abouti',
+    refusedHelp:
+      'Cette somme vous reste due. Saisissez à nouveau vos coordonnées bancaires et nous la renverrons.',
+  },
+  unsettled: {
+    title: 'Un paiement a été refusé',
+    help: 'Réglez-le pour rejouer des matchs payants.',
+    action: 'Régler maintenant',
+  },
+  chart: { title: 'Par mois', bar: '{{month}}\u00a0: {{amount}}' },
+  statement: {
+    open: 'Relevé',
+    title: 'Relevé annuel',
+    help: 'Tous les paiements, versements et remboursements d’une année, dans un fichier CSV pour tableur.',
+    year: 'Relevé {{year}}',
+  },
+  history: 'Opérations',
+  empty: 'Aucune opération',
+  emptyHelp: 'Les récompenses reçues comme Slicer, et payées comme Challenger, s’affichent ici.',
+  findPartner: 'Trouver un partenaire',
+  types: {
+    charge: 'Paiement',
+    payout: 'Versement',
+    refund: 'Remboursement',
+    commission: 'Commission',
+  },
+  stages: {
+    held: 'Réservé jusqu’à la fin du match',
+    card_needed: 'En attente d’une nouvelle carte',
+    charging: 'En attente de votre banque',
+    charged: 'Débité',
+    card_refused: 'Refusé, à régler',
+    released: 'Libéré, jamais débité',
+    awaiting_charge: 'En attente du paiement de votre partenaire',
+    under_review: 'En cours de vérification par Tamis',
+    awaiting_account: 'En attente d’un compte bancaire',
+    sending: 'En route vers votre banque',
+    bank_refused: 'En attente de nouvelles coordonnées',
+    paid: 'Envoyé à votre banque',
+    withdrawn: 'Annulé, match remboursé',
+    kept: 'Déjà déduite de la récompense',
+    refunding: 'En route vers votre carte',
+    refund_delayed: 'Retardé, Tamis s’en occupe',
+    refunded: 'Recrédité sur votre carte',
+  },
+};
 
 export const wallet = { en, fr };

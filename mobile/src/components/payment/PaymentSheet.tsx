@@ -1,0 +1,106 @@
+/** Asks the Challenger for a card: to send, to accept, to replace a hold or to settle a charge. */
+import type { Match } from '@tamis/shared/api/matches';
+import { formatPrice } from '@tamis/shared/utils/money';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useApiQuery } from '../../api/hooks';
+import { useCardPayment, type CardChoice } from '../../hooks/useCardPayment';
+import { useLocale } from '../../hooks/useReader';
+import { Button, ChoiceRow, ErrorNotice, Notice, RowGroup, Sheet, Text } from '../ui';
+import { cardName } from './cardName';
+import { HoldSteps } from './HoldSteps';
+import { PaymentSummary } from './PaymentSummary';
+
+interface Props {
+  match: Match;
+  visible: boolean;
+  onClose: () => void;
+  onAuthorized: () => void;
+}
+
+function purposeOf({ funding }: Match): 'hold' | 'renew' | 'settle' {
+  if (funding === 'capture_refused' || funding === 'captured') return 'settle';
+  return funding === 'renewal_refused' || funding === 'lapsed' ? 'renew' : 'hold';
+}
+
+function MatchPayment({ match, visible, onClose, onAuthorized }: Props): ReactNode {
+  const { t } = useTranslation('payment');
+  const amount = formatPrice(match.priceCents, useLocale());
+  const saved = useApiQuery('GET /me/card', {}, { enabled: visible });
+  const [preferred, prefer] = useState<CardChoice>('saved');
+  const { progress, busy, error, go } = useCardPayment(match.id, {
+    active: visible,
+    onAuthorized,
+    onDeclined: () => prefer('new'),
+  });
+
+  const purpose = purposeOf(match);
+  const savedCard = saved.data?.card;
+  const card = savedCard ? preferred : 'new';
+
+  const footer = (
+    <>
+      <ErrorNotice error={error} />
+      {progress.status === 'pending' && !error && <Notice icon="time" text={t('waiting')} />}
+      {progress.status === 'requires_action' && !busy && (
+        <Notice
+          tone="warning"
+          text={t('unfinished')}
+          action={{
+            label: t('resume'),
+            variant: 'soft',
+            writes: true,
+            onPress: () => go({ url: progress.url }),
+          }}
+        />
+      )}
+      <Button
+        writes
+        icon="lock-closed"
+        label={
+          card === 'new' ? t('enterCard') : t(purpose === 'settle' ? 'pay' : 'hold', { amount })
+        }
+        busy={busy || saved.isLoading}
+        onPress={() => go({ card })}
+      />
+      {card === 'new' && (
+        <Text variant="caption" color="muted" center>
+          {t('willBeSaved')}
+        </Text>
+      )}
+    </>
+  );
+
+  return (
+    <Sheet visible={visible} title={t(`title.${purpose}`)} onClose={onClose} footer={footer}>
+      <PaymentSummary match={match} />
+      {purpose === 'hold' ? (
+        <HoldSteps amount={amount} />
+      ) : (
+        <Text color="second">{t(`why.${purpose}`)}</Text>
+      )}
+      {savedCard && (
+        <View role="radiogroup" aria-label={t('choose')}>
+          <RowGroup>
+            {(['saved', 'new'] as const).map((choice) => (
+              <ChoiceRow
+                key={choice}
+                icon={choice === 'saved' ? 'card' : 'add'}
+                title={choice === 'saved' ? cardName(savedCard) : t('anotherCard')}
+                selected={card === choice}
+                disabled={busy}
+                onPress={() => prefer(choice)}
+              />
+            ))}
+          </RowGroup>
+        </View>
+      )}
+    </Sheet>
+  );
+}
+
+/** Nothing of one match's payment carries over to another's. */
+export function PaymentSheet(props: Props): ReactNode {
+  return <MatchPayment key={props.match.id} {...props} />;
+}

@@ -1,0 +1,87 @@
+/** What the player has earned, and where it is paid. */
+import type { Wallet } from '@tamis/shared/api/money';
+import { formatAmount } from '@tamis/shared/utils/money';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useApiMutation } from '../../api/hooks';
+import { space } from '../../constants/theme';
+import { useLocale } from '../../hooks/useReader';
+import { returnUrl } from '../../utils/browserStep';
+import { visitPage } from '../../utils/visitPage';
+import { Button, Column, ErrorNotice, Hero, InfoRow, Notice, Row, RowGroup, Text } from '../ui';
+
+export function Balance({ wallet }: { wallet: Wallet }): ReactNode {
+  const { t } = useTranslation('wallet');
+  const locale = useLocale();
+  const link = useApiMutation('POST /wallet/payout-link', {
+    changes: ['wallet'],
+    onSuccess: ({ url }) => visitPage(url),
+  });
+  const setUp = {
+    writes: true,
+    busy: link.isPending,
+    onPress: () => link.mutate({ body: { returnUrl: returnUrl() } }),
+  };
+  const { payoutStatus } = wallet;
+
+  return (
+    <>
+      <Hero eyebrow={t('earned')}>
+        <Row wrap align="flex-end" style={styles.figures}>
+          <Column accessible gap="none">
+            <Text variant="display" color="ball">
+              {formatAmount(wallet.paidCents, locale)}
+            </Text>
+            <Text color="onBar">{t('paid')}</Text>
+          </Column>
+          <Column accessible gap="xs">
+            <Text variant="title" color="white">
+              {formatAmount(wallet.pendingCents, locale)}
+            </Text>
+            <Text color="onBar">{t('pending')}</Text>
+          </Column>
+        </Row>
+        {payoutStatus !== 'enabled' && (
+          <Column style={styles.setUp}>
+            <Button {...setUp} variant="mint" label={t('payouts.setUp')} />
+            <Text variant="caption" color="onBar" center>
+              {t(`payouts.${payoutStatus}`)}
+            </Text>
+          </Column>
+        )}
+      </Hero>
+      <ErrorNotice error={link.error} />
+      {wallet.payoutRefused && (
+        <Notice
+          tone="warning"
+          icon="alert-circle"
+          title={t('payouts.refused')}
+          text={t('payouts.refusedHelp')}
+          action={{ ...setUp, label: t('payouts.changeAccount') }}
+        />
+      )}
+      {payoutStatus === 'enabled' && !wallet.payoutRefused && (
+        <RowGroup>
+          <InfoRow
+            title={t('payouts.enabled')}
+            help={t('payouts.account', { last4: wallet.accountLast4 })}
+          >
+            <Button
+              {...setUp}
+              small
+              variant="soft"
+              label={t('payouts.change')}
+              spokenLabel={t('payouts.changeAccount')}
+            />
+          </InfoRow>
+        </RowGroup>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { columnGap: space.xl },
+  setUp: { marginTop: space.sm },
+});
