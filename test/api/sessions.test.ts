@@ -1,10 +1,9 @@
-import { once } from 'node:events';
 import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
-import { WebSocket } from 'ws';
 import { createClient } from '../support/client';
 import { fileWorld } from '../support/fileWorld';
 import { newEmail, signIn, takeBrowserStep } from '../support/signIn';
+import { openSocket } from '../support/socket';
 
 const world = fileWorld();
 
@@ -83,18 +82,15 @@ test('neither kind of token stands for the other, and a made-up one is 401', asy
 test('signing out ends one sign-in and closes its socket, and is harmless twice', async () => {
   const phone = await signIn(world, (await world.player()).email);
   const tablet = await signIn(world, phone.email);
-  const sockets = [phone, tablet].map(
-    ({ token }) => new WebSocket(`${world.url}/ws?token=${token}`),
-  );
-  await Promise.all(sockets.map((socket) => once(socket, 'open')));
+  const [ofPhone, ofTablet] = [await openSocket(world, phone), await openSocket(world, tablet)];
 
-  await Promise.all([once(sockets[0], 'close'), signOut(phone)]);
+  await Promise.all([ofPhone.closed, signOut(phone)]);
   await signOut(phone);
   expect(await opens(phone.token)).toBe(false);
   expect((await refresh(phone)).status).toBe(401);
   expect(await opens(tablet.token)).toBe(true);
-  expect(sockets[1].readyState).toBe(WebSocket.OPEN);
-  sockets[1].close();
+  expect(ofTablet.raw.readyState).toBe(ofTablet.raw.OPEN);
+  await ofTablet.close();
 });
 
 test('what has expired is cleared within the hour', async () => {

@@ -1,13 +1,16 @@
 /** Welcome. */
 import type { ReactNode } from 'react';
-import { Screen, Skeleton } from '../../src/components/ui';
+import { Brand } from '../../src/components/signIn/Brand';
+import { LegalLinks } from '../../src/components/signIn/LegalLinks';
+import { SignInForm } from '../../src/components/signIn/SignInForm';
+import { WelcomeFrame } from '../../src/components/signIn/WelcomeFrame';
 
 export { ErrorBoundary } from '../../src/components/shell/ErrorBoundary';
 
 export default function WelcomeScreen(): ReactNode {
   return (
-    <Screen title="Welcome">
-      <Skeleton />
-    </Screen>
+    <WelcomeFrame above={<Brand />} below={<LegalLinks />}>
+      <SignInForm />
+    </WelcomeFrame>
   );
 }
