@@ -12,6 +12,11 @@ export const chatProblems = {
     en: 'This chat was not found.',
     fr: 'Cette conversation est introuvable.',
   },
+  player_on_break: {
+    status: 409,
+    en: 'This player is taking a break from new chats.',
+    fr: 'Ce profil est en pause et ne reçoit pas de nouvelle conversation.',
+  },
   awaiting_reply: {
     status: 429,
     en: 'You have sent {max} messages. Wait for a reply, or send a challenge.',

@@ -58,3 +58,12 @@ export async function openSocket({ url }, { token, locale = 'en' }, options) {
     },
   };
 }
+
+/** Alice and Bruno in an introduction, with sockets `a` and `b`. Bruno's may be on another server. */
+export async function chatting(world, brunoSketch, brunoServer = world) {
+  const alice = await world.player({ displayName: 'Alice' });
+  const bruno = await world.player({ displayName: 'Bruno', ...brunoSketch });
+  const { matchId } = await alice.post(`/players/${bruno.id}/chat`);
+  const [a, b] = await Promise.all([openSocket(world, alice), openSocket(brunoServer, bruno)]);
+  return { alice, bruno, a, b, matchId };
+}

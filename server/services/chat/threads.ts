@@ -26,7 +26,7 @@ export async function openChat(
 
     if (!known) throw new Refusal('player_not_found');
     if (known.matchId) return { matchId: known.matchId };
-    if (known.paused) throw new Refusal('player_paused');
+    if (known.paused) throw new Refusal('player_on_break');
     if (known.introductionsOpened >= INTRODUCTIONS_A_DAY)
       throw new Refusal('too_many_introductions', { max: INTRODUCTIONS_A_DAY });
     return { matchId: await insertIntroduction(tx, userId, playerId, now) };
