@@ -9,6 +9,7 @@ import { Screen, Unloaded } from '../src/components/ui';
 import { MeContext } from '../src/contexts/MeContext';
 import { useRuntime } from '../src/contexts/RuntimeContext';
 import { useAppFonts } from '../src/hooks/useAppFonts';
+import { useDeferredLink } from '../src/hooks/useDeferredLink';
 import { useLocaleSync } from '../src/hooks/useLocaleSync';
 import { useStore } from '../src/hooks/useStore';
 
@@ -27,13 +28,15 @@ export default function RootLayout(): ReactNode {
   const signedIn = useStore(useRuntime().session.tokens) !== null;
   const user = useApiQuery('GET /me', {}, { enabled: signedIn });
   const me = signedIn ? user.data : undefined;
+  const loading = signedIn && !me;
   useLocaleSync(me);
+  useDeferredLink(loading ? 'unknown' : openPart(me) === '(player)' ? 'open' : 'closed');
   if (!fontsReady) return null;
 
   return (
     <MeContext value={me}>
       <StatusBar style="light" />
-      {signedIn && !me ? (
+      {loading ? (
         <Screen title="Tamis">
           <Unloaded query={user} />
         </Screen>

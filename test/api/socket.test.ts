@@ -125,9 +125,7 @@ describe('two servers on one database', () => {
 
   it('show both players one order, with each sender’s own order kept', async () => {
     const { alice, a, b, matchId } = await acquainted(twin);
-    await Promise.all(
-      times(100, (n) => [a.say(matchId, `a${n}`), b.say(matchId, `b${n}`)]).flat(),
-    );
+    await Promise.all(times(100, (n) => [a.say(matchId, `a${n}`), b.say(matchId, `b${n}`)]).flat());
     await Promise.all([a, b].map((socket) => expect.poll(() => heard(socket).length).toBe(202)));
 
     expect(heard(a).map(({ seq }) => seq)).toEqual(times(202, (n) => n));

@@ -1,4 +1,5 @@
 /** Pushes, as the app needs them from the device. */
+import type { PushToken } from '@tamis/shared/api/push';
 import type { PushTarget } from '@tamis/shared/constants/notifications';
 
 export interface ReceivedPush {
@@ -8,7 +9,11 @@ export interface ReceivedPush {
 
 export interface PushService {
   /** Asks for permission if need be. Gives null when it is refused. */
-  register(): Promise<{ token: string; platform: 'ios' | 'android' } | null>;
+  register(): Promise<PushToken | null>;
+  /** Gives the token up, and clears the pushes on show. */
+  unregister(): Promise<void>;
   /** Also reports the tap that launched the app. Gives a function that stops listening. */
   onReceive(listener: (push: ReceivedPush) => void): () => void;
+  /** Clears a chat's pushes, and shows no more of them until the function given is called. */
+  hush(chatIds: readonly string[]): () => void;
 }

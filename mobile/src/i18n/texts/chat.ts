@@ -1,7 +1,75 @@
-/** Words for chat. */
+/** Words for the inbox and the chat. */
 
-const en = {};
+const en = {
+  inbox: {
+    title: 'Chats',
+    empty: 'No chats yet',
+    emptyHelp: 'Say hello from a player’s profile, or send a challenge. Every match has its chat.',
+    findPlayers: 'Find a partner',
+    mine: 'You: {{body}}',
+    waiting: 'Waiting to send: {{body}}',
+    failed: 'Not sent: {{body}}',
+    unread_one: '{{count}} unread',
+    unread_other: '{{count}} unread',
+  },
+  title: 'Chat',
+  viewProfile: 'View profile',
+  noMatch: 'No match planned',
+  noMatchHelp: 'Found a time that suits you both?',
+  challenge: 'Challenge',
+  sayHello: 'Say hello to {{name}}',
+  staySafe: 'Meet at a club or a public court, and keep payments in Tamis.',
+  loadingEarlier: 'Loading earlier messages',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  you: 'You',
+  message: 'Message',
+  placeholder: 'Write a message',
+  send: 'Send',
+  sending: 'Sending',
+  queued: 'Queued',
+  notSent: 'Not sent',
+  sendAgain: 'Send again',
+  discard: 'Delete',
+  tooLong: 'A message holds {{max}} characters. Remove {{excess}}.',
+  closed: 'You can no longer message this player.',
+  deleted: 'This player has deleted their account.',
+};
 
-const fr: typeof en = {};
+const fr: typeof en = {
+  inbox: {
+    title: 'Messages',
+    empty: 'Aucune conversation',
+    emptyHelp: 'Dites bonjour depuis un profil ou lancez un défi. Chaque match a sa conversation.',
+    findPlayers: 'Trouver un partenaire',
+    mine: 'Vous : {{body}}',
+    waiting: 'En attente d’envoi : {{body}}',
+    failed: 'Non envoyé : {{body}}',
+    unread_one: '{{count}} non lu',
+    unread_other: '{{count}} non lus',
+  },
+  title: 'Conversation',
+  viewProfile: 'Voir le profil',
+  noMatch: 'Aucun match prévu',
+  noMatchHelp: 'D’accord sur un créneau ?',
+  challenge: 'Défier',
+  sayHello: 'Dites bonjour à {{name}}',
+  staySafe: 'Retrouvez-vous dans un club ou sur un terrain public, et ne payez que dans Tamis.',
+  loadingEarlier: 'Chargement des messages précédents',
+  today: 'Aujourd’hui',
+  yesterday: 'Hier',
+  you: 'Vous',
+  message: 'Message',
+  placeholder: 'Écrivez un message',
+  send: 'Envoyer',
+  sending: 'Envoi',
+  queued: 'En attente',
+  notSent: 'Non envoyé',
+  sendAgain: 'Renvoyer',
+  discard: 'Supprimer',
+  tooLong: 'Un message est limité à {{max}} caractères. Retirez-en {{excess}}.',
+  closed: 'Vous ne pouvez plus écrire à cette personne.',
+  deleted: 'Cette personne a supprimé son compte.',
+};
 
 export const chat = { en, fr };
