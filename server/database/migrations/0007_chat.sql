@@ -16,12 +16,15 @@ create table thread_members (
   -- Both count texts only.
   sent integer not null default 0,
   unread integer not null default 0,
+  -- The two indexed columns seldom change during a conversation, which keeps its writes cheap.
+  has_unread boolean generated always as (unread > 0) stored,
+  -- The last message that moved the thread up the inbox.
   last_at timestamptz,
   primary key (thread_id, user_id)
-);
+) with (fillfactor = 80);
 create index on thread_members (user_id, last_at, thread_id) where last_at is not null;
-create index on thread_members (user_id, partner_id);
-create index on thread_members (user_id) where unread > 0;
+create index on thread_members (partner_id, user_id);
+create index on thread_members (user_id) where has_unread;
 
 create table introductions (
   thread_id uuid primary key references threads,
@@ -35,12 +38,13 @@ create unique index on introductions (least(opener_id, partner_id), greatest(ope
 create index on introductions (opener_id, opened_at);
 
 -- A text has a body until its author is deleted. An event is worded when it is read.
+-- Writers hold the thread's lock, which a foreign key would only take again for each row.
 create table messages (
-  thread_id uuid not null references threads,
+  thread_id uuid not null,
   seq integer not null,
   id uuid not null default gen_random_uuid(),
   author_id uuid,
-  client_id text,
+  client_id text collate "C",
   body text check (char_length(body) between 1 and 1000),
   event text,
   details jsonb,

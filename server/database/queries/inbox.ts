@@ -70,7 +70,7 @@ export function countUnreadThreads(
   return db.one(sql`
     select count(*) from (
       select from thread_members m
-      where m.user_id = ${userId} and m.unread > 0 and ${NOT_HIDDEN} limit ${atMost}) unread`);
+      where m.user_id = ${userId} and m.has_unread and ${NOT_HIDDEN} limit ${atMost}) unread`);
 }
 
 /** Subtracts what was just read, so a text that arrives meanwhile still counts. */

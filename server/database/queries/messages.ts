@@ -16,7 +16,10 @@ interface Entry {
 
 export type MessageRow = Entry & ({ event: null } | { event: MatchEvent; details: EventDetails });
 
-/** The threads are locked, and the rows numbered on from their last. */
+/**
+ * The threads are locked, and the rows numbered on from their last. Each `any` repeats its join,
+ * to keep the planner on the index while the tables are small.
+ */
 export async function appendMessages(tx: Db, rows: readonly MessageRow[]): Promise<void> {
   if (rows.length === 0) return;
   await tx.run(sql`
@@ -30,12 +33,19 @@ export async function appendMessages(tx: Db, rows: readonly MessageRow[]): Promi
       select thread_id, max(seq) as seq, max(sent_at) as at,
              array_agg(case when event is null then author_id end) as writers
       from added group by thread_id),
-    numbered as (update threads set last_seq = news.seq from news where id = news.thread_id)
+    numbered as (
+      update threads set last_seq = news.seq from news
+      where id = news.thread_id and id = any(array(select thread_id from news)))
     update thread_members m
-    set last_at = greatest(last_at, news.at),
+    set last_at = case
+          when m.thread_id = (
+            select thread_id from thread_members where user_id = m.user_id and last_at is not null
+            order by last_at desc, thread_id desc limit 1)
+          then m.last_at else greatest(m.last_at, news.at) end,
         sent = sent + cardinality(array_positions(writers, user_id)),
         unread = unread + cardinality(array_positions(writers, partner_id))
-    from news where m.thread_id = news.thread_id`);
+    from news
+    where m.thread_id = news.thread_id and m.thread_id = any(array(select thread_id from news))`);
 }
 
 export type TextKey = Pick<Entry, 'threadId' | 'authorId' | 'clientId'>;
