@@ -2,6 +2,7 @@
 import type { ReactNode } from 'react';
 import { ScreenStack } from '../../src/components/shell/ScreenStack';
 import { MessengerProvider } from '../../src/contexts/MessengerContext';
+import { usePurchaseRecovery } from '../../src/hooks/useBilling';
 import { useInbox } from '../../src/hooks/useChat';
 import { usePush } from '../../src/hooks/usePush';
 
@@ -10,6 +11,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 export default function PlayerLayout(): ReactNode {
   usePush();
+  usePurchaseRecovery();
   // Read ahead, so that a match's chat can be written to offline even if it was never opened.
   useInbox();
   return (

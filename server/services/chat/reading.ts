@@ -15,7 +15,7 @@ import {
 import { findMessages } from '../../database/queries/messages';
 import { signal } from '../../database/queries/signals';
 import { pageOfHistory, type Bounds } from '../../rules/history';
-import { PAGE_SIZE, readCursor, toPage } from '../../rules/paging';
+import { PAGE_SIZE, readCursor, toPage, writeCursor } from '../../rules/paging';
 import { Refusal } from '../../rules/refusal';
 import type { Caller } from '../callers';
 import type { Context } from '../context';
@@ -92,6 +92,6 @@ export async function readHistory(
   const rows = await findMessages(ctx.db, side.threadId, stretch);
   return {
     items: rows.map((row) => wordMessage(row, side, caller)),
-    nextCursor: rest && Buffer.from(JSON.stringify(rest)).toString('base64url'),
+    nextCursor: rest && writeCursor(rest),
   };
 }
