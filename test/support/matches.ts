@@ -83,3 +83,9 @@ export async function matchIn(world, state, { challenger, slicer }, body) {
   assert.equal(reached.state, state);
   return reached;
 }
+
+/** "409 fee_changed" for a `try` call that was refused, and undefined for one that succeeded. */
+export async function refusalOf(call) {
+  const { status, body } = await call;
+  return status < 400 ? undefined : `${status} ${body.code}`;
+}

@@ -82,6 +82,9 @@ export function both(result: MatchResult): Guard {
     match[`${sidesOf(match, actorId).theirs}Result`] === result;
 }
 
+export const again: Guard = ({ match, command, actorId }) =>
+  command.event === 'result' && command.result === match[`${sidesOf(match, actorId).mine}Result`];
+
 export const alone: Guard = ({ match, actorId }) =>
   match[`${sidesOf(match, actorId).theirs}Result`] === null;
 

@@ -13,6 +13,7 @@ import {
   type Deadline,
 } from './deadlines';
 import {
+  again,
   alone,
   always,
   aMove,
@@ -94,6 +95,7 @@ const TABLE = {
   // The result
   said_played: [OVER, 'result', 'player', first('played'), _, _, 'said_played'],
   said_not_played: [OVER, 'result', 'player', first('not_played'), _, _, 'said_not_played'],
+  answer_repeated: [OVER, 'result', 'player', again, _, _, _],
   answer_changed: [OVER, 'result', 'player', alone, _, _, 'answer_changed'],
   both_confirm: [OVER, 'result', 'player', both('played'), 'completed', 'pay', 'completed'],
   both_deny: [OVER, 'result', 'player', both('not_played'), 'refunded', 'return', 'not_played'],

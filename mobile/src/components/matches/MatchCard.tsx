@@ -1,0 +1,88 @@
+/** A match in a list: when, with whom, what is at stake, and what can be done about it. */
+import type { Match } from '@tamis/shared/api/matches';
+import { levelName, sportName } from '@tamis/shared/utils/sports';
+import { formatDay } from '@tamis/shared/utils/time';
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { space, tones } from '../../constants/theme';
+import { useReader } from '../../hooks/useReader';
+import { Avatar, Button, Card, Column, Icon, Row, Text, Touchable } from '../ui';
+import { ChangeRequest } from './ChangeRequest';
+import { LevelQuestion } from './LevelQuestion';
+import { MatchActions } from './MatchActions';
+import { MatchStatusPill } from './MatchStatusPill';
+import { MoneyPill } from './MoneyPill';
+import { PaymentNotice } from './PaymentNotice';
+import { formatHours, PHASE_TONES, phaseOf } from './phase';
+import { useStory } from './useStory';
+
+interface Props {
+  match: Match;
+  onAccepted: () => void;
+}
+
+export const MatchCard = memo(function MatchCard({ match, onAccepted }: Props): ReactNode {
+  const { t } = useTranslation('matches');
+  const reader = useReader();
+  const story = useStory(match);
+  const phase = phaseOf(match);
+  const tone = PHASE_TONES[phase];
+  const facts = [
+    sportName(match.sport, reader.locale),
+    levelName(match.partnerLevel.label, reader.locale),
+    match.venueNote,
+  ];
+  const open = (): void => router.push(`/match/${match.id}`);
+
+  return (
+    <Card stripe={tone === 'neutral' ? 'line' : tones[tone].ink} style={styles.card}>
+      <Touchable onPress={open} style={styles.summary}>
+        <Row justify="space-between" wrap gap="xs">
+          <Text variant="name">
+            {formatDay(match.startAt, reader)}
+            <Text color="muted">{`  ${formatHours(match, reader)}`}</Text>
+          </Text>
+          <MatchStatusPill match={match} />
+        </Row>
+        <Row gap="ms">
+          <Avatar player={match.partner} />
+          <Column gap="none" grow>
+            <Text variant="name" numberOfLines={2}>
+              {match.partner.displayName}
+            </Text>
+            <Text variant="caption" color="muted" numberOfLines={1}>
+              {facts.filter(Boolean).join(' · ')}
+            </Text>
+          </Column>
+          <Icon name="chevron-forward" size={18} color="muted" />
+        </Row>
+        <Row wrap>
+          <MoneyPill match={match} />
+          {story !== undefined && phase !== 'completed' && (
+            <Text variant="caption" color="muted" style={styles.story}>
+              {story}
+            </Text>
+          )}
+        </Row>
+      </Touchable>
+      <PaymentNotice match={match} />
+      <ChangeRequest key={match.change?.number} match={match} />
+      {match.actions.includes('rate_level') ? (
+        <LevelQuestion match={match} />
+      ) : (
+        tone !== 'neutral' && <MatchActions match={match} small onAccepted={onAccepted} />
+      )}
+      {match.dispute?.myStatement === null && (
+        <Button small variant="soft" label={t('dispute.giveSide')} onPress={open} />
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm, paddingLeft: space.lg, paddingBottom: space.ms },
+  summary: { gap: space.ms },
+  story: { flexShrink: 1 },
+});

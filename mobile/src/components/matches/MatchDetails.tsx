@@ -1,0 +1,54 @@
+/** Everything about one match, with what waits for the player first. */
+import type { Match } from '@tamis/shared/api/matches';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFreshMatches } from '../../hooks/useFreshMatches';
+import { Card, Notice, Text } from '../ui';
+import { ChangeRequest } from './ChangeRequest';
+import { DisputeCard } from './DisputeCard';
+import { GetReady } from './GetReady';
+import { LevelQuestion } from './LevelQuestion';
+import { MatchFacts } from './MatchFacts';
+import { MatchHero } from './MatchHero';
+import { PaymentNotice } from './PaymentNotice';
+import { PHASE_TONES, phaseOf } from './phase';
+import { Setbacks } from './Setbacks';
+import { useStory } from './useStory';
+
+interface Props {
+  match: Match;
+  /** A request made at the bottom shows its outcome at the top. */
+  onRequestSent: () => void;
+}
+
+export function MatchDetails({ match, onRequestSent }: Props): ReactNode {
+  const { t } = useTranslation('matches');
+  const story = useStory(match);
+  const tone = PHASE_TONES[phaseOf(match)];
+  useFreshMatches([match]);
+
+  return (
+    <>
+      <MatchHero match={match} />
+      {match.myLevelAnswer ? (
+        <Notice icon="checkmark-circle" text={t('level.thanks')} />
+      ) : (
+        story !== undefined && <Notice tone={tone === 'neutral' ? 'brand' : tone} text={story} />
+      )}
+      <PaymentNotice match={match} />
+      <ChangeRequest key={match.change?.number} match={match} />
+      {match.dispute && <DisputeCard match={match} dispute={match.dispute} />}
+      {match.actions.includes('rate_level') && (
+        <Card>
+          <LevelQuestion match={match} />
+          <Text variant="caption" color="muted">
+            {t('level.help')}
+          </Text>
+        </Card>
+      )}
+      <MatchFacts match={match} />
+      {match.state === 'accepted' && <GetReady match={match} />}
+      <Setbacks match={match} onSent={onRequestSent} />
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+/** Asks the Challenger for a card when theirs has failed, and keeps the Slicer informed. */
+import type { Match } from '@tamis/shared/api/matches';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PaymentSheet } from '../payment/PaymentSheet';
+import { Notice } from '../ui';
+import { moneyPhaseOf } from './phase';
+
+function troubleOf(match: Match): 'draft' | 'beforeMatch' | 'afterMatch' | 'unsettled' | undefined {
+  if (match.state === 'draft') return 'draft';
+  const money = moneyPhaseOf(match);
+  if (money === 'unsettled') return money;
+  if (money !== 'due' || !['renewal_refused', 'lapsed'].includes(match.funding)) return undefined;
+  return match.state === 'accepted' ? 'beforeMatch' : 'afterMatch';
+}
+
+export function PaymentNotice({ match }: { match: Match }): ReactNode {
+  const { t } = useTranslation('matches');
+  const [paying, setPaying] = useState(false);
+  const trouble = troubleOf(match);
+  const close = (): void => setPaying(false);
+
+  return (
+    <>
+      {trouble &&
+        (match.actions.includes('authorize') ? (
+          <Notice
+            tone="warning"
+            icon="card"
+            text={t(`payment.${trouble}`)}
+            action={{
+              label: t(trouble === 'unsettled' ? 'payment.settle' : 'payment.giveCard'),
+              writes: true,
+              onPress: () => setPaying(true),
+            }}
+          />
+        ) : (
+          <Notice
+            tone="warning"
+            icon="card"
+            text={t('payment.partner', { name: match.partner.displayName })}
+          />
+        ))}
+      {paying && <PaymentSheet match={match} visible onClose={close} onAuthorized={close} />}
+    </>
+  );
+}
