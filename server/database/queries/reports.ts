@@ -16,7 +16,7 @@ export async function isMatchBetween(db: Db, matchId: string, pair: string[]): P
   const match = sql`
     select from matches
     where id = ${matchId} and challenger_id = any(${pair}) and slicer_id = any(${pair})
-      and state <> 'draft'`;
+      and sent_at is not null`;
   return (await db.run(match)) > 0;
 }
 
