@@ -1,6 +1,7 @@
 /** All the background work, by name. */
 import { matchesWork } from './matches';
 import { moneyWork } from './money';
+import { operatorWork } from './operator';
 import { playersWork } from './players';
 import { pushWork } from './push';
 import { searchWork } from './search';
@@ -11,6 +12,7 @@ import type { Duty, Task } from './work';
 const all = [
   matchesWork,
   moneyWork,
+  operatorWork,
   playersWork,
   pushWork,
   searchWork,

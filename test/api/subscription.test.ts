@@ -1,6 +1,7 @@
 import { afterEach, describe, expect, test } from 'vitest';
 import { recordPurchase } from '../../server/services/subscription/record';
 import { fileWorld } from '../support/fileWorld';
+import { matchIn, pair } from '../support/matches';
 import { pushInbox } from '../support/pushes';
 import { steerSale, subscribe, testReceipt } from '../support/subscription';
 
@@ -195,6 +196,23 @@ test('a deleted account frees its purchase for its buyer’s next one', async ()
   await player.delete('/me');
   await steerSale(world, bought, 'renews');
   expect(await subscribe(await world.player(), bought)).toMatchObject({ status: 'active' });
+});
+
+test('savings count the commission kept or waived on the last 90 days of paid matches', async () => {
+  const players = await pair(world);
+  const savings = async (player) => (await player.get('/subscription')).savings;
+  await matchIn(world, 'completed', players);
+  await matchIn(world, 'completed', players);
+  await matchIn(world, 'refunded', players);
+  await subscribe(players.slicer, testReceipt('android'));
+  await players.slicer.put('/me/prices/tennis', { amountCents: 2500 });
+  await matchIn(world, 'completed', players);
+  await world.advance();
+
+  expect(await savings(players.slicer)).toEqual({ missedCents: 300, savedCents: 375 });
+  expect(await savings(players.challenger)).toEqual({ missedCents: 0, savedCents: 0 });
+  await world.advance({ days: 91 });
+  expect(await savings(players.slicer)).toEqual({ missedCents: 0, savedCents: 0 });
 });
 
 describe('own prices', () => {

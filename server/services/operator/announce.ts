@@ -1,0 +1,36 @@
+/** Tells a player of a decision. It goes by mail as well, since pushes can be switched off. */
+import type { Db } from '../../database/connection';
+import { findAddressee } from '../../database/queries/operatorPlayers';
+import { enqueue } from '../../database/queries/queue';
+import { wordDecision, wordDecisionMail, type Decision } from '../../texts/operator';
+import type { Context } from '../context';
+import { notify } from '../push';
+
+export const DECISION_MAIL_TASK = 'decisionMail';
+
+export async function announce(
+  ctx: Context,
+  tx: Db,
+  userId: string,
+  decision: Decision,
+): Promise<void> {
+  await notify(ctx, tx, [
+    {
+      userId,
+      group: 'reminders',
+      target: { screen: 'settings' },
+      text: ({ locale }) => wordDecision(decision, locale),
+    },
+  ]);
+  await enqueue(tx, [{ task: DECISION_MAIL_TASK, payload: { userId, decision }, maxAttempts: 12 }]);
+}
+
+export async function mailDecision(
+  ctx: Context,
+  { userId, decision }: { userId: string; decision: Decision },
+): Promise<void> {
+  const user = await findAddressee(ctx.db, userId);
+  if (!user?.email) return;
+  const words = wordDecisionMail(decision, user.locale, ctx.config.company.supportEmail);
+  await ctx.ports.mail.send({ to: user.email, ...words });
+}

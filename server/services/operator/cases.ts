@@ -1,0 +1,89 @@
+/** Disputes and refunds: reading a case, and ruling on it. */
+import type { Held } from '@tamis/shared/api/endpoint';
+import { id, instant, type Page } from '@tamis/shared/api/fields';
+import type { matchCase } from '@tamis/shared/api/operatorFiles';
+import type { Locale } from '@tamis/shared/constants/locales';
+import { z } from 'zod';
+import type { Db } from '../../database/connection';
+import { findCase, pageOfDisputes, type CaseSummary } from '../../database/queries/operatorCases';
+import { reportsOnMatch } from '../../database/queries/operatorReports';
+import { findActions, type NewAction } from '../../database/queries/operators';
+import type { MatchRecord } from '../../rules/match/record';
+import { PAGE_SIZE, readCursor, toPage } from '../../rules/paging';
+import { Refusal } from '../../rules/refusal';
+import { readTranscript } from '../chat/records';
+import type { Context } from '../context';
+import { refundMatch, resolveDispute } from '../matches/commands';
+import { withMatch } from '../matches/life';
+import { readCase } from '../matches/records';
+import { readMatchMoney, retryMoney } from '../money/oversight';
+import { logAction, type Order } from './actionLog';
+import { readRecord } from './playerFiles';
+
+type Ruling = CaseSummary & { changed: boolean };
+
+async function readSummary(ctx: Context, matchId: string): Promise<CaseSummary> {
+  const summary = await findCase(ctx.db, matchId);
+  if (!summary) throw new Refusal('match_not_found');
+  return summary;
+}
+
+export async function listDisputes(
+  ctx: Context,
+  cursor: string | undefined,
+): Promise<Page<CaseSummary>> {
+  const rows = await pageOfDisputes(ctx.db, readCursor(cursor, z.tuple([instant, id])));
+  return toPage(rows, (last) => [last.stateSince, last.id]);
+}
+
+export async function openCase(
+  ctx: Context,
+  matchId: string,
+  locale: Locale,
+): Promise<Held<typeof matchCase>> {
+  const { match, timeline, statements } = await readCase(ctx, matchId);
+  return {
+    ...(await readSummary(ctx, matchId)),
+    challenger: await readRecord(ctx, match.challengerId),
+    slicer: await readRecord(ctx, match.slicerId),
+    timeline,
+    statements,
+    chat: await readTranscript(ctx.db, matchId, { locale, timeZone: 'UTC' }),
+    money: await readMatchMoney(ctx.db, matchId),
+    reports: await reportsOnMatch(ctx.db, matchId),
+    actions: await findActions(ctx.db, { matchId }, PAGE_SIZE),
+  };
+}
+
+async function rule(
+  ctx: Context,
+  order: Order,
+  entry: Pick<NewAction, 'action' | 'details'>,
+  apply: (tx: Db, match: MatchRecord) => Promise<{ changed: boolean }>,
+): Promise<Ruling> {
+  const changed = await withMatch(ctx, order.id, null, async (tx, match) => {
+    const applied = await apply(tx, match);
+    if (applied.changed) await logAction(ctx, tx, order, { ...entry, matchId: match.id });
+    return applied.changed;
+  });
+  return { ...(await readSummary(ctx, order.id)), changed };
+}
+
+export function resolveCase(
+  ctx: Context,
+  { outcome, ...order }: Order & { outcome: 'pay' | 'refund' },
+): Promise<Ruling> {
+  return rule(ctx, order, { action: 'resolve', details: { outcome } }, (tx, match) =>
+    resolveDispute(ctx, tx, match, outcome),
+  );
+}
+
+export function refundCase(ctx: Context, order: Order): Promise<Ruling> {
+  return rule(ctx, order, { action: 'refund' }, (tx, match) => refundMatch(ctx, tx, match));
+}
+
+export function retryCase(ctx: Context, order: Order): Promise<Ruling> {
+  return rule(ctx, order, { action: 'retry' }, async (tx, match) => ({
+    changed: await retryMoney(ctx, tx, match.id),
+  }));
+}

@@ -1,0 +1,55 @@
+/** What the operator knows of a player. */
+import type { Held } from '@tamis/shared/api/endpoint';
+import type { Page } from '@tamis/shared/api/fields';
+import type { playerFile, playerRecord } from '@tamis/shared/api/operatorFiles';
+import { levelAt } from '@tamis/shared/utils/sports';
+import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
+import { latestCasesOf } from '../../database/queries/operatorCases';
+import { findAccount, findByContact } from '../../database/queries/operatorPlayers';
+import { reportsOnPlayer } from '../../database/queries/operatorReports';
+import { findActions } from '../../database/queries/operators';
+import { readPlayerRecords } from '../../database/queries/playerRecords';
+import { PAGE_SIZE } from '../../rules/paging';
+import { Refusal } from '../../rules/refusal';
+import type { Context } from '../context';
+import { photoUrl } from '../portraits';
+import { exportLevelChanges } from '../profile/levels';
+
+export type PlayerRecord = Held<typeof playerRecord>;
+
+export async function readRecord(ctx: Context, userId: string): Promise<PlayerRecord> {
+  const found = await findAccount(ctx.db, userId);
+  if (!found) throw new Refusal('player_not_found');
+  const { photoId, levels, ...account } = found;
+  return {
+    ...account,
+    photoUrl: photoUrl(ctx, photoId),
+    levels: levels.map(({ sport, ladderIndex }) => levelAt(sport, ladderIndex)),
+    levelChanges: await exportLevelChanges(ctx.db, userId),
+    conduct: await readPlayerRecords(ctx.db, userId),
+  };
+}
+
+export async function readPlayerFile(
+  ctx: Context,
+  playerId: string,
+): Promise<Held<typeof playerFile>> {
+  const [record, matches, reports, actions] = await Promise.all([
+    readRecord(ctx, playerId),
+    latestCasesOf(ctx.db, playerId),
+    reportsOnPlayer(ctx.db, playerId),
+    findActions(ctx.db, { playerId }, PAGE_SIZE),
+  ]);
+  return { ...record, matches, reports, actions };
+}
+
+export async function findPlayers(ctx: Context, contact: string): Promise<Page<PlayerRecord>> {
+  // In a query string, a bare "+" arrives as a space.
+  const email = contact.toLowerCase().replaceAll(' ', '+');
+  const phone = parsePhoneNumberFromString(
+    contact.replace(/^(?=[1-9])/, '+'),
+    ctx.ports.sms?.countries[0],
+  );
+  const users = await findByContact(ctx.db, email, phone?.number);
+  return { items: await Promise.all(users.map(({ id }) => readRecord(ctx, id))), nextCursor: null };
+}

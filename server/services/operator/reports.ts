@@ -1,0 +1,99 @@
+/** The report queue: reading a report, and closing it. */
+import type { Held } from '@tamis/shared/api/endpoint';
+import { id, type Page } from '@tamis/shared/api/fields';
+import type { closing } from '@tamis/shared/api/operator';
+import type { reportCase } from '@tamis/shared/api/operatorFiles';
+import type { Locale } from '@tamis/shared/constants/locales';
+import { z } from 'zod';
+import type { Db } from '../../database/connection';
+import {
+  findReport,
+  latestChatIds,
+  markClosed,
+  pageOfOpenReports,
+  type Report,
+} from '../../database/queries/operatorReports';
+import { lockUsers } from '../../database/queries/pairs';
+import { readCursor, toPage } from '../../rules/paging';
+import { Refusal } from '../../rules/refusal';
+import { readTranscript } from '../chat/records';
+import type { Context } from '../context';
+import { refundMatch } from '../matches/commands';
+import { lockMatch } from '../matches/life';
+import { releasePayout } from '../money/oversight';
+import { logAction, type Order } from './actionLog';
+import { announce } from './announce';
+import { readRecord } from './playerFiles';
+
+async function readReport(db: Db, reportId: string): Promise<Report> {
+  const report = await findReport(db, reportId);
+  if (!report) throw new Refusal('report_not_found');
+  return report;
+}
+
+export async function listReports(ctx: Context, cursor: string | undefined): Promise<Page<Report>> {
+  const rows = await pageOfOpenReports(ctx.db, readCursor(cursor, z.tuple([id]))?.[0]);
+  return toPage(rows, (last) => [last.id]);
+}
+
+export async function openReport(
+  ctx: Context,
+  reportId: string,
+  locale: Locale,
+): Promise<Held<typeof reportCase>> {
+  const report = await readReport(ctx.db, reportId);
+  const chatIds = new Set(await latestChatIds(ctx.db, report.reported.id, report.reporter.id));
+  if (report.matchId) chatIds.add(report.matchId);
+  const chats = await Promise.all(
+    [...chatIds].map((chatId) => readTranscript(ctx.db, chatId, { locale, timeZone: 'UTC' })),
+  );
+  return {
+    ...report,
+    reporter: await readRecord(ctx, report.reporter.id),
+    reported: await readRecord(ctx, report.reported.id),
+    chat: chats.flat().sort((a, b) => a.sentAt.getTime() - b.sentAt.getTime()),
+  };
+}
+
+async function settleHeldFee(
+  ctx: Context,
+  tx: Db,
+  matchId: string,
+  outcome: 'pay' | 'refund',
+): Promise<void> {
+  const match = await lockMatch(ctx, tx, matchId);
+  if (outcome === 'refund') await refundMatch(ctx, tx, match);
+  else if (match.moneyGoal !== 'pay') throw new Refusal('fee_already_refunded');
+  await releasePayout(ctx, tx, matchId);
+}
+
+export function closeReport(
+  ctx: Context,
+  order: Order & Held<typeof closing>,
+): Promise<Report & { changed: boolean }> {
+  const { id: reportId, verdict, outcome = null } = order;
+  return ctx.db.transaction(async (tx) => {
+    const { reporter, reported, matchId, holdsPayout } = await readReport(tx, reportId);
+    if (holdsPayout && !outcome) throw new Refusal('outcome_required', {}, 'outcome');
+    if (!holdsPayout && outcome) throw new Refusal('no_payout_held', {}, 'outcome');
+
+    await lockUsers(tx, [reporter.id, reported.id]);
+    const changed = await markClosed(tx, { id: reportId, verdict, outcome }, ctx.clock.now());
+    const closed = await readReport(tx, reportId);
+    if (closed.verdict !== verdict || closed.outcome !== outcome)
+      throw new Refusal('report_closed_otherwise');
+
+    if (changed) {
+      if (matchId && outcome) await settleHeldFee(ctx, tx, matchId, outcome);
+      const details = { reportId, verdict, ...(outcome && { outcome }) };
+      await logAction(ctx, tx, order, {
+        action: 'close_report',
+        matchId,
+        playerId: reported.id,
+        details,
+      });
+      await announce(ctx, tx, reporter.id, { kind: `report_${verdict}`, fee: order.outcome });
+    }
+    return { ...closed, changed };
+  });
+}
