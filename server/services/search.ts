@@ -71,7 +71,7 @@ export async function searchPlayers(
       photoUrl: photoUrl(ctx, other.photoId),
       districtLabel: other.districtLabel,
       level: levelAt(filters.sport, other.ladderIndex),
-      distanceKm: Math.round(other.km),
+      distanceKm: other.distanceKm,
       pin: { lat: other.lat, lng: other.lng },
       sharedSlots: sharedWindows(mySlots, slots),
       subscriber: other.subscriber,

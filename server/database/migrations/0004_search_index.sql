@@ -21,27 +21,18 @@ return (
     else week_minutes(weekday, 17 * 60, 23 * 60) end))
   from generate_series(0, 6) weekday);
 
--- Strips about 3 km tall. A circle is read as one run of longitudes in each strip that it crosses.
-create function latitude_band(lat float8) returns int
-language sql immutable parallel safe
-return floor(lat * 40);
-
 create table search_rows (
   user_id uuid not null,
   lat float8 not null,
   lng float8 not null,
-  subscribed_until timestamptz,
+  -- '-infinity' for no subscription: an index entry with a null in it is slower to read.
+  subscribed_until timestamptz not null,
   sport sport not null,
-  band smallint not null generated always as (latitude_band(lat)) stored,
   ladder_index smallint not null,
   radius_km smallint not null,
   custom_price_cents smallint,
   -- Bit n is set when there is a slot on weekday n.
   weekdays smallint not null,
-  -- Where the row is filed. It stays true after a lapse until the sweep clears subscribed_until.
-  subscribed boolean not null generated always as (subscribed_until is not null) stored,
-  -- Free at some time outside the peak.
-  off_peak boolean not null generated always as (bit_count(week & ~peak_quarters()) > 0) stored,
   -- Those who are not listed keep their rows, to search with.
   listed boolean not null,
   week bit(672) not null,
@@ -50,28 +41,31 @@ create table search_rows (
   district_label text not null,
   -- [[weekday, start minute, end minute], …]
   slots json not null,
+  band smallint not null generated always as (latitude_band(lat)) stored,
+  -- Where the row is filed. It stays true after a lapse, until the sweep resets subscribed_until.
+  subscribed boolean not null generated always as (isfinite(subscribed_until)) stored,
+  asks_nothing boolean not null generated always as (custom_price_cents is not distinct from 0) stored,
+  -- Free at some time outside the peak.
+  off_peak boolean not null generated always as (bit_count(week & ~peak_quarters()) > 0) stored,
   primary key (user_id, sport)
 ) with (
-  -- The search reads the indexes alone, which it can do only for pages that vacuum has visited.
+  -- The search reads the index alone, which it can do only for pages that vacuum has visited.
   autovacuum_vacuum_scale_factor = 0.005,
   autovacuum_vacuum_insert_scale_factor = 0.005
 );
 
+-- The keys after lng only filter, which costs far less inside the index than after it.
 create index search_rows_by_place
-  on search_rows (sport, subscribed, band, lng, ladder_index, radius_km)
-  include (weekdays, custom_price_cents, lat, subscribed_until, user_id, week)
+  on search_rows (sport, subscribed, band, lng, lat, ladder_index, radius_km, off_peak)
+  include (asks_nothing, weekdays, subscribed_until, user_id, week)
   where listed;
 
-create index search_rows_off_peak_by_place
-  on search_rows (sport, subscribed, band, lng, ladder_index, radius_km)
-  include (weekdays, custom_price_cents, lat, subscribed_until, user_id, week)
-  where listed and off_peak;
-
-create index on search_rows (subscribed_until) where subscribed_until is not null;
+create index on search_rows (subscribed_until) where subscribed;
 
 -- What the search rows should hold.
 create view search_sources as
-select u.id as user_id, u.home_lat as lat, u.home_lng as lng, u.subscribed_until, l.sport,
+select u.id as user_id, u.home_lat as lat, u.home_lng as lng,
+       coalesce(u.subscribed_until, '-infinity') as subscribed_until, l.sport,
        l.ladder_index, u.radius_km, p.amount_cents as custom_price_cents, free.weekdays,
        u.paused_at is null and u.suspended_at is null as listed, free.week, u.photo_id,
        u.display_name, u.district_label, free.slots
@@ -92,10 +86,7 @@ language plpgsql as $$
 begin
   perform from users where id = any(players) order by id for no key update;
   delete from search_rows where user_id = any(players);
-  insert into search_rows (user_id, lat, lng, subscribed_until, sport, ladder_index, radius_km,
-                           custom_price_cents, weekdays, listed, week, photo_id, display_name,
-                           district_label, slots)
-  select * from search_sources where user_id = any(players);
+  insert into search_rows select * from search_sources where user_id = any(players);
 end $$;
 
 create function follow_user() returns trigger

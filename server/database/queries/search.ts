@@ -1,4 +1,4 @@
-/** Reads the search rows. The ranking itself is the SQL function `discover`, in the migrations. */
+/** Reads the search rows. The ranking is the SQL function `best_players`, in the migrations. */
 import type { SearchFilters } from '@tamis/shared/api/search';
 import { LADDERS, type Sport } from '@tamis/shared/constants/sports';
 import sql, { type Sql } from 'sql-template-tag';
@@ -19,7 +19,7 @@ export interface SearchRow {
   customPriceCents: number | null;
   slots: [weekday: number, startMinute: number, endMinute: number][];
   score: number;
-  km: number;
+  distanceKm: number;
 }
 
 /** The searcher's own row, then the players found, in order. Empty if the searcher has no row. */
@@ -30,14 +30,20 @@ export function rankPlayers(
   { now, limit, after }: { now: Date; limit: number; after?: SearchKey },
 ): Promise<SearchRow[]> {
   const topLevel = Math.min(maxLevel, LADDERS[sport].length - 1);
+  const best = (subscribers: boolean, wanted: Sql | number): Sql => sql`
+    best_players(me, ${now}, ${subscribers}, ${wanted},
+                 (${after?.[0]}, ${after?.[1]}, ${after?.[2]})::search_hit,
+                 ${minLevel}, ${topLevel}, ${maxKm}, ${weekday}, ${myRole})`;
+
   return db.many(sql`
     select r.user_id as id, r.display_name, r.photo_id, r.district_label, r.lat, r.lng,
-           r.ladder_index, hit.subscriber, r.custom_price_cents, r.slots, hit.score, hit.km
+           r.ladder_index, hit.subscriber, r.custom_price_cents, r.slots, hit.score,
+           distance_km(me.lat, me.lng, r.lat, r.lng)::int as distance_km
     from search_rows me
-    cross join unnest(
-      (me.subscribed_until > ${now} is true, 0, me.user_id, 0)::search_hit
-      || discover(me, ${now}, ${limit}, ${minLevel}, ${topLevel}, ${maxKm}, ${weekday}, ${myRole},
-                  ${after?.[0]}, ${after?.[1]}, ${after?.[2]})) with ordinality hit
+    cross join ${best(true, limit)} subscribers
+    cross join ${best(false, sql`${limit} - cardinality(subscribers)`)} others
+    cross join unnest((me.subscribed_until > ${now}, 0, me.user_id)::search_hit
+                      || subscribers || others) with ordinality hit
     join search_rows r on r.user_id = hit.user_id and r.sport = me.sport
     where me.user_id = ${searcherId} and me.sport = ${sport}
     order by hit.ordinality`);
@@ -47,8 +53,8 @@ export function rankPlayers(
 function coveringMe(km: Sql): Sql {
   return sql`
     select r.user_id, r.radius_km, distance_km(me.lat, me.lng, r.lat, r.lng) as km
-    from runs_around(me.lat, me.lng, ${km}) run
-    join search_rows r on r.band = run.band and r.lng >= run.west and r.lng < run.east
+    from boxes_around(me.lat, me.lng, ${km}) box
+    join search_rows r on r.band = box.band and r.lng >= west and r.lng < east
     where r.listed and r.sport = me.sport and r.subscribed = any('{true,false}')
       and distance_km(me.lat, me.lng, r.lat, r.lng) <= least(r.radius_km, ${km})
       and r.user_id not in (select * from hidden_from(me.user_id))`;
@@ -86,15 +92,15 @@ export async function countFurtherPlayers(
 
 export async function findNextLapse(db: Db): Promise<Date | null> {
   const { due } = await db.one<{ due: Date | null }>(sql`
-    select min(subscribed_until) as due from search_rows`);
+    select min(subscribed_until) as due from search_rows where subscribed`);
   return due;
 }
 
 /** Files lapsed subscribers with everyone else. A row that is being rewritten waits its turn. */
 export async function refileLapsed(db: Db, now: Date, limit: number): Promise<void> {
   await db.run(sql`
-    update search_rows set subscribed_until = null
+    update search_rows set subscribed_until = '-infinity'
     where (user_id, sport) in (
-      select user_id, sport from search_rows where subscribed_until <= ${now}
+      select user_id, sport from search_rows where subscribed and subscribed_until <= ${now}
       order by subscribed_until limit ${limit} for update skip locked)`);
 }
