@@ -20,3 +20,10 @@ export async function findOrCreateUser(
     returning id`);
   return id;
 }
+
+/** Frees the email address and the number for a new account. */
+export async function markDeleted(tx: Db, userId: string, now: Date): Promise<void> {
+  await tx.run(sql`
+    update users set email = null, phone = null, deleted_at = ${now}
+    where id = ${userId} and deleted_at is null`);
+}

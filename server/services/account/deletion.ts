@@ -1,0 +1,49 @@
+/** Deleting an account. Each subject erases its own part, all in one transaction. */
+import type { DeletionOutlook } from '@tamis/shared/api/account';
+import { markDeleted } from '../../database/queries/accounts';
+import { lockUsers } from '../../database/queries/pairs';
+import { Refusal } from '../../rules/refusal';
+import { eraseMessages } from '../chat/records';
+import type { Context } from '../context';
+import { closeOpenProposals } from '../matches/life';
+import { eraseMatchTexts, hasUnfinishedMatch } from '../matches/records';
+import { eraseMatchmaking } from '../matchmakingData';
+import { erasePayer, heldPayoutCents } from '../money/account';
+import { eraseProfile } from '../profile/erase';
+import { eraseSafety } from '../safety/account';
+import { eraseIdentities } from '../signIn/identities';
+import { endSessions } from '../signIn/sessions';
+import { eraseSubscription, renewingStore } from '../subscription/account';
+
+export function readDeletionOutlook(ctx: Context, userId: string): Promise<DeletionOutlook> {
+  return ctx.db.transaction(async (tx) => {
+    await lockUsers(tx, [userId]);
+    return {
+      blocked: await hasUnfinishedMatch(ctx, tx, userId),
+      heldPayoutCents: await heldPayoutCents(tx, userId),
+      renewingStore: await renewingStore(tx, userId),
+    };
+  });
+}
+
+export function deleteAccount(ctx: Context, userId: string): Promise<void> {
+  return ctx.db.transaction(async (tx) => {
+    // Sending and accepting take this lock too, so no match slips in after the check.
+    await lockUsers(tx, [userId]);
+    if (await hasUnfinishedMatch(ctx, tx, userId)) throw new Refusal('deletion_blocked');
+
+    // The name and the devices go first, so that no push about the closing carries either.
+    await endSessions(tx, userId);
+    await eraseProfile(tx, userId);
+    await closeOpenProposals(ctx, tx, userId);
+
+    await eraseMatchTexts(tx, userId);
+    await eraseMessages(tx, userId);
+    await erasePayer(tx, userId);
+    await eraseSubscription(tx, userId);
+    await eraseSafety(tx, userId);
+    await eraseMatchmaking(tx, userId);
+    await eraseIdentities(tx, userId);
+    await markDeleted(tx, userId, ctx.clock.now());
+  });
+}
