@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, expect, test } from 'vitest';
+import { TEST_IBANS } from '../../dev/standIns/money/testCards';
 import { fileWorld } from '../support/fileWorld';
 import { challenge, matchIn, pair } from '../support/matches';
 import { CARDS, pay, setUpPayouts, switchBooks } from '../support/money';
@@ -149,6 +150,22 @@ test('a refused capture needs attention until it is settled', async () => {
   await pay(challenger, id, CARDS.holds);
   await world.advance();
   expect((await queued('money')).map(({ matchId }) => matchId)).not.toContain(id);
+});
+
+test('a failed payout is sent again once, when two operators retry together', async () => {
+  const players = await pair(world);
+  await setUpPayouts(players.slicer, TEST_IBANS.returns.number);
+  const { id } = await matchIn(world, 'completed', players);
+  await world.advance({ days: 3 });
+  expect(await queued('money')).toContainEqual(
+    expect.objectContaining({ matchId: id, amountCents: 850 }),
+  );
+
+  await Promise.all([nadia, omar].map((one) => one.post(`/admin/matches/${id}/retry`, { note })));
+  await world.advance();
+  const { payouts } = await switchBooks(world, id);
+  expect(payouts.map(({ status }) => status).sort()).toEqual(['reversed', 'success']);
+  expect(await logOf(id)).toContainEqual(expect.objectContaining({ action: 'retry', note }));
 });
 
 test('the queue and the log page through every dispute once', async () => {

@@ -57,7 +57,7 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
   test('a renewal is followed with the app closed, and outlasts an outage of the store', async () => {
     const player = await world.player();
     const bought = testReceipt(platform);
-    await sell(bought, { course: 'renews' });
+    await sell(bought, { course: 'renews', expiresAt: world.in({ days: 1 }) });
     const first = await subscribe(player, bought);
 
     await advanceTo(first.expiresAt, -1);
@@ -72,10 +72,10 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
   });
 
   test('a failed renewal gives grace and one push, then a lapse, and a mended card brings it back', async () => {
-    const player = await world.player();
+    const player = await world.player({ levels: { squash: 'NC' }, slots: [] });
     const pushes = await pushInbox(world, player);
     const bought = testReceipt(platform);
-    const sale = await sell(bought, { course: 'renewal_fails' });
+    const sale = await sell(bought, { course: 'renewal_fails', expiresAt: world.in({ days: 1 }) });
     await subscribe(player, bought);
 
     await advanceTo(sale.graceEndsAt, -1);
@@ -222,7 +222,9 @@ describe('own prices', () => {
       await world.player({ levels: { tennis: '15/3' } }),
     ];
     const quote = () => challenger.get(`/players/${slicer.id}/quote?sport=tennis`);
-    const { expiresAt } = await subscribe(slicer, testReceipt('android'));
+    const bought = testReceipt();
+    await sell(bought, { expiresAt: world.in({ days: 1 }) });
+    const { expiresAt } = await subscribe(slicer, bought);
     const { prices } = await slicer.put('/me/prices/tennis', { amountCents: 2500 });
     expect(prices).toEqual([{ sport: 'tennis', amountCents: 2500 }]);
     expect(await quote()).toMatchObject({ priceCents: 2500, commissionCents: 0 });

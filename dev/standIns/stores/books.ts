@@ -33,7 +33,7 @@ export interface Sale extends SaleRow {
   graceEndsAt: Date;
 }
 
-type Terms = Partial<Pick<SaleRow, 'accountId' | 'course' | 'productId' | 'sandbox' | 'replaces'>>;
+type Terms = Partial<Omit<SaleRow, 'id' | 'platform' | 'months' | 'acknowledged'>>;
 
 export interface Books {
   /** Sells `test:<plan>:<any id>`, once. Any other receipt sells nothing. */
@@ -82,10 +82,11 @@ export function openBooks({ db, clock }: Surroundings): Books {
       if (!plan) return undefined;
       const { productId = PRODUCT_IDS[plan], course = 'lapses', sandbox = false } = terms;
       const [id, months] = [saleIdOf(platform, receipt), PLAN_MONTHS[plan]];
+      const { expiresAt = monthsAfter(clock.now(), months) } = terms;
       await db.run(sql`
         insert into dev.store_sales
         values (${id}, ${platform}, ${productId}, ${months}, ${terms.accountId},
-                ${monthsAfter(clock.now(), months)}, ${course}, false, ${sandbox}, ${terms.replaces})
+                ${expiresAt}, ${course}, false, ${sandbox}, ${terms.replaces})
         on conflict do nothing`);
       return find(platform, id);
     },

@@ -23,7 +23,7 @@ import { holdPayout } from '../money/oversight';
 import { lockAgainst, placeBlock } from './blocks';
 
 const MAX_REPORTS_A_DAY = 10;
-const NEVER_HAPPENING: MatchState[] = ['cancelled', 'declined', 'expired'];
+const ALREADY_OFF: MatchState[] = ['cancelled', 'declined', 'expired'];
 
 type Complaint = Held<typeof complaint>;
 
@@ -65,16 +65,17 @@ export async function cancelAndReport(
 ): Promise<Held<typeof matchView>> {
   await withMatch(ctx, matchId, userId, async (tx, match) => {
     const report = { ...said, matchId, reporterId: userId, reportedId: partnerOf(match, userId) };
-    if (NEVER_HAPPENING.includes(match.state)) {
-      // A repeat, or the partner got there first: the report still counts.
-      await fileOnce(ctx, tx, report);
-    } else {
-      const cancelled = await cancelLocked(ctx, tx, match, userId, expectedFeeCents);
-      const holdsPayout = cancelled.moneyGoal === 'pay';
-      if (holdsPayout) await holdPayout(ctx, tx, matchId);
-      // The daily limit never keeps anyone in a match.
+    // After a repeat, or when the partner got there first, the report still counts.
+    const cancelled = ALREADY_OFF.includes(match.state)
+      ? undefined
+      : await cancelLocked(ctx, tx, match, userId, expectedFeeCents);
+    const holdsPayout = cancelled?.moneyGoal === 'pay';
+    if (holdsPayout) await holdPayout(ctx, tx, matchId);
+
+    // The daily limit never keeps anyone in an accepted match.
+    if (match.state === 'accepted')
       await insertReport(tx, { ...report, holdsPayout }, ctx.clock.now());
-    }
+    else await fileOnce(ctx, tx, report);
     if (block) await placeBlock(ctx, tx, userId, report.reportedId);
   });
   return readMatch(ctx, { userId, locale }, matchId);
