@@ -2,6 +2,7 @@
 import type { RequestListener, Server } from 'node:http';
 import { SECOND } from '@tamis/shared/constants/durations';
 import { startJobs } from './jobs/runner';
+import { observeRequests } from './middleware/observe';
 import { startRealtime } from './realtime';
 import type { Context } from './services/context';
 
@@ -15,7 +16,7 @@ export async function serve(
 ): Promise<() => Promise<void>> {
   const stopRealtime = await startRealtime(ctx, http);
   const stopJobs = await startJobs(ctx);
-  http.removeAllListeners('request').on('request', app);
+  http.removeAllListeners('request').on('request', observeRequests(ctx.log)).on('request', app);
 
   return async () => {
     const closed = new Promise((resolve) => http.close(resolve));

@@ -20,7 +20,7 @@ export interface Endpoint {
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
-  /** How the body travels, if not as JSON. With `photo` and `raw`, the handler gets its bytes. */
+  /** How the body travels, if not as JSON. The handler gets `raw` as bytes, and `photo` as a file's path. */
   encoding?: 'form' | 'photo' | 'raw';
   /** The JSON answer. With neither this nor `document`, the answer is 204. */
   response?: z.ZodType;
