@@ -1,8 +1,9 @@
 /** The server half of development: `npm run dev:server`. */
-import { devSettings } from '../settings';
-import { createIfMissing } from './database';
-import { launchDevServer } from './launch';
+import { stopSignal } from '../../server/stopSignal';
+import { LOOPBACK, startDevServer } from './start';
 
-await createIfMissing(devSettings.databaseUrl);
-const server = await launchDevServer(devSettings);
-console.log(`Server: ${server.url}`);
+const server = await startDevServer(LOOPBACK);
+console.log(`The server is at ${server.url}. Test logins, inbox and clock: ${server.url}/dev`);
+
+await stopSignal();
+await server.stop();

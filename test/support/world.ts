@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY, HOUR, MINUTE } from '@tamis/shared/constants/durations';
 import { later } from '@tamis/shared/utils/time';
 import sql from 'sql-template-tag';
+import { issueLastingToken } from '../../dev/demo/actor';
 import { insertPlayer } from '../../dev/demo/insertPlayer';
 import { launchDevServer } from '../../dev/server/launch';
 import { travelTo } from '../../dev/server/timeTravel';
@@ -20,17 +21,6 @@ export const WEEKDAY_EVENINGS = [1, 2, 3, 4, 5].map((weekday) => ({
   startMinute: 18 * 60,
   endMinute: 21 * 60,
 }));
-
-/** An access token that outlives any move of the clock. */
-export async function issueLastingToken({ db, clock }, userId) {
-  const token = newSecret();
-  await db.run(sql`
-    with session as (
-      insert into sessions (user_id, created_at) values (${userId}, ${clock.now()}) returning id)
-    insert into access_tokens (hash, session_id, expires_at)
-    select ${hashSecret(token)}, id, ${later(clock.now(), 3650 * DAY)} from session`);
-  return token;
-}
 
 export async function startWorld({ frozenAt = MONDAY_MORNING } = {}) {
   const database = await createDatabase();
