@@ -1,13 +1,67 @@
-/** Settings. */
+/** Settings: the profile, payments, preferences and the account. */
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Screen, Skeleton } from '../../../src/components/ui';
+import { useTranslation } from 'react-i18next';
+import { ExportRow } from '../../../src/components/account/ExportRow';
+import { AboutRows } from '../../../src/components/settings/AboutRows';
+import { ProfileBand } from '../../../src/components/settings/ProfileBand';
+import { ProfileRows } from '../../../src/components/settings/ProfileRows';
+import { SignOut } from '../../../src/components/settings/SignOut';
+import { Button, LinkRow, RowGroup, Screen, Text } from '../../../src/components/ui';
+import { appVersion } from '../../../src/config/build';
+import { useMe } from '../../../src/contexts/MeContext';
+import { useLocale } from '../../../src/hooks/useReader';
 
 export { ErrorBoundary } from '../../../src/components/shell/ErrorBoundary';
 
 export default function SettingsScreen(): ReactNode {
+  const { t } = useTranslation('settings');
+  const { subscriber } = useMe();
+  const locale = useLocale();
   return (
-    <Screen title="Settings">
-      <Skeleton />
+    <Screen title={t('title')}>
+      <ProfileBand />
+      <ProfileRows />
+      <RowGroup label={t('groups.payments')}>
+        <LinkRow
+          icon="star"
+          tone={subscriber ? 'ball' : 'brand'}
+          title={t('subscription')}
+          help={t(subscriber ? 'subscribed' : 'notSubscribed')}
+          onPress={() => router.push('/subscription')}
+        />
+        <LinkRow icon="card" title={t('card')} onPress={() => router.push('/settings/card')} />
+      </RowGroup>
+      <RowGroup label={t('groups.preferences')}>
+        <LinkRow
+          icon="notifications"
+          title={t('notifications')}
+          onPress={() => router.push('/settings/notifications')}
+        />
+        <LinkRow
+          icon="language"
+          title={t('language')}
+          help={t(`languages.${locale}`)}
+          onPress={() => router.push('/settings/language')}
+        />
+      </RowGroup>
+      <RowGroup label={t('groups.account')}>
+        <LinkRow icon="ban" title={t('blocked')} onPress={() => router.push('/settings/blocked')} />
+        <ExportRow />
+        <LinkRow
+          icon="trash"
+          tone="danger"
+          title={t('deleteAccount')}
+          onPress={() => router.push('/settings/delete-account')}
+        />
+      </RowGroup>
+      <AboutRows />
+      <SignOut
+        button={(action) => <Button variant="dangerOutline" icon="log-out-outline" {...action} />}
+      />
+      <Text variant="caption" color="muted" center>
+        {`Tamis ${appVersion}\n${t('placeCredit')}`}
+      </Text>
     </Screen>
   );
 }

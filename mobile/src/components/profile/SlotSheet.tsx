@@ -1,0 +1,75 @@
+/** Sets a slot's hours to the minute, on one day or on several. */
+import { formatMinute, WEEKDAYS_FROM_MONDAY, type Slot } from '@tamis/shared/utils/week';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWeekdayNames } from '../../hooks/useWeekdayNames';
+import { readHours, toSlots } from '../../utils/weekEditing';
+import { Button, Notice, Row, Sheet } from '../ui';
+import { ChoiceKey } from './ChoiceKey';
+import { TimeField } from './TimeField';
+
+interface Props {
+  slot: Slot;
+  isNew: boolean;
+  /** Gives what takes the slot's place: nothing, if it is removed. */
+  onDone: (slots: Slot[]) => void;
+  onClose: () => void;
+}
+
+export function SlotSheet({ slot, isNew, onDone, onClose }: Props): ReactNode {
+  const { t } = useTranslation(['profile', 'common']);
+  const days = useWeekdayNames();
+  const [weekdays, setWeekdays] = useState([slot.weekday]);
+  const [from, setFrom] = useState(formatMinute(slot.startMinute));
+  const [to, setTo] = useState(formatMinute(slot.endMinute));
+  const [tried, setTried] = useState(false);
+  const { hours, fault } = readHours(weekdays, from, to);
+  const overnight = hours && toSlots(hours).length > weekdays.length;
+
+  function toggle(day: number): void {
+    setWeekdays(
+      weekdays.includes(day) ? weekdays.filter((other) => other !== day) : [...weekdays, day],
+    );
+  }
+
+  return (
+    <Sheet
+      visible
+      title={t(isNew ? 'week.newSlot' : 'week.editSlot')}
+      onClose={onClose}
+      footer={
+        <>
+          {tried && fault && (
+            <Notice tone="danger" icon="alert-circle" text={t(`week.faults.${fault}`)} />
+          )}
+          <Row>
+            {!isNew && (
+              <Button variant="dangerOutline" label={t('week.remove')} onPress={() => onDone([])} />
+            )}
+            <Button
+              label={t(isNew ? 'week.add' : 'common:done')}
+              onPress={() => (hours ? onDone(toSlots(hours)) : setTried(true))}
+              style={{ flex: 1 }}
+            />
+          </Row>
+        </>
+      }
+    >
+      <TimeField label={t('week.from')} value={from} onChange={setFrom} />
+      <TimeField label={t('week.to')} value={to} onChange={setTo} />
+      {overnight && <Notice icon="moon" text={t('week.overnight')} />}
+      <Row wrap role="group" aria-label={t('week.days')} style={{ gap: 2 }}>
+        {WEEKDAYS_FROM_MONDAY.map((day) => (
+          <ChoiceKey
+            key={day}
+            role="checkbox"
+            label={days.short(day)}
+            spokenLabel={days.long(day)}
+            selected={weekdays.includes(day)}
+            onPress={() => toggle(day)}
+          />
+        ))}
+      </Row>
+    </Sheet>
+  );
+}

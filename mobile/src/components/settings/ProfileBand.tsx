@@ -1,0 +1,38 @@
+/** Who is signed in, with a way to see the profile as others do. */
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMe } from '../../contexts/MeContext';
+import { SubscriberBadge } from '../players/SubscriberBadge';
+import { Avatar, Button, Card, Column, Pill, Row, Text } from '../ui';
+
+export function ProfileBand(): ReactNode {
+  const { t } = useTranslation('settings');
+  const me = useMe();
+  return (
+    <Card>
+      <Row gap="md">
+        <Avatar player={me} size={80} />
+        <Column gap="xs" grow>
+          <Text variant="title">{me.displayName}</Text>
+          <Text variant="caption" color="muted" numberOfLines={1} ellipsizeMode="middle">
+            {me.email ?? me.phone}
+          </Text>
+          {(me.subscriber || me.paused) && (
+            <Row wrap gap="xs">
+              {me.subscriber && <SubscriberBadge />}
+              {me.paused && <Pill tone="warning" icon="pause" label={t('pause.on')} />}
+            </Row>
+          )}
+        </Column>
+      </Row>
+      <Button
+        small
+        variant="soft"
+        icon="eye-outline"
+        label={t('preview')}
+        onPress={() => router.push(`/player/${me.id}`)}
+      />
+    </Card>
+  );
+}
