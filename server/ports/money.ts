@@ -7,15 +7,16 @@ export interface Card {
   last4: string | null;
 }
 
+/** `rejected`, here and for a transfer: the order was turned down, and left no record there. */
 export type HoldState =
   /** For the payer at `url`, or without one, for the processor. */
   | { status: 'waiting'; url: string | null }
   | { status: 'held'; card: Card | null; expiresAt: Date }
   /** `ended` is released or lapsed. */
-  | { status: 'captured' | 'refused' | 'ended' };
+  | { status: 'captured' | 'refused' | 'rejected' | 'ended' };
 
 /** Of a payout or a refund. One that has succeeded can still come back. */
-export type TransferState = 'pending' | 'succeeded' | 'failed' | 'reversed';
+export type TransferState = 'pending' | 'rejected' | 'succeeded' | 'failed' | 'reversed';
 
 export interface AccountHolder {
   name: string;

@@ -23,8 +23,8 @@ export const postForm = (url, fields) =>
 export async function pay(player, matchId, card) {
   const path = `/matches/${matchId}/authorize`;
   let answer = await player.post(path, card && { card: 'new' });
-  for (let pages = 0; answer.url && pages < 2; pages++) {
-    await postForm(answer.url, { card: card ?? CARDS.holds });
+  for (let calls = 0; answer.status !== 'authorized' && calls < 4; calls++) {
+    if (answer.url) await postForm(answer.url, { card: card ?? CARDS.holds });
     answer = await player.post(path);
   }
   assert.deepEqual(answer, { status: 'authorized' });
@@ -41,4 +41,35 @@ export async function switchBooks(world, matchId) {
   return Object.fromEntries(
     books.map(([name, rows]) => [name, rows.filter((row) => row.matchId === matchId)]),
   );
+}
+
+/** The statuses in those books. */
+export async function switchStatuses(world, matchId) {
+  await world.advance();
+  const books = Object.entries(await switchBooks(world, matchId));
+  return Object.fromEntries(books.map(([name, rows]) => [name, rows.map((row) => row.status)]));
+}
+
+/** A Wallet's first page, each line such as `payout 850 pending awaiting_account`. */
+export async function walletLines(player) {
+  const { items } = await player.get('/wallet/transactions');
+  return items.map(
+    ({ type, amountCents, status, stage }) => `${type} ${amountCents} ${status} ${stage}`,
+  );
+}
+
+/** Faults for a switch's `intercept`. Each strikes the calls whose method and path match. */
+export const FAULTS = {
+  down: (calls = /./) => striking(calls, (response) => response.status(502).send('Bad gateway')),
+  /** The switch does as it is asked, and its answer never arrives. */
+  lostReply: (calls = /./) =>
+    striking(calls, (response, next) => {
+      response.json = () => response.destroy();
+      next();
+    }),
+};
+
+function striking(calls, strike) {
+  return (request, response, next) =>
+    calls.test(`${request.method} ${request.path}`) ? strike(response, next) : next();
 }

@@ -55,7 +55,7 @@ export function createHyperswitch(options: HyperswitchOptions): PaymentProvider 
       const token = visit && cardId ? await tokenFor(order) : undefined;
       const language = visit && { 'accept-language': visit.locale };
       const request = call('POST /payments', paymentRequest(order, token), language).then(asHold);
-      return (await orReadBack(request, () => readHold(id))) ?? { status: 'refused' };
+      return (await orReadBack(request, () => readHold(id))) ?? { status: 'rejected' };
     },
     readHold,
     capture: (id) => endHold(id, 'capture'),
@@ -63,13 +63,13 @@ export function createHyperswitch(options: HyperswitchOptions): PaymentProvider 
 
     async refund(order) {
       const request = call('POST /refunds', refundRequest(order)).then(toTransferState);
-      return (await orReadBack(request, () => readTransfer('refunds', order.id))) ?? 'failed';
+      return (await orReadBack(request, () => readTransfer('refunds', order.id))) ?? 'rejected';
     },
     readRefund: (id) => readTransfer('refunds', id),
 
     async payOut(order) {
       const request = call('POST /payouts/create', payoutRequest(order)).then(toTransferState);
-      return (await orReadBack(request, () => readTransfer('payouts', order.id))) ?? 'failed';
+      return (await orReadBack(request, () => readTransfer('payouts', order.id))) ?? 'rejected';
     },
     readPayout: (id) => readTransfer('payouts', id),
 

@@ -80,7 +80,7 @@ create table money_operations (
   match_id uuid not null references matches,
   kind text not null check (kind in ('hold', 'release', 'capture', 'payout', 'refund')),
   hold_id uuid not null references holds,
-  status text not null check (status in ('pending', 'succeeded', 'failed', 'reversed')),
+  status text not null check (status in ('pending', 'rejected', 'succeeded', 'failed', 'reversed')),
   -- It failed, and someone has asked for another try.
   dismissed boolean not null default false,
   tries integer not null default 0,

@@ -48,7 +48,8 @@ export async function dismissFailures(
 ): Promise<void> {
   await tx.run(sql`
     update money_operations set dismissed = true
-    where match_id = any(${matchIds}) and kind = any(${kinds}) and status in ('failed', 'reversed')`);
+    where match_id = any(${matchIds}) and kind = any(${kinds})
+      and status not in ('pending', 'succeeded')`);
 }
 
 export function findTransfer(

@@ -105,7 +105,8 @@ export function succeeded(facts: MoneyFacts, kind: Operation['kind']): Operation
 /** A failure stands until someone asks for another try. */
 export function standsFailed(facts: MoneyFacts, kind: 'payout' | 'refund'): boolean {
   return facts.operations.some(
-    (each) => each.kind === kind && ['failed', 'reversed'].includes(each.status) && !each.dismissed,
+    (each) =>
+      each.kind === kind && !['pending', 'succeeded'].includes(each.status) && !each.dismissed,
   );
 }
 

@@ -9,7 +9,7 @@ const PLACING: Moves = { waiting: 'waiting', held: 'held', refused: 'refused', e
 const OVER: Moves = { held: 'unwanted' };
 
 const HOLD_MOVES: Record<HoldStatus, Moves> = {
-  requested: PLACING,
+  requested: { ...PLACING, rejected: 'refused' },
   waiting: PLACING,
   held: { refused: 'refused', ended: 'lapsed' },
   unwanted: { refused: 'released', ended: 'released' },
@@ -37,7 +37,8 @@ export function outcomeOf(kind: Operation['kind'], status: HoldStatus): Transfer
   return status === 'refused' ? 'failed' : 'succeeded';
 }
 
+const TRANSFER_ORDER: TransferState[] = ['pending', 'rejected', 'succeeded', 'failed', 'reversed'];
+
 export function transferStatusAfter(status: TransferState, seen: TransferState): TransferState {
-  if (status === 'reversed' || seen === 'pending') return status;
-  return status === 'succeeded' && seen === 'failed' ? 'reversed' : seen;
+  return TRANSFER_ORDER.indexOf(seen) > TRANSFER_ORDER.indexOf(status) ? seen : status;
 }

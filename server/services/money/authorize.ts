@@ -18,10 +18,6 @@ import { assertReturnsToApp } from './returnUrl';
 
 const MAX_TRIES_AN_HOUR = 10;
 
-function isUnderWay({ status }: Progress): boolean {
-  return status === 'pending' || status === 'requires_action';
-}
-
 function asPayer<Result>(
   ctx: Context,
   userId: string,
@@ -36,16 +32,19 @@ function asPayer<Result>(
   });
 }
 
-/** Catches up with the provider first. A decline is told once. */
-async function follow(ctx: Context, userId: string, matchId: string): Promise<Progress> {
-  const [known] = await readMoneyFacts(ctx.db, [matchId]);
-  if (known?.payerId === userId && isUnderWay(progressOf(known))) await moveMoney(ctx, matchId);
+/** A decline is told once. */
+async function takeProgress(tx: Db, facts: MoneyFacts): Promise<Progress> {
+  const progress = progressOf(facts);
+  if (progress.status === 'declined') await setDeclined(tx, facts.matchId, false);
+  return progress;
+}
 
-  return asPayer(ctx, userId, matchId, async (tx, facts) => {
-    const progress = progressOf(facts);
-    if (progress.status === 'declined') await setDeclined(tx, matchId, false);
-    return progress;
-  });
+/** Asks the provider about a hold that is under way, without waiting for its webhook. */
+async function follow(ctx: Context, userId: string, matchId: string): Promise<Progress> {
+  const known = await asPayer(ctx, userId, matchId, takeProgress);
+  if (known.status !== 'pending' && known.status !== 'requires_action') return known;
+  await moveMoney(ctx, matchId);
+  return asPayer(ctx, userId, matchId, takeProgress);
 }
 
 async function requestHold(

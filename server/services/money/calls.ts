@@ -20,7 +20,7 @@ async function placeHold(ctx: Context, facts: MoneyFacts, id: string): Promise<H
     cardId: hold?.cardId ?? null,
   };
   if (hold?.source === 'renewal') {
-    return order.cardId ? ctx.ports.payments.placeHold(order) : { status: 'refused' };
+    return order.cardId ? ctx.ports.payments.placeHold(order) : { status: 'rejected' };
   }
   const visit = {
     locale: await readLocale(ctx.db, payerId),
@@ -33,7 +33,7 @@ async function placeHold(ctx: Context, facts: MoneyFacts, id: string): Promise<H
 async function payOut(ctx: Context, facts: MoneyFacts, id: string): Promise<TransferState> {
   const { matchId, payeeId } = facts;
   const account = await findPayoutAccount(ctx.db, payeeId);
-  if (!account) return 'failed';
+  if (!account) return 'rejected';
   const { providerAccountId: accountId, holder } = account;
   return ctx.ports.payments.payOut({
     id,

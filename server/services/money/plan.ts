@@ -85,8 +85,7 @@ export async function planMoney(ctx: Context, tx: Db, matchIds: readonly string[
 }
 
 export function queueMoney(tx: Db, matchIds: string[]): Promise<void> {
-  // A job that fails is not repeated, since the sweep comes back to its match.
-  const job = { task: 'moveMoney', priority: PROVIDER_JOB_PRIORITY, maxAttempts: 1 };
+  const job = { task: 'moveMoney', priority: PROVIDER_JOB_PRIORITY };
   return enqueue(
     tx,
     matchIds.map((matchId) => ({ ...job, payload: { matchId } })),
