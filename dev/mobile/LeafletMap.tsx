@@ -12,7 +12,7 @@ import { cluster, spanOf } from '../../mobile/src/utils/mapGeometry';
 import './leafletMap.css';
 
 /** In points: between two names, and between a name and a pin. */
-const ROOM = { name: 84, pin: 46 };
+const ROOM = { name: 84, pin: 52 };
 
 function toBounds(disc: Disc): L.LatLngBounds {
   const span = spanOf(disc);
@@ -41,7 +41,7 @@ function PlaceNames(props: { map: L.Map; area: Disc; pins: Point[]; scale: numbe
   const query = { lat: area.lat, lng: area.lng, radiusKm: Math.ceil(1.6 * area.radiusKm) };
   const places = useApiQuery('GET /geo/around', { query }).data?.items ?? [];
   const uncovered = places.filter(
-    (place) => cluster([place, ...pins], (point) => point, ROOM.pin * scale)[0]?.length === 1,
+    (place) => cluster([place, area, ...pins], (point) => point, ROOM.pin * scale)[0]?.length === 1,
   );
 
   return cluster(uncovered, (place) => place, ROOM.name * scale).map(([place]) => (

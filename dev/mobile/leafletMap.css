@@ -9,6 +9,7 @@
 }
 
 .map-placed {
+  display: grid;
   width: max-content;
   max-width: 84px;
   transform: translate(-50%, -50%);

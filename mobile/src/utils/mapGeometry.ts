@@ -20,10 +20,11 @@ export function spanOf(disc: Disc): Point {
   return { lat, lng: lat / squeeze(disc) };
 }
 
-export function discAround(centre: Point, points: readonly Point[]): Disc {
+/** A view with the points in its upper part, clear of the card that covers the map's foot. */
+export function viewOver(centre: Point, points: readonly Point[]): Disc {
   const furthest = Math.max(...points.map((point) => gap(centre, point)));
-  const radiusKm = furthest * squeeze(centre) * KM_PER_DEGREE;
-  return { ...centre, radiusKm: Math.max(1.25 * radiusKm, CLOSEST_VIEW_KM) };
+  const radiusKm = Math.max(1.5 * furthest * squeeze(centre) * KM_PER_DEGREE, CLOSEST_VIEW_KM);
+  return { lat: centre.lat - (0.45 * radiusKm) / KM_PER_DEGREE, lng: centre.lng, radiusKm };
 }
 
 /**

@@ -41,7 +41,12 @@ export function PinFace({ players, selected }: Props): ReactNode {
       <Row
         gap="xs"
         justify="center"
-        style={[styles.pin, selected && styles.selected, { backgroundColor: colors[fill] }]}
+        style={[
+          styles.pin,
+          several && styles.several,
+          selected && styles.selected,
+          { backgroundColor: colors[fill] },
+        ]}
       >
         {several && <Icon name="people" size={14} color={selected ? ink : 'brand'} />}
         <Text variant="tag" weight="bold" color={ink} allowFontScaling={false}>
@@ -63,5 +68,6 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.card,
     boxShadow: '0 2px 5px rgba(0, 0, 0, 0.28)',
   },
+  several: { borderColor: colors.brand },
   selected: { borderColor: colors.mint },
 }));

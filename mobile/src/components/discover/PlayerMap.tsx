@@ -9,7 +9,7 @@ import { radius, space, themedStyles } from '../../constants/theme';
 import { useServices } from '../../contexts/RuntimeContext';
 import { useLocale } from '../../hooks/useReader';
 import type { Disc, MapPin } from '../../services/map';
-import { cluster, discAround, spanOf, type Cluster } from '../../utils/mapGeometry';
+import { cluster, spanOf, viewOver, type Cluster } from '../../utils/mapGeometry';
 import { Chip, Column, IconButton, Outdated, Pill, Row } from '../ui';
 import { PausedNotice } from './PausedNotice';
 import { PinCard } from './PinCard';
@@ -36,7 +36,9 @@ export function PlayerMap({ area, query }: Props): ReactNode {
   const [focus, setFocus] = useState(area);
   const [scale, setScale] = useState(spanOf(area).lng / width);
   const [tapped, setTapped] = useState<{ ids: string[]; shownId: string }>();
-  const { data: players = [], hasNextPage, isFetching, isError, fetchNextPage } = query;
+  const { data, hasNextPage, isFetching, isError, fetchNextPage } = query;
+  // A player who moved between two reads can come on two pages.
+  const players = [...new Map(data?.map((player) => [player.id, player])).values()];
 
   const wantsMore = hasNextPage && !isFetching && !isError && players.length < FIRST_PLAYERS;
   useEffect(() => {
@@ -49,7 +51,7 @@ export function PlayerMap({ area, query }: Props): ReactNode {
   function open(members: Cluster<Candidate>): void {
     setTapped({ ids: members.map(({ id }) => id), shownId: members[0].id });
     const canSplit = cluster(members, pinOf, 0).length > 1;
-    if (canSplit) setFocus(discAround(members[0].pin, members.map(pinOf)));
+    if (canSplit) setFocus(viewOver(members[0].pin, members.map(pinOf)));
   }
 
   function recentre(): void {

@@ -14,7 +14,7 @@ import { useReader } from '../../hooks/useReader';
 import { openProfile } from '../players/PlayerCard';
 import { RankedAvatar } from '../players/RankedAvatar';
 import { StakeLine } from '../players/StakeLine';
-import { SubscriberBadge } from '../players/SubscriberBadge';
+import { SubscriberCorner } from '../players/SubscriberCorner';
 import {
   Button,
   Card,
@@ -38,7 +38,8 @@ export function ProposalCard({ proposal }: { proposal: Suggestion }): ReactNode 
     onSuccess: () => cache.invalidateQueries({ queryKey: ['GET /suggestions'] }),
   });
   const { player, startAt, durationMin, reasons } = proposal;
-  const { id, displayName: name, level } = player;
+  const { id, displayName: name, level, myRole } = player;
+  const kind = myRole === 'slicer' && player.priceCents === 0 ? 'friendly' : myRole;
 
   const compose = (): void =>
     router.push({
@@ -48,15 +49,14 @@ export function ProposalCard({ proposal }: { proposal: Suggestion }): ReactNode 
 
   return (
     <Card style={styles.card}>
+      {player.subscriber && <SubscriberCorner />}
       <Touchable onPress={() => openProfile(player)}>
         <Row gap="ms">
           <RankedAvatar player={player} />
           <Column gap="xs" grow>
             <View style={styles.titles}>
               <Text variant="eyebrow" color="brand">
-                {t(
-                  `proposals.kinds.${player.myRole === 'slicer' && player.priceCents === 0 ? 'friendly' : player.myRole}`,
-                )}
+                {t(`proposals.kinds.${kind}`)}
               </Text>
               <Text variant="name" numberOfLines={1}>
                 {name}
@@ -70,7 +70,6 @@ export function ProposalCard({ proposal }: { proposal: Suggestion }): ReactNode 
         {reasons.map((reason) => (
           <Pill key={reason} label={reason} />
         ))}
-        {player.subscriber && <SubscriberBadge />}
       </Row>
       <Row style={styles.when}>
         <IconTile icon="calendar" square />

@@ -10,7 +10,7 @@ import { summarizeWindows } from '../../utils/sharedSlots';
 import { Card, Column, Icon, Row, Text } from '../ui';
 import { RankedAvatar } from './RankedAvatar';
 import { StakeLine } from './StakeLine';
-import { SubscriberBadge } from './SubscriberBadge';
+import { SubscriberCorner } from './SubscriberCorner';
 
 interface Props {
   player: Candidate;
@@ -28,6 +28,7 @@ export const PlayerCard = memo(function PlayerCard({ player, weekday }: Props): 
 
   return (
     <Card onPress={() => openProfile(player)} style={styles.card}>
+      {player.subscriber && <SubscriberCorner />}
       <Row gap="ms">
         <RankedAvatar player={player} />
         <Column gap="xs" grow>
@@ -40,14 +41,11 @@ export const PlayerCard = memo(function PlayerCard({ player, weekday }: Props): 
             </Text>
           </Row>
           <StakeLine quote={player} />
-          <Row gap="xs" justify="space-between" wrap>
-            <Row gap="xs" style={styles.shrink}>
-              <Icon name="time-outline" size={14} color={shared ? 'brand' : 'muted'} />
-              <Text variant="caption" color={shared ? 'second' : 'muted'} style={styles.shrink}>
-                {shared ?? t('noSharedTime')}
-              </Text>
-            </Row>
-            {player.subscriber && <SubscriberBadge />}
+          <Row gap="xs">
+            <Icon name="time-outline" size={14} color={shared ? 'brand' : 'muted'} />
+            <Text variant="caption" color={shared ? 'second' : 'muted'} style={styles.shrink}>
+              {shared ?? t('noSharedTime')}
+            </Text>
           </Row>
         </Column>
       </Row>

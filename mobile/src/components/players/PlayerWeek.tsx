@@ -8,7 +8,7 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View, type ViewStyle } from 'react-native';
-import { themedStyles } from '../../constants/theme';
+import { space, themedStyles } from '../../constants/theme';
 import { useMe } from '../../contexts/MeContext';
 import { useWeekdayNames } from '../../hooks/useWeekdayNames';
 import { formatHours } from '../../utils/sharedSlots';
@@ -18,6 +18,13 @@ import { Legend } from './Legend';
 const DAWN = 6 * 60;
 const CELL_MINUTES = 3 * 60;
 const UNSHARED_OPACITY = 0.35;
+const MARK_HOURS = [0, 6, 12, 18, 24];
+
+/** The columns on either side of the grid, which widen with the reader's text. */
+function useColumns(): { day: number; hours: number } {
+  const fontScale = Math.min(useWindowDimensions().fontScale, 2);
+  return { day: 30 * fontScale, hours: 82 * fontScale };
+}
 
 /** `from` is the minute at which the grid starts. */
 function DayLine(props: { weekday: number; slots: Slot[]; from: number }): ReactNode {
@@ -25,7 +32,7 @@ function DayLine(props: { weekday: number; slots: Slot[]; from: number }): React
   const { t } = useTranslation('players');
   const styles = useStyles();
   const names = useWeekdayNames();
-  const fontScale = Math.min(useWindowDimensions().fontScale, 2);
+  const columns = useColumns();
   const shared = sharedWindows(useMe().slots, slots);
   const hours = slots.map(formatHours);
   const place = ({ startMinute, endMinute }: Slot): ViewStyle => ({
@@ -43,7 +50,7 @@ function DayLine(props: { weekday: number; slots: Slot[]; from: number }): React
       <Text
         variant="tag"
         color={shared.length > 0 ? 'brand' : 'muted'}
-        style={{ width: 30 * fontScale }}
+        style={{ width: columns.day }}
       >
         {names.short(weekday)}
       </Text>
@@ -58,7 +65,7 @@ function DayLine(props: { weekday: number; slots: Slot[]; from: number }): React
           <View key={slot.startMinute} style={[styles.span, place(slot)]} />
         ))}
       </View>
-      <Text variant="caption" color="second" style={[styles.hours, { width: 82 * fontScale }]}>
+      <Text variant="caption" color="second" style={[styles.hours, { width: columns.hours }]}>
         {hours.join('\n')}
       </Text>
     </Row>
@@ -67,6 +74,7 @@ function DayLine(props: { weekday: number; slots: Slot[]; from: number }): React
 
 export function PlayerWeek({ slots }: { slots: Slot[] }): ReactNode {
   const { t } = useTranslation('players');
+  const columns = useColumns();
   const from = slots.some(({ startMinute }) => startMinute < DAWN) ? 0 : DAWN;
   if (slots.length === 0)
     return (
@@ -78,6 +86,17 @@ export function PlayerWeek({ slots }: { slots: Slot[] }): ReactNode {
   return (
     <Card>
       <Column>
+        <Row
+          aria-hidden
+          justify="space-between"
+          style={{ marginLeft: columns.day + space.xs, marginRight: columns.hours }}
+        >
+          {MARK_HOURS.filter((hour) => hour * 60 >= from).map((hour) => (
+            <Text key={hour} variant="micro" color="muted" allowFontScaling={false}>
+              {hour}h
+            </Text>
+          ))}
+        </Row>
         {WEEKDAYS_FROM_MONDAY.map((day) => (
           <DayLine
             key={day}

@@ -47,7 +47,7 @@ const en = {
     players_other: '{{count}} more players',
     capped: 'Over {{players}} more players',
     alert: 'Tell me when someone joins',
-    alertHelp: 'One notification, for the next player nearby',
+    alertHelp: 'You get one notification',
     invite: 'Invite a partner',
     inviteHelp: 'Share Tamis with your club or your friends',
     invitation:
@@ -59,7 +59,7 @@ const en = {
     more: 'Top {{players}} · Show more',
     cluster: '{{players}} players near {{place}}',
     recentre: 'Show my whole area',
-    approximate: 'Pins are accurate to about 1 km',
+    approximate: 'Positions are rounded to 1 km',
     position: '{{position}} of {{total}}',
     previous: 'Previous player',
     next: 'Next player',
@@ -111,7 +111,7 @@ const fr: typeof en = {
     resume: 'Réactiver mon profil',
   },
   empty: {
-    title: 'Aucun joueur à proximité — élargissez le rayon ou ajoutez des créneaux',
+    title: 'Aucun joueur à proximité — élargissez le rayon ou ajoutez des créneaux',
     first: 'Un rayon plus large ne trouve encore personne : vous ouvrez la voie.',
     editArea: 'Changer de secteur',
     addSlots: 'Ajouter des créneaux',
@@ -123,7 +123,7 @@ const fr: typeof en = {
     players_other: '{{count}} joueurs de plus',
     capped: 'Plus de {{players}} autres joueurs',
     alert: 'Me prévenir si quelqu’un arrive',
-    alertHelp: 'Une notification, au prochain joueur proche',
+    alertHelp: 'Une seule notification',
     invite: 'Inviter un partenaire',
     inviteHelp: 'Partagez Tamis avec votre club ou vos amis',
     invitation:
@@ -135,14 +135,14 @@ const fr: typeof en = {
     more: '{{players}} premiers · Voir plus',
     cluster: '{{players}} joueurs vers {{place}}',
     recentre: 'Voir tout mon secteur',
-    approximate: 'Positions à 1 km près environ',
+    approximate: 'Positions arrondies à 1 km',
     position: '{{position}} sur {{total}}',
     previous: 'Joueur précédent',
     next: 'Joueur suivant',
   },
   proposals: {
     eyebrow: 'Choisis pour vous',
-    line: 'Le bon partenaire, à une heure où vous êtes libres tous les deux.',
+    line: 'Le bon partenaire, au bon moment.',
     kinds: {
       challenger: 'Progresser',
       slicer: 'Recevoir',

@@ -38,8 +38,8 @@ const candidate = (displayName, more) => ({
 const press = (role, name) => fireEvent.press(screen.getByRole(role, { name }));
 
 test.each([
-  [{}, ['15/3', '3 km', 'You pay 10 €', 'You: Challenger', 'Tue 18:00–20:00']],
-  [{ myRole: 'slicer', subscriber: true }, ['You earn 8.50 €', 'You: Slicer · 10 €', 'Subscriber']],
+  [{}, ['15/3', '3 km', 'You pay 10 €', 'as Challenger', 'Tue 18:00–20:00']],
+  [{ myRole: 'slicer', subscriber: true }, ['You earn 8.50 €', 'as Slicer · 10 €', 'Subscriber']],
   [
     { myRole: 'equal', priceCents: 0, distanceKm: 0, sharedSlots: [] },
     ['Free', 'Same level', '< 1 km', 'No shared slot'],
