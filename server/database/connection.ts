@@ -67,6 +67,8 @@ export function connect(url: string, onLostConnection: (error: Error) => void): 
     types,
     max: 12,
     connectionTimeoutMillis: 10_000,
+    // Every statement is short: compiling one takes far longer than running it.
+    options: '-c jit=off',
   });
   pool.on('error', onLostConnection);
   pool.on('connect', (client) => client.on('error', onLostConnection));

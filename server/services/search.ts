@@ -20,8 +20,6 @@ import { Refusal } from '../rules/refusal';
 import type { Context } from './context';
 import { photoUrl } from './portraits';
 
-export type { SearchKey };
-
 export interface Found {
   candidate: Candidate;
   slots: Slot[];

@@ -31,11 +31,13 @@ function toSpans(slots: readonly Slot[]): Span[] {
 /** The times that both have free. A window that runs past midnight ends after minute 1440. */
 export function sharedWindows(mine: readonly Slot[], theirs: readonly Slot[]): Slot[] {
   const theirSpans = toSpans(theirs);
-  const shared = toSpans(mine)
-    .flatMap((a) =>
-      theirSpans.map((b) => ({ from: Math.max(a.from, b.from), to: Math.min(a.to, b.to) })),
-    )
-    .filter(({ from, to }) => from < to);
+  const shared: Span[] = [];
+  for (const a of toSpans(mine)) {
+    for (const b of theirSpans) {
+      const span = { from: Math.max(a.from, b.from), to: Math.min(a.to, b.to) };
+      if (span.from < span.to) shared.push(span);
+    }
+  }
 
   const [first, last] = [shared[0], shared.at(-1)];
   if (first !== last && first?.from === 0 && last?.to === WEEK_MINUTES) {

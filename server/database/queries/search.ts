@@ -50,21 +50,21 @@ export function rankPlayers(
 }
 
 /** The listed players within `km` of the row `me`, in its sport, whose own radius covers it. */
-function coveringMe(km: Sql): Sql {
+function coveringMe(myId: string, km: Sql): Sql {
   return sql`
     select r.user_id, r.radius_km, distance_km(me.lat, me.lng, r.lat, r.lng) as km
     from boxes_around(me.lat, me.lng, ${km}) box
     join search_rows r on r.band = box.band and r.lng >= west and r.lng < east
     where r.listed and r.sport = me.sport and r.subscribed = any('{true,false}')
       and distance_km(me.lat, me.lng, r.lat, r.lng) <= least(r.radius_km, ${km})
-      and r.user_id not in (select * from hidden_from(me.user_id))`;
+      and r.user_id not in (select * from hidden_from(${myId}))`;
 }
 
 /** Rows of `(user_id, sport, distance_km)`: the listed players whose Discover shows this one. */
 export function whoWouldFind(playerId: string): Sql {
   return sql`
     select other.user_id, me.sport, other.km as distance_km
-    from search_rows me, lateral (${coveringMe(sql`me.radius_km`)}) other
+    from search_rows me, lateral (${coveringMe(playerId, sql`me.radius_km`)}) other
     where me.user_id = ${playerId} and me.listed`;
 }
 
@@ -79,7 +79,7 @@ export async function countFurtherPlayers(
     select array(
       select json_build_object('radiusKm', wider.km, 'players', (
         select count(*) from (
-          select from (${coveringMe(sql`wider.km`)}) other
+          select from (${coveringMe(searcherId, sql`wider.km`)}) other
           where other.km > me.radius_km and other.radius_km > me.radius_km
           limit ${limit}) found))
       from unnest(${radiiKm}::int[]) wider (km)
