@@ -4,10 +4,10 @@ import { ScrollView, useWindowDimensions } from 'react-native';
 import { radius, space, themedStyles } from '../../constants/theme';
 import { Text, Touchable } from '../ui';
 
-const CELL_WIDTH = 52;
+const CELL_WIDTH = 56;
 
-export interface Cell {
-  spokenLabel: string;
+interface Cell {
+  spokenLabel?: string;
   above?: string;
   text: string;
   below?: string;
@@ -40,7 +40,7 @@ export function CellStrip({ label, cells }: { label: string; cells: Cell[] }): R
     >
       {cells.map(({ spokenLabel, above, text, below, selected, onPress }) => (
         <Touchable
-          key={spokenLabel}
+          key={spokenLabel ?? text}
           role="radio"
           aria-label={spokenLabel}
           aria-checked={selected}

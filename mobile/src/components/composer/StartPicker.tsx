@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
 import { useReader } from '../../hooks/useReader';
 import { useWeekdayNames } from '../../hooks/useWeekdayNames';
-import { Chip, ChipWrap, Column } from '../ui';
+import { Column } from '../ui';
 import { CellStrip } from './CellStrip';
 import { startRange, startsByDay, startsByHour, startsByQuarter } from './startTimes';
 
@@ -43,22 +43,19 @@ export const StartPicker = memo(function StartPicker({ value, onChange }: Props)
           <CellStrip
             label={t('hour')}
             cells={startsByHour(range, chosen).map((start) => ({
-              spokenLabel: `${start.hour} h`,
               text: `${start.hour}\u00a0h`,
               selected: start.hour === chosen.hour,
               onPress: choose(start),
             }))}
           />
-          <ChipWrap>
-            {startsByQuarter(range, chosen).map((start) => (
-              <Chip
-                key={start.minute}
-                label={formatTime(start.toMillis(), reader)}
-                selected={start.minute === chosen.minute}
-                onPress={choose(start)}
-              />
-            ))}
-          </ChipWrap>
+          <CellStrip
+            label={t('start')}
+            cells={startsByQuarter(range, chosen).map((start) => ({
+              text: formatTime(start.toMillis(), reader),
+              selected: start.minute === chosen.minute,
+              onPress: choose(start),
+            }))}
+          />
         </>
       )}
     </Column>

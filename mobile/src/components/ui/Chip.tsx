@@ -1,6 +1,6 @@
 /** Choices and filters as outlined pills. */
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { radius, space, themedStyles } from '../../constants/theme';
 import { Row } from './Flex';
 import { Icon, type IconName } from './Icon';
@@ -49,11 +49,7 @@ export function Chip({
 
 /** Chips that wrap onto more lines. Their touch targets already space the lines. */
 export function ChipWrap({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <Row wrap style={useStyles().wrap}>
-      {children}
-    </Row>
-  );
+  return <View style={useStyles().wrap}>{children}</View>;
 }
 
 /** One line of chips that scrolls to the edges of a screen with the usual gutter. */
@@ -84,7 +80,7 @@ const useStyles = themedStyles((colors) => ({
   },
   selected: { borderColor: colors.brand, backgroundColor: colors.brand },
   label: { flexShrink: 1 },
-  wrap: { rowGap: 0 },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.md },
   stripContent: { gap: space.sm, paddingHorizontal: space.md },
 }));
