@@ -6,7 +6,7 @@ import {
   readBlock,
   unblockPlayer,
 } from '../services/safety/blocks';
-import { cancelAndReport, reportPlayer } from '../services/safety/reports';
+import { cancelAndReport, readHeldFee, reportPlayer } from '../services/safety/reports';
 import type { Handlers } from './handler';
 
 export const safetyRoutes: Handlers<typeof safetyApi> = {
@@ -17,6 +17,7 @@ export const safetyRoutes: Handlers<typeof safetyApi> = {
   'GET /me/blocks': ({ ctx, caller, query }) => listBlockedPlayers(ctx, caller, query.cursor),
   'POST /players/:id/report': ({ ctx, caller, params, body }) =>
     reportPlayer(ctx, caller.id, params.id, body),
+  'GET /matches/:id/held-fee': ({ ctx, caller, params }) => readHeldFee(ctx, caller.id, params.id),
   'POST /matches/:id/cancel-and-report': ({ ctx, caller, params, body }) =>
     cancelAndReport(ctx, caller, params.id, body),
 };

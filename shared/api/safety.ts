@@ -54,6 +54,12 @@ export const safetyApi = {
     summary: 'Reports a player to the operator',
     body: complaint.extend({ matchId: id.optional() }),
   },
+  'GET /matches/:id/held-fee': {
+    summary: 'Whether one’s own report still holds this match’s late fee',
+    access: 'player',
+    params: idParams,
+    response: z.object({ held: z.boolean() }),
+  },
   'POST /matches/:id/cancel-and-report': {
     summary: 'Cancels at the usual fee, reports the partner, and holds any payout for the operator',
     access: 'participant',

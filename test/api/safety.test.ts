@@ -186,6 +186,8 @@ describe('cancel and report', () => {
     });
     expect(await reportsOn(slicer)).toMatchObject([{ matchId: id, holdsPayout: true }]);
 
+    expect(await challenger.get(`/matches/${id}/held-fee`)).toEqual({ held: true });
+    expect(await slicer.get(`/matches/${id}/held-fee`)).toEqual({ held: false });
     const paths = [`/matches/${id}`, `/matches/${id}/messages`, '/wallet', '/wallet/transactions'];
     const seen = await Promise.all(paths.map((each) => slicer.get(each)));
     expect(JSON.stringify(seen)).not.toMatch(/report|block|unsafe/i);

@@ -71,22 +71,18 @@ test('cancel and report holds the late fee until the operator refunds it', async
 }) => {
   const players = await pair(world);
   await setUpPayouts(players.slicer);
-  const { id } = await matchIn(world, 'accepted', players, { startAt: world.in({ hours: 25 }) });
-  const page = await phone(players.challenger, { path: `/matches/${id}` });
+  const { id } = await matchIn(world, 'accepted', players, { startAt: world.in({ hours: 5 }) });
+  const page = await phone(players.challenger, { path: `/match/${id}` });
 
   await button(page, /^Cancel and report/).click();
-  await expect(shown(page, 'Cancelling costs you nothing.')).toBeVisible();
+  await expect(shown(page, 'Late cancellation: 10 €')).toBeVisible();
   await page.getByRole('radio', { name: 'I feel unsafe' }).click();
   await page.getByLabel('Details (optional)').fill('He wants to meet at his flat.');
-
-  // Cancelling becomes late while she writes, and she is not charged a fee that she has not seen.
-  await world.advance({ hours: 1 });
-  await button(page, 'Cancel and report').click();
-  await expect(shown(page, 'Late cancellation: 10 €')).toBeVisible();
   await expectAccessible(page);
-  await button(page, 'Cancel and report').click();
-  await expect(shown(page, 'Your 10 € is on hold')).toBeVisible();
+  await button(page, 'Cancel for 10 € and report').click();
   await button(page, 'Done').click();
+  await expect(button(page, 'Done')).toBeHidden();
+  await expect(shown(page, 'Your 10 € is on hold')).toBeVisible();
 
   await world.advance({ days: 2 });
   expect(await switchBooks(world, id)).toMatchObject({
@@ -103,6 +99,7 @@ test('cancel and report holds the late fee until the operator refunds it', async
   });
 
   await world.advance();
+  await expect(shown(page, 'Your 10 € is on hold')).toBeHidden();
   await expect(shown(page, /refunded/i).first()).toBeVisible();
   expect(await switchBooks(world, id)).toMatchObject({
     refunds: [{ amountCents: 1000 }],

@@ -33,6 +33,13 @@ export async function isAlreadyFiled(
   return (await db.run(same)) > 0;
 }
 
+export async function holdsFee(db: Db, reporterId: string, matchId: string): Promise<boolean> {
+  const holding = sql`
+    select from reports
+    where match_id = ${matchId} and reporter_id = ${reporterId} and holds_payout and closed_at is null`;
+  return (await db.run(holding)) > 0;
+}
+
 export async function countReportsSince(db: Db, userId: string, since: Date): Promise<number> {
   const { count } = await db.one<{ count: number }>(sql`
     select count(*) from reports where reporter_id = ${userId} and created_at > ${since}`);

@@ -14,6 +14,7 @@ import {
   type Report,
 } from '../../database/queries/operatorReports';
 import { lockUsers } from '../../database/queries/pairs';
+import { signal } from '../../database/queries/signals';
 import { readCursor, toPage } from '../../rules/paging';
 import { Refusal } from '../../rules/refusal';
 import { readTranscript } from '../chat/records';
@@ -65,6 +66,7 @@ async function settleHeldFee(
   if (outcome === 'refund') await refundMatch(ctx, tx, match);
   else if (match.moneyGoal !== 'pay') throw new Refusal('fee_already_refunded');
   await releasePayout(ctx, tx, matchId);
+  await signal(tx, [{ type: 'changed', topic: 'matches', userIds: [match.challengerId] }]);
 }
 
 export function closeReport(

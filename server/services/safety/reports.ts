@@ -7,6 +7,7 @@ import { later } from '@tamis/shared/utils/time';
 import type { Db } from '../../database/connection';
 import {
   countReportsSince,
+  holdsFee,
   insertReport,
   isAlreadyFiled,
   isMatchBetween,
@@ -79,4 +80,12 @@ export async function cancelAndReport(
     if (block) await placeBlock(ctx, tx, userId, report.reportedId);
   });
   return readMatch(ctx, { userId, locale }, matchId);
+}
+
+export async function readHeldFee(
+  ctx: Context,
+  userId: string,
+  matchId: string,
+): Promise<{ held: boolean }> {
+  return { held: await holdsFee(ctx.db, userId, matchId) };
 }

@@ -58,6 +58,8 @@ export function CancelAndReport({ match, ...sheet }: Props): ReactNode {
     );
   }
 
+  const isLate = match.cancelFeeCents > 0;
+  const amount = formatPrice(match.cancelFeeCents, locale);
   return (
     <Sheet
       {...sheet}
@@ -67,17 +69,17 @@ export function CancelAndReport({ match, ...sheet }: Props): ReactNode {
           draft={draft}
           error={cancel.error}
           variant="danger"
-          label={t('cancelAndReport')}
+          label={isLate ? t('cancelForFee', { amount }) : t('cancelAndReport')}
           busy={cancel.isPending}
           onPress={send}
         />
       }
     >
-      {match.cancelFeeCents > 0 ? (
+      {isLate ? (
         <Notice
           tone="warning"
           icon="card"
-          title={t('cancelFee', { amount: formatPrice(match.cancelFeeCents, locale) })}
+          title={t('cancelFee', { amount })}
           text={t('cancelFeeHelp')}
         />
       ) : (

@@ -2,8 +2,9 @@
 import { REPORT_REASONS } from '@tamis/shared/constants/reports';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 import type { ReportDraft } from '../../hooks/useReportDraft';
-import { Chip, ChipWrap, Column, Field, Notice, RowGroup, SwitchRow, Text } from '../ui';
+import { Chip, ChipWrap, Column, Field, LinkRow, RowGroup, SwitchRow, Text } from '../ui';
 
 interface Props {
   draft: ReportDraft;
@@ -12,6 +13,7 @@ interface Props {
 
 export function ReportFields({ draft, offerBlock }: Props): ReactNode {
   const { t } = useTranslation('safety');
+  const feelsUnsafe = draft.reason === 'unsafe';
   return (
     <>
       <Column gap="xs" role="radiogroup" aria-label={t('reasonLabel')}>
@@ -27,14 +29,24 @@ export function ReportFields({ draft, offerBlock }: Props): ReactNode {
           ))}
         </ChipWrap>
       </Column>
-      {draft.reason === 'unsafe' && <Notice tone="sky" icon="call" text={t('emergency')} />}
-      {offerBlock && (
+      {(feelsUnsafe || offerBlock) && (
         <RowGroup>
-          <SwitchRow
-            title={t('alsoBlock')}
-            value={draft.block}
-            onChange={(block) => draft.change({ block })}
-          />
+          {feelsUnsafe && (
+            <LinkRow
+              icon="call"
+              tone="danger"
+              title={t('call')}
+              help={t('callHelp')}
+              onPress={() => void Linking.openURL('tel:112')}
+            />
+          )}
+          {offerBlock && (
+            <SwitchRow
+              title={t('alsoBlock')}
+              value={draft.block}
+              onChange={(block) => draft.change({ block })}
+            />
+          )}
         </RowGroup>
       )}
       <Field

@@ -60,7 +60,7 @@ export function SafetyMenu({ player, matchId, onBlocked }: Props): ReactNode {
 
   function openMatch(): void {
     close();
-    router.push(`/match/${block.nextMatch?.id}`);
+    router.navigate(`/match/${block.nextMatch?.id}`);
   }
 
   const confirmation = (action: 'block' | 'unblock', onSuccess: () => void): ReactNode => (

@@ -45,7 +45,7 @@ export function PlanPicker({ offers, value, onChange }: Props): ReactNode {
                 color={selected ? 'brand' : 'muted'}
               />
               <Column gap="none" grow>
-                <Row wrap style={styles.name}>
+                <Row wrap gap="xs">
                   <Text variant="name">{t(`plans.${plan}`)}</Text>
                   {percent > 0 && <Pill tone="success" label={t('discount', { percent })} />}
                 </Row>
@@ -78,5 +78,4 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.brand },
-  name: { rowGap: 0 },
 }));

@@ -19,7 +19,7 @@ import {
   Touchable,
 } from '../ui';
 
-const SUGGESTED_EUROS = [10, 15, 20, 25, 30];
+const SUGGESTED_EUROS = [10, 15, 20, 25];
 
 interface Props {
   level: Level;

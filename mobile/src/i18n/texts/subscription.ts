@@ -25,7 +25,7 @@ const en = {
   subscribe: 'Subscribe',
   commitment: '{{amount}} {{every}}, renewing until you cancel.',
   smallPrint:
-    'Your store account is charged now and at each renewal. To stop, cancel in the store at least 24 hours before the period ends.',
+    'Your store account is charged now and at each renewal. To stop, cancel there at least 24 hours before a renewal.',
   storeFailed: 'The store could not finish that. Try again.',
   unavailable: 'Purchases are unavailable',
   unavailableHelp:

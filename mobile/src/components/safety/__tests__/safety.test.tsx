@@ -1,6 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { cannedApi } from '../../../../__tests__/support/cannedApi';
 import { renderSignedIn } from '../../../../__tests__/support/render';
+import { useApiQuery } from '../../../api/hooks';
+import { CancelAndReport } from '../CancelAndReport';
 import { SafetyMenu } from '../SafetyMenu';
 
 const bruno = { id: 'b', displayName: 'Bruno' };
@@ -50,7 +52,7 @@ test('a grave reason proposes a block, and the player’s own choice then stands
   expect(screen.getByRole('switch')).not.toBeChecked();
   await press('I feel unsafe', 'radio');
   expect(screen.getByRole('switch')).toBeChecked();
-  expect(screen.getByText(/Call 112/)).toBeTruthy();
+  expect(screen.getByText(/Call\s112/)).toBeTruthy();
 
   fireEvent.press(screen.getByRole('switch'));
   await press('Harassment', 'radio');
@@ -67,4 +69,32 @@ test('a blocked player can be unblocked from the same menu', async () => {
   await press('Unblock');
   await waitFor(() => expect(screen.queryByText('Unblock Bruno?')).toBeNull());
   expect(unblock).toHaveBeenCalledTimes(1);
+});
+
+test('when cancelling turns late during a report, the fee is shown before it is agreed to', async () => {
+  const match = { id: 'm', partner: bruno, cancelFeeCents: 0 };
+  const cancel = jest.fn(({ expectedFeeCents }) => {
+    match.cancelFeeCents = 1000;
+    return expectedFeeCents === 1000 ? [200, match] : [409, { message: 'The fee has changed' }];
+  });
+  cannedApi({
+    ...standing(false),
+    'GET /matches/m': () => [200, { ...match }],
+    'POST /matches/m/cancel-and-report': cancel,
+  });
+  function OpenSheet() {
+    const { data } = useApiQuery('GET /matches/:id', { params: { id: 'm' } });
+    return data && <CancelAndReport match={data} visible onClose={jest.fn()} />;
+  }
+  await renderSignedIn(<OpenSheet />);
+
+  await press('Scam or spam', 'radio');
+  await press('Cancel and report');
+  await screen.findByText('The fee has changed');
+  await press(/Cancel for 10\s€ and report/);
+  expect(await screen.findByText(/Your 10\s€ is on hold/)).toBeTruthy();
+  expect(cancel.mock.calls).toMatchObject([
+    [{ expectedFeeCents: 0 }],
+    [{ expectedFeeCents: 1000, reason: 'scam' }],
+  ]);
 });
