@@ -9,7 +9,8 @@ return int4range(weekday * 1440 + start_minute, weekday * 1440 + end_minute);
 create function quarters_within(minutes int4multirange) returns bit(672)
 language sql immutable parallel safe
 return (
-  select coalesce(bit_or((whole >> (lower(span) + 14) / 15) & ~(whole >> upper(span) / 15)), 0::bit(672))
+  select coalesce(bit_or((whole >> (lower(span) + 14) / 15) & ~(whole >> upper(span) / 15)),
+                  0::bit(672))
   from unnest(minutes) span, (select ~0::bit(672)) week (whole));
 
 -- Weekday evenings and weekend days, when most people play. They affect speed only, never a result.
@@ -44,7 +45,7 @@ create table search_rows (
   band smallint not null generated always as (latitude_band(lat)) stored,
   -- Where the row is filed. It stays true after a lapse, until the sweep resets subscribed_until.
   subscribed boolean not null generated always as (isfinite(subscribed_until)) stored,
-  asks_nothing boolean not null generated always as (custom_price_cents is not distinct from 0) stored,
+  asks_nothing boolean not null generated always as ((custom_price_cents = 0) is true) stored,
   -- Free at some time outside the peak.
   off_peak boolean not null generated always as (bit_count(week & ~peak_quarters()) > 0) stored,
   primary key (user_id, sport)

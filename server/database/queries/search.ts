@@ -30,19 +30,21 @@ export function rankPlayers(
   { now, limit, after }: { now: Date; limit: number; after?: SearchKey },
 ): Promise<SearchRow[]> {
   const topLevel = Math.min(maxLevel, LADDERS[sport].length - 1);
-  const best = (subscribers: boolean, wanted: Sql | number): Sql => sql`
-    best_players(me, ${now}, ${subscribers}, ${wanted},
-                 (${after?.[0]}, ${after?.[1]}, ${after?.[2]})::search_hit,
-                 ${minLevel}, ${topLevel}, ${maxKm}, ${weekday}, ${myRole})`;
-
   return db.many(sql`
     select r.user_id as id, r.display_name, r.photo_id, r.district_label, r.lat, r.lng,
            r.ladder_index, hit.subscriber, r.custom_price_cents, r.slots, hit.score,
            distance_km(me.lat, me.lng, r.lat, r.lng)::int as distance_km
     from search_rows me
-    cross join ${best(true, limit)} subscribers
-    cross join ${best(false, sql`${limit} - cardinality(subscribers)`)} others
-    cross join unnest((me.subscribed_until > ${now}, 0, me.user_id)::search_hit
+    cross join (
+      select ${now}::timestamptz as now, ${limit}::int as wanted,
+             (${after?.[0]}, ${after?.[1]}, ${after?.[2]})::search_hit as after,
+             ${minLevel}::int as min_level, ${topLevel}::int as max_level, ${maxKm}::int as max_km,
+             ${weekday}::int as weekday, ${myRole}::text as my_role) asked
+    cross join best_players(me, now, true, wanted, after,
+                            min_level, max_level, max_km, weekday, my_role) subscribers
+    cross join best_players(me, now, false, wanted - cardinality(subscribers), after,
+                            min_level, max_level, max_km, weekday, my_role) others
+    cross join unnest((me.subscribed_until > now, 0, me.user_id)::search_hit
                       || subscribers || others) with ordinality hit
     join search_rows r on r.user_id = hit.user_id and r.sport = me.sport
     where me.user_id = ${searcherId} and me.sport = ${sport}
