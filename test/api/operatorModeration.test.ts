@@ -1,9 +1,8 @@
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
-import sharp from 'sharp';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { replacePhoto } from '../../server/services/profile/photos';
+import { writePhoto } from '../../server/database/queries/photos';
 import { createClient } from '../support/client';
 import { fileWorld } from '../support/fileWorld';
 import { matchIn, pair } from '../support/matches';
@@ -178,11 +177,11 @@ describe('sanctions', () => {
 
   test('a photo is removed and a level corrected', async () => {
     const player = await world.player();
-    const blank = sharp({ create: { width: 600, height: 600, channels: 3, background: 'red' } });
-    await replacePhoto(world.ctx, player.id, await blank.jpeg().toBuffer());
+    await writePhoto(world.db, player.id, Buffer.from('a portrait'));
     const { photoUrl } = await player.get('/me');
     const path = `/admin/players/${player.id}`;
 
+    expect(await world.nobody.try.get(photoUrl)).toMatchObject({ status: 200 });
     await actOnce(`${path}/remove-photo`);
     expect(await world.nobody.try.get(photoUrl)).toMatchObject({ status: 404 });
     expect(await mailOf(player)).toMatchObject([{ subject: 'Your photo was removed' }]);
