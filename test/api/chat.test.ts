@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import sql from 'sql-template-tag';
 import { eraseMessages, exportMessages, readTranscript } from '../../server/services/chat/records';
+import { sendTexts } from '../../server/services/chat/send';
+import { openChat } from '../../server/services/chat/threads';
 import { fileWorld } from '../support/fileWorld';
 import { challenge } from '../support/matches';
 import { chatting } from '../support/socket';
@@ -182,9 +184,9 @@ describe('the inbox', () => {
   it('lists the latest thread first, page after page', async () => {
     const star = await world.player();
     for (const n of range(1, 23)) {
-      const { alice, a } = await chatting(world);
-      const { matchId } = await alice.post(`/players/${star.id}/chat`);
-      await a.say(matchId, `${n}`);
+      const { id: senderId } = await world.player();
+      const { matchId } = await openChat(world.ctx, senderId, star.id);
+      await sendTexts(world.ctx, [{ senderId, matchId, body: `${n}` }]);
       await world.clock.moveTo(new Date(world.in({ ms: 1 })));
     }
     const first = await star.get('/chats');
@@ -192,6 +194,13 @@ describe('the inbox', () => {
     const listed = [...first.items, ...second.items].map((chat) => Number(chat.lastMessage.body));
     expect(listed).toEqual(range(1, 23).reverse());
     expect(second.nextCursor).toBeNull();
+
+    const [top, bottom] = [first.items[0].matchId, second.items.at(-1).matchId];
+    for (const matchId of [top, bottom, bottom, top]) {
+      await sendTexts(world.ctx, [{ senderId: star.id, matchId, body: 'Thanks' }]);
+      await world.clock.moveTo(new Date(world.in({ ms: 1 })));
+      expect((await star.get('/chats')).items[0].matchId).toBe(matchId);
+    }
   });
 });
 

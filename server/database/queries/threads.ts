@@ -98,7 +98,10 @@ export interface LockedSeat extends Seat {
   senderName: string;
 }
 
-/** A text whose sender is not in its thread gets no row. The senders are locked already. */
+/**
+ * A text whose sender is not in its thread gets no row. The senders are locked already.
+ * `limit 1` keeps the planner to index look-ups, however large the batch.
+ */
 export function lockSeats(
   tx: Db,
   texts: readonly { senderId: string; matchId: string }[],

@@ -63,6 +63,6 @@ const useStyles = themedStyles((colors) => ({
   waiting: { backgroundColor: colors.softStrong },
   failed: { backgroundColor: colors.dangerFill },
   erased: { borderWidth: 1, borderColor: colors.line },
-  body: { maxWidth: '100%' },
+  body: { flexShrink: 1, minWidth: 0 },
   note: { marginLeft: 'auto' },
 }));

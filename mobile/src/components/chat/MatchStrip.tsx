@@ -11,6 +11,7 @@ import { useReader } from '../../hooks/useReader';
 import { MatchStatusPill } from '../matches/MatchStatusPill';
 import { RemindButton } from '../matches/RemindButton';
 import { Button, Column, Icon, Row, Text, Touchable } from '../ui';
+import { useKeyboardShown } from '../ui/useBottomInset';
 
 function AboutMatch({
   id,
@@ -22,7 +23,7 @@ function AboutMatch({
   const match = useApiQuery('GET /matches/:id', { params: { id } }).data;
 
   return (
-    <Row wrap style={styles.strip}>
+    <Row style={styles.strip}>
       <Touchable onPress={() => router.navigate(`/match/${id}`)} style={styles.summary}>
         <Row gap="xs">
           <Text variant="label" style={styles.when}>
@@ -37,7 +38,7 @@ function AboutMatch({
           {match && <MatchStatusPill match={match} />}
         </Row>
       </Touchable>
-      {match && <RemindButton match={match} small />}
+      {match && <RemindButton match={match} small style={styles.remind} />}
     </Row>
   );
 }
@@ -45,6 +46,8 @@ function AboutMatch({
 export function MatchStrip({ chat }: { chat: Chat }): ReactNode {
   const { t } = useTranslation('chat');
   const styles = useStyles();
+  // On a small phone, the keyboard leaves room for the messages alone.
+  if (useKeyboardShown()) return null;
   if (chat.match) return <AboutMatch id={chat.matchId} {...chat.match} />;
   if (!chat.open) return null;
 
@@ -69,14 +72,14 @@ export function MatchStrip({ chat }: { chat: Chat }): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   strip: {
-    rowGap: 0,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderBottomWidth: 1,
     borderBottomColor: colors.faintLine,
     backgroundColor: colors.card,
   },
-  summary: { flexGrow: 1, flexBasis: 150, gap: 2 },
+  summary: { flex: 1, gap: 2 },
+  remind: { maxWidth: '45%' },
   when: { flexShrink: 1 },
   facts: { minHeight: 24, rowGap: 2 },
 }));

@@ -2,7 +2,7 @@
 import type { Chat } from '@tamis/shared/api/chat';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, View, type ListRenderItemInfo } from 'react-native';
+import { ActivityIndicator, FlatList, type ListRenderItemInfo } from 'react-native';
 import type { Entry } from '../../chat/timeline';
 import { space, themedStyles, useColors } from '../../constants/theme';
 import type { Thread } from '../../hooks/useThread';
@@ -66,11 +66,7 @@ export function MessageList({ chat, thread, ref }: Props): ReactNode {
       renderItem={renderEntry}
       ListHeaderComponent={<Outdated query={query} />}
       ListHeaderComponentStyle={styles.bottom}
-      ListFooterComponent={
-        <View>
-          <Top chat={chat} thread={thread} />
-        </View>
-      }
+      ListFooterComponent={<Top chat={chat} thread={thread} />}
       ListFooterComponentStyle={styles.top}
       onEndReached={() => {
         if (hasEarlier && !earlier.isPending && !earlier.error) earlier.mutate();
@@ -79,6 +75,8 @@ export function MessageList({ chat, thread, ref }: Props): ReactNode {
       // A new message does not move what the player has scrolled back to read.
       maintainVisibleContentPosition={{ minIndexForVisible: 0, autoscrollToTopThreshold: 80 }}
       keyboardShouldPersistTaps="handled"
+      // With clipping on, Android cannot select a message's text.
+      removeClippedSubviews={false}
       initialNumToRender={18}
       windowSize={5}
       style={styles.list}

@@ -32,7 +32,7 @@ const fr: typeof en = {
   openSettings: 'Ouvrir les réglages',
   unregistered: 'Les notifications n’ont pas pu être activées sur ce téléphone.',
   groups: {
-    challenges: { title: 'Défis', help: 'Nouveaux défis, réponses et changements de programme' },
+    challenges: { title: 'Défis', help: 'Défis reçus, réponses et reports' },
     messages: { title: 'Messages', help: 'Quand quelqu’un vous écrit' },
     reminders: {
       title: 'Rappels',
