@@ -68,6 +68,11 @@ export const matchesProblems = {
     en: 'This player can no longer be reached.',
     fr: 'Cette personne n’est plus joignable.',
   },
+  already_booking: {
+    status: 409,
+    en: 'You already book the court.',
+    fr: 'C’est déjà vous qui réservez le terrain.',
+  },
   change_pending: {
     status: 409,
     en: 'A change of plan is already waiting for an answer.',

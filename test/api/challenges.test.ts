@@ -179,7 +179,7 @@ describe('answering', () => {
   });
 
   test.each(['declined', 'cancelled', 'expired'])(
-    'a %s challenge releases its hold',
+    'a challenge releases its hold when %s',
     async (state) => {
       expect((await matchIn(world, state, await pair(world))).funding).toBe('released');
     },

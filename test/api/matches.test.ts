@@ -96,14 +96,14 @@ describe('changes of plan', () => {
 
   test('a moved match keeps its hold until the new time', async () => {
     const { match, alice, bruno } = await staged('accepted');
-    const startAt = world.in({ days: 20 });
+    const startAt = world.in({ days: 8 });
     expect(await bruno.act('change', { kind: 'reschedule', startAt })).toMatchObject({
       startAt: match.startAt,
       change: { kind: 'reschedule', startAt, askedBy: bruno.id },
     });
     await alice.act('change/accept');
 
-    await world.advance({ days: 20 });
+    await world.advance({ days: 8 });
     expect(await alice.read()).toMatchObject({ state: 'accepted', startAt, funding: 'held' });
     await world.advance({ hours: 73 });
     expect(await alice.read()).toMatchObject({ state: 'completed', funding: 'captured' });

@@ -79,7 +79,7 @@ test('a Challenger pays to accept, gets ready, plays, and plays again', async ({
   await pill(alice, 'Accepted').click();
 
   await button(alice, 'I’ll book').click();
-  await expect(shown(alice, 'You book it.')).toBeVisible();
+  await expect(shown(alice, 'You book the court.')).toBeVisible();
   await expectAccessible(alice);
   await button(alice, 'Add to calendar').click();
   await expect(shown(alice, /Calendar\sTennis with Bruno\s04\/03\/2027, 09:00/)).toBeVisible();

@@ -27,5 +27,7 @@ export const lastDay: Deadline = (match) => later(resultLimit(match), -DAY);
 
 export const disputeLimit: Deadline = (match) => later(match.stateSince, 7 * DAY);
 
+export const ratingLimit: Deadline = (match) => later(match.stateSince, 14 * DAY);
+
 export const nextReminder: Deadline = (match) =>
   match.lastReminderAt ? later(match.lastReminderAt, 12 * HOUR) : match.createdAt;

@@ -3,7 +3,7 @@ import type { MatchResult } from '@tamis/shared/api/matches';
 import { START_AHEAD } from '@tamis/shared/constants/limits';
 import type { ProblemCode } from '@tamis/shared/problems';
 import type { Attempt } from './command';
-import { freeCancelLimit, latenessLimit, nextReminder } from './deadlines';
+import { freeCancelLimit, latenessLimit, nextReminder, ratingLimit } from './deadlines';
 import { pays, roleOf, sidesOf } from './record';
 
 /** True lets the row fire, and false tries the next one. A problem refuses the command. */
@@ -36,7 +36,7 @@ export const free: Guard = ({ match }) => match.priceCents === 0;
 export const charged: Guard = ({ match }) => match.moneyGoal === 'pay';
 export const late: Guard = ({ match, at }) => at >= freeCancelLimit(match);
 export const unstarted: Guard = ({ match, at }) => at < match.startAt;
-export const inTouch: Guard = ({ match }) => !match.cutOff || 'partner_out_of_reach';
+const inTouch: Guard = ({ match }) => !match.cutOff || 'partner_out_of_reach';
 
 /** A deadline that changes no state fires once, and only if it lay ahead of the last step. */
 export const once: Guard = ({ match, at }) => at > match.updatedAt;
@@ -51,6 +51,9 @@ export const mayRemind: Guard = (attempt) => {
   if (attempt.match.cutOff) return inTouch(attempt);
   return attempt.at >= nextReminder(attempt.match) || 'reminder_too_soon';
 };
+
+export const mayBook: Guard = (attempt) =>
+  attempt.match.courtBookerId === attempt.actorId ? 'already_booking' : inTouch(attempt);
 
 export const mayAsk: Guard = (attempt) => {
   const { match, command, actorId, at } = attempt;
@@ -108,7 +111,8 @@ export const toPlayed: Guard = ({ match, actorId }) => {
 };
 
 export const mayRate: Guard = (attempt) => {
-  const { match, actorId } = attempt;
+  const { match, actorId, at } = attempt;
+  if (at >= ratingLimit(match)) return false;
   if (match.reason === 'no_show_upheld' || match.reason === 'no_show_admitted') return false;
   return match[`${sidesOf(match, actorId).mine}LevelAnswer`] ? 'level_answered' : inTouch(attempt);
 };

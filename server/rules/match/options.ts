@@ -1,7 +1,7 @@
 /** What a player may do with a match, found by asking the transition table. */
 import type { MatchAction, MatchState } from '@tamis/shared/api/matches';
 import type { Command } from './command';
-import { freeCancelLimit, latenessLimit, nextReminder } from './deadlines';
+import { freeCancelLimit, latenessLimit, nextReminder, ratingLimit } from './deadlines';
 import { decide, nextDeadline, type Step } from './life';
 import { marksOf } from './marks';
 import { pays, type MatchRecord } from './record';
@@ -84,6 +84,7 @@ export function optionsOf(match: MatchRecord, userId: string, now: Date): Option
     freeCancelUntil,
     nextReminderAt,
     accepted && latenessLimit(match),
+    match.state === 'completed' && ratingLimit(match),
   ].flatMap((at) => (at && at > now ? [at.getTime()] : []));
 
   return {

@@ -24,10 +24,10 @@ import {
   first,
   free,
   funded,
-  inTouch,
   lapsed,
   late,
   mayAsk,
+  mayBook,
   mayRate,
   mayRemind,
   moving,
@@ -74,7 +74,7 @@ const TABLE = {
   reminded: [['proposed', 'accepted', OVER], 'remind', 'player', mayRemind, _, _, 'reminded'],
 
   // An accepted match
-  court_taken: ['accepted', 'book_court', 'player', inTouch, _, _, 'court_taken'],
+  court_taken: ['accepted', 'book_court', 'player', mayBook, _, _, 'court_taken'],
   cancelled_with_fee: ['accepted', 'cancel', 'payer', late, 'cancelled', 'pay', 'cancelled'],
   cancelled_late: ['accepted', 'cancel', 'player', late, 'cancelled', 'return', 'cancelled'],
   cancelled_in_time: ['accepted', 'cancel', 'player', always, 'cancelled', 'return', 'cancelled'],

@@ -1,7 +1,6 @@
 /** A match in a list: when, with whom, what is at stake, and what can be done about it. */
 import type { Match } from '@tamis/shared/api/matches';
 import { levelName, sportName } from '@tamis/shared/utils/sports';
-import { formatDay } from '@tamis/shared/utils/time';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +14,8 @@ import { MatchActions } from './MatchActions';
 import { MatchStatusPill } from './MatchStatusPill';
 import { MoneyPill } from './MoneyPill';
 import { PaymentNotice } from './PaymentNotice';
-import { formatHours, PHASE_TONES, phaseOf } from './phase';
+import { bookerOf, formatHours, PHASE_TONES, phaseOf } from './phase';
+import { useDayName } from './useDayName';
 import { useStory } from './useStory';
 
 interface Props {
@@ -26,8 +26,13 @@ interface Props {
 export const MatchCard = memo(function MatchCard({ match, onAccepted }: Props): ReactNode {
   const { t } = useTranslation('matches');
   const reader = useReader();
+  const day = useDayName(match.startAt);
   const story = useStory(match);
   const phase = phaseOf(match);
+  const line =
+    phase === 'accepted'
+      ? t(`court.${bookerOf(match)}`, { name: match.partner.displayName })
+      : story;
   const tone = PHASE_TONES[phase];
   const facts = [
     sportName(match.sport, reader.locale),
@@ -39,11 +44,11 @@ export const MatchCard = memo(function MatchCard({ match, onAccepted }: Props): 
   return (
     <Card stripe={tone === 'neutral' ? 'line' : tones[tone].ink} style={styles.card}>
       <Touchable onPress={open} style={styles.summary}>
-        <Row justify="space-between" wrap gap="xs">
-          <Text variant="name">
-            {formatDay(match.startAt, reader)}
-            <Text color="muted">{`  ${formatHours(match, reader)}`}</Text>
-          </Text>
+        <Row align="flex-start">
+          <Row grow wrap align="baseline" style={styles.when}>
+            <Text variant="name">{day}</Text>
+            <Text color="muted">{formatHours(match, reader)}</Text>
+          </Row>
           <MatchStatusPill match={match} />
         </Row>
         <Row gap="ms">
@@ -60,9 +65,9 @@ export const MatchCard = memo(function MatchCard({ match, onAccepted }: Props): 
         </Row>
         <Row wrap>
           <MoneyPill match={match} />
-          {story !== undefined && phase !== 'completed' && (
-            <Text variant="caption" color="muted" style={styles.story}>
-              {story}
+          {line !== undefined && phase !== 'completed' && (
+            <Text variant="caption" color="muted" style={styles.line}>
+              {line}
             </Text>
           )}
         </Row>
@@ -84,5 +89,6 @@ export const MatchCard = memo(function MatchCard({ match, onAccepted }: Props): 
 const styles = StyleSheet.create({
   card: { gap: space.sm, paddingLeft: space.lg, paddingBottom: space.ms },
   summary: { gap: space.ms },
-  story: { flexShrink: 1 },
+  when: { rowGap: 0 },
+  line: { flexShrink: 1 },
 });

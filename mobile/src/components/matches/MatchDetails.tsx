@@ -3,6 +3,7 @@ import type { Match } from '@tamis/shared/api/matches';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFreshMatches } from '../../hooks/useFreshMatches';
+import { HeldFeeNotice } from '../safety/HeldFeeNotice';
 import { Card, Notice, Text } from '../ui';
 import { ChangeRequest } from './ChangeRequest';
 import { DisputeCard } from './DisputeCard';
@@ -30,7 +31,7 @@ export function MatchDetails({ match, onRequestSent }: Props): ReactNode {
   return (
     <>
       <MatchHero match={match} />
-      {match.myLevelAnswer ? (
+      {match.myLevelAnswer && match.state === 'completed' ? (
         <Notice icon="checkmark-circle" text={t('level.thanks')} />
       ) : (
         story !== undefined && <Notice tone={tone === 'neutral' ? 'brand' : tone} text={story} />
@@ -47,6 +48,7 @@ export function MatchDetails({ match, onRequestSent }: Props): ReactNode {
         </Card>
       )}
       <MatchFacts match={match} />
+      <HeldFeeNotice match={match} />
       {match.state === 'accepted' && <GetReady match={match} />}
       <Setbacks match={match} onSent={onRequestSent} />
     </>

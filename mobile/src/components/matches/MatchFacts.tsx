@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { useMatchCommand } from '../../hooks/useMatchCommand';
 import { Button, ErrorNotice, InfoRow, RowGroup } from '../ui';
 import { FreeCancelRow, MoneyRow } from './MoneyRows';
+import { bookerOf } from './phase';
 
 export function MatchFacts({ match }: { match: Match }): ReactNode {
   const { t } = useTranslation('matches');
   const book = useMatchCommand('POST /matches/:id/court', match);
-  const { venueNote, courtBookerId, freeCancelUntil, partner, actions } = match;
-  const booker = !courtBookerId ? 'nobody' : courtBookerId === partner.id ? 'partner' : 'me';
+  const { venueNote, freeCancelUntil, partner, actions } = match;
+  const booker = bookerOf(match);
 
   return (
     <>

@@ -2,12 +2,16 @@
 import type { Match } from '@tamis/shared/api/matches';
 import { formatPrice } from '@tamis/shared/utils/money';
 import { formatDayAndTime } from '@tamis/shared/utils/time';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
 import { useReader } from '../../hooks/useReader';
-import { InfoRow } from '../ui';
+import { InfoRow, LinkRow } from '../ui';
 import { moneyPhaseOf, stakeOf } from './phase';
+
+const EARNING = { icon: 'wallet', tone: 'ball' } as const;
+const SPENDING = { icon: 'card', tone: 'brand' } as const;
 
 export function MoneyRow({ match }: { match: Match }): ReactNode {
   const { t } = useTranslation('matches');
@@ -22,14 +26,16 @@ export function MoneyRow({ match }: { match: Match }): ReactNode {
     price: formatPrice(match.priceCents, locale),
     commission: formatPrice(match.commissionCents, locale),
   };
-  const title = t(`money.${role}.${phase}`, amounts);
-  if (role === 'slicer' && (phase === 'due' || phase === 'paid')) {
-    const help = t(match.commissionCents > 0 ? 'money.net' : 'money.whole', amounts);
-    return <InfoRow icon="wallet" tone="ball" title={title} help={help} />;
-  }
-  const waits = phase === 'due' && match.state !== 'completed' && match.state !== 'cancelled';
-  const help = t(match.state === 'disputed' ? 'money.frozen' : 'money.later');
-  return <InfoRow icon="card" title={title} help={waits ? help : undefined} />;
+  const earning = role === 'slicer' && (phase === 'due' || phase === 'paid');
+  const row = { title: t(`money.${role}.${phase}`, amounts), ...(earning ? EARNING : SPENDING) };
+  const net = earning
+    ? t(match.commissionCents > 0 ? 'money.net' : 'money.whole', amounts)
+    : undefined;
+
+  if (phase === 'paid' || phase === 'refunded')
+    return <LinkRow {...row} help={net} onPress={() => router.dismissTo('/wallet')} />;
+  if (phase === 'frozen') return <InfoRow {...row} help={t('money.frozen')} />;
+  return <InfoRow {...row} help={net ?? (match.cause ? undefined : t('money.later'))} />;
 }
 
 export function FreeCancelRow({ until }: { until: string }): ReactNode {

@@ -10,7 +10,8 @@ function troubleOf(match: Match): 'draft' | 'beforeMatch' | 'afterMatch' | 'unse
   if (match.state === 'draft') return 'draft';
   const money = moneyPhaseOf(match);
   if (money === 'unsettled') return money;
-  if (money !== 'due' || !['renewal_refused', 'lapsed'].includes(match.funding)) return undefined;
+  if (money === 'uncharged' || !['renewal_refused', 'lapsed'].includes(match.funding))
+    return undefined;
   return match.state === 'accepted' ? 'beforeMatch' : 'afterMatch';
 }
 

@@ -25,6 +25,7 @@ export function RemindButton({ match, ...look }: Props): ReactNode {
   if (!nextReminderAt && !match.actions.includes('remind')) return null;
 
   const wait = nextReminderAt ? Date.parse(nextReminderAt) - now : 0;
+  const words = { wait: formatWait(wait) };
   const { error, onRetry } = remind.failure;
   return (
     <>
@@ -32,7 +33,8 @@ export function RemindButton({ match, ...look }: Props): ReactNode {
         {...look}
         writes
         variant="soft"
-        label={wait > 0 ? t('remindIn', { wait: formatWait(wait) }) : t('remind')}
+        label={wait > 0 ? t('countdown', words) : t('remind')}
+        spokenLabel={wait > 0 ? t('remindIn', words) : undefined}
         disabled={wait > 0}
         busy={remind.busy}
         onPress={remind.send}

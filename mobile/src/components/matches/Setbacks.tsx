@@ -55,7 +55,7 @@ export function Setbacks({ match, onSent }: { match: Match; onSent: () => void }
 
   return (
     <>
-      {match.actions.includes('cancel') && match.state !== 'draft' && (
+      {match.state === 'accepted' && (
         <RowGroup label={t('setbacks.title')}>
           {offered.map(({ way, icon, tone }) => (
             <LinkRow

@@ -23,7 +23,8 @@ export const PHASE_TONES = {
 } satisfies Record<string, Tone>;
 
 export type Phase = keyof typeof PHASE_TONES;
-export type MoneyPhase = 'free' | 'due' | 'paid' | 'unsettled' | 'uncharged' | 'refunded';
+export type MoneyPhase =
+  'free' | 'due' | 'frozen' | 'paid' | 'unsettled' | 'uncharged' | 'refunded';
 
 export function phaseOf({ state, cause, proposerId, partner }: Match): Phase {
   if (state === 'proposed' || state === 'equal_level')
@@ -34,12 +35,18 @@ export function phaseOf({ state, cause, proposerId, partner }: Match): Phase {
 
 export function moneyPhaseOf({ state, cause, funding, priceCents }: Match): MoneyPhase {
   if (priceCents === 0) return 'free';
+  if (state === 'disputed') return 'frozen';
   const charged = funding === 'captured' || funding === 'refunded';
   if (state === 'refunded') return charged ? 'refunded' : 'uncharged';
   if (charged) return 'paid';
   if (funding === 'capture_refused') return 'unsettled';
   const unplayed = state === 'declined' || state === 'expired' || state === 'cancelled';
   return unplayed && cause !== 'cancelled_with_fee' ? 'uncharged' : 'due';
+}
+
+export function bookerOf({ courtBookerId, partner }: Match): 'nobody' | 'me' | 'partner' {
+  if (!courtBookerId) return 'nobody';
+  return courtBookerId === partner.id ? 'partner' : 'me';
 }
 
 /** What the reader pays, or receives net. */

@@ -29,6 +29,8 @@ export function useStory(match: Match): string | undefined {
       const absent = match.myRole === 'slicer' ? 'partner' : 'me';
       return t(`story.${phase === 'disputed' ? 'reported' : 'absent'}.${absent}`, words);
     }
+    case 'disagreement':
+      return t(`story.disagreement.${myResult === 'not_played' ? 'me' : 'partner'}`, words);
     case 'declined':
     case 'withdrawn':
     case 'cancelled':

@@ -34,6 +34,7 @@ const en = {
     called_off: 'Called off',
     expired: 'Expired',
   },
+  days: { yesterday: 'Yesterday', today: 'Today', tomorrow: 'Tomorrow' },
   you: 'You',
   versus: 'vs',
   accept: 'Accept',
@@ -42,6 +43,7 @@ const en = {
   cancel: 'Cancel',
   remind: 'Remind',
   remindIn: 'Remind in {{wait}}',
+  countdown: 'Remind in {{wait}}',
   remindFailed: 'The reminder was not sent',
   playAgain: 'Play again',
   challengeAgain: 'Send a new challenge',
@@ -71,7 +73,10 @@ const en = {
     hold_lapsed: 'The card hold lapsed and was not replaced.',
     played: 'The match is confirmed as played.',
     not_played: 'The match did not take place.',
-    disagreement: 'Whether the match was played is contested.',
+    disagreement: {
+      me: 'You say there was no match, and {{name}} has not agreed.',
+      partner: '{{name}} says there was no match.',
+    },
     reported: {
       me: '{{name}} says you didn’t show.',
       partner: 'You reported that {{name}} didn’t show.',
@@ -84,6 +89,7 @@ const en = {
     freeHelp: 'The court is not included.',
     challenger: {
       due: 'You pay {{amount}}',
+      frozen: '{{amount}} on hold',
       paid: 'You paid {{amount}}',
       unsettled: '{{amount}} to settle',
       uncharged: 'Never charged',
@@ -91,6 +97,7 @@ const en = {
     },
     slicer: {
       due: 'You earn {{amount}}',
+      frozen: '{{amount}} on hold',
       paid: 'You earned {{amount}}',
       unsettled: '{{amount}} pending',
       uncharged: 'No reward',
@@ -141,17 +148,17 @@ const en = {
     replace: { title: 'Change your answer?', body: 'You can change it until {{name}} answers.' },
   },
   court: {
-    title: 'Court',
-    nobody: 'Nobody is booking yet.',
-    me: 'You book it.',
-    partner: '{{name}} books it.',
+    title: 'Booking',
+    nobody: 'Who books the court?',
+    me: 'You book the court.',
+    partner: '{{name}} books the court.',
     take: 'I’ll book',
   },
   ready: {
     title: 'Get ready',
     calendar: 'Add to calendar',
     share: 'Share with a friend',
-    shareHelp: 'Let someone know where you are, and with whom.',
+    shareHelp: 'Tell someone where, and with whom.',
     event: '{{sport}} with {{name}}',
     signature: 'Arranged on Tamis',
   },
@@ -217,7 +224,7 @@ const en = {
   },
   level: {
     question: 'Level as stated ({{level}})?',
-    help: 'Answers add up on your partner’s profile, without names.',
+    help: 'Only totals show on your partner’s profile.',
     weaker: 'Weaker',
     as_stated: 'As stated',
     stronger: 'Stronger',
@@ -259,6 +266,7 @@ const fr: typeof en = {
     called_off: 'Annulé',
     expired: 'Expiré',
   },
+  days: { yesterday: 'Hier', today: 'Aujourd’hui', tomorrow: 'Demain' },
   you: 'Vous',
   versus: 'vs',
   accept: 'Accepter',
@@ -267,6 +275,7 @@ const fr: typeof en = {
   cancel: 'Annuler',
   remind: 'Relancer',
   remindIn: 'Relancer dans {{wait}}',
+  countdown: 'Dans {{wait}}',
   remindFailed: 'Le rappel n’est pas parti',
   playAgain: 'Rejouer',
   challengeAgain: 'Envoyer un nouveau défi',
@@ -296,7 +305,10 @@ const fr: typeof en = {
     hold_lapsed: 'L’empreinte bancaire a expiré sans être remplacée.',
     played: 'Le match est confirmé comme joué.',
     not_played: 'Le match n’a pas eu lieu.',
-    disagreement: 'La tenue du match est contestée.',
+    disagreement: {
+      me: 'Selon vous, le match n’a pas eu lieu. {{name}} ne le confirme pas.',
+      partner: 'Selon {{name}}, le match n’a pas eu lieu.',
+    },
     reported: {
       me: '{{name}} a signalé votre absence.',
       partner: 'Vous avez signalé que {{name}} n’était pas là.',
@@ -309,6 +321,7 @@ const fr: typeof en = {
     freeHelp: 'Le terrain n’est pas inclus.',
     challenger: {
       due: 'Vous payez {{amount}}',
+      frozen: '{{amount}} en suspens',
       paid: 'Vous avez payé {{amount}}',
       unsettled: '{{amount}} à régler',
       uncharged: 'Aucun débit',
@@ -316,6 +329,7 @@ const fr: typeof en = {
     },
     slicer: {
       due: 'Vous recevez {{amount}}',
+      frozen: '{{amount}} en suspens',
       paid: 'Vous avez gagné {{amount}}',
       unsettled: '{{amount}} en attente',
       uncharged: 'Sans récompense',
@@ -368,9 +382,9 @@ const fr: typeof en = {
   },
   court: {
     title: 'Terrain',
-    nobody: 'À réserver.',
-    me: 'Vous réservez.',
-    partner: '{{name}} réserve.',
+    nobody: 'Qui réserve le terrain ?',
+    me: 'Vous réservez le terrain.',
+    partner: '{{name}} réserve le terrain.',
     take: 'Je réserve',
   },
   ready: {
@@ -447,7 +461,7 @@ const fr: typeof en = {
   },
   level: {
     question: 'Niveau conforme ({{level}}) ?',
-    help: 'Les réponses s’additionnent sur le profil de votre partenaire, sans les noms.',
+    help: 'Seuls les totaux figurent sur son profil.',
     weaker: 'Inférieur',
     as_stated: 'Oui',
     stronger: 'Supérieur',

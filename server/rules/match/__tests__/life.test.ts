@@ -184,6 +184,12 @@ describe('results', () => {
   });
 });
 
+test('"level as stated?" is asked for 14 days', () => {
+  const match = answered({}, 'played', 'played');
+  expect(actions(match, ALICE, later(END, 14 * DAY - 1))).toContain('rate_level');
+  expect(actions(match, ALICE, later(END, 14 * DAY))).toEqual(['play_again', 'chat']);
+});
+
 test('after a block, only Cancel, results and disputes are left', () => {
   const match = { ...act(accepted(), ALICE, { event: 'ask_call_off' }), cutOff: true };
   expect(actions(match, BRUNO)).toEqual(['cancel']);
