@@ -12,6 +12,11 @@ export const subscriptionProblems = {
     en: 'This purchase belongs to another Tamis account. Sign in to that account to use it.',
     fr: 'Cet achat appartient à un autre compte Tamis. Connectez-vous à ce compte pour en profiter.',
   },
+  too_many_receipts: {
+    status: 429,
+    en: 'Too many tries. Restore your purchase in an hour.',
+    fr: 'Trop de tentatives. Restaurez votre achat dans une heure.',
+  },
   purchase_pending: {
     status: 409,
     en: 'The store is still waiting for your payment. Restore your purchase once it has gone through.',

@@ -135,6 +135,15 @@ test('Apple’s notifications deliver a purchase, and a late or repeated one cha
   ).toMatchObject(refusal(400, 'store_notification_invalid'));
 });
 
+test('a player may send 30 receipts an hour', async () => {
+  const player = await world.player();
+  const guess = () => tryVerify(player, { platform: 'android', receipt: 'guess' });
+  const answers = await Promise.all(Array.from({ length: 32 }, guess));
+  expect(answers.filter(({ body }) => body.code === 'too_many_receipts')).toHaveLength(2);
+  await world.advance({ hours: 1 });
+  expect(await subscribe(player)).toMatchObject({ status: 'active' });
+});
+
 test('a slow answer from before a refund does not undo it', async () => {
   const player = await world.player();
   const bought = testReceipt('ios');

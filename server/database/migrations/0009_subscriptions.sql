@@ -21,3 +21,10 @@ create table purchases (
 create index on purchases (user_id);
 create index on purchases (platform, replaces) where replaces is not null;
 create index on purchases (check_at) where check_at is not null;
+
+-- Each receipt costs a call against a store quota that all players share.
+create table receipt_tries (
+  user_id uuid primary key references users,
+  counted_until timestamptz not null,
+  tries integer not null
+);

@@ -105,6 +105,23 @@ export function claimDuePurchases(
     returning p.platform, p.id`);
 }
 
+/** Gives the receipts sent in the user's current period. A new period ends at `until`. */
+export async function countReceiptTry(
+  db: Db,
+  userId: string,
+  now: Date,
+  until: Date,
+): Promise<number> {
+  const { tries } = await db.one<{ tries: number }>(sql`
+    insert into receipt_tries as old (user_id, counted_until, tries) values (${userId}, ${until}, 1)
+    on conflict (user_id) do update set
+      tries = case when old.counted_until > ${now} then old.tries + 1 else 1 end,
+      counted_until = case when old.counted_until > ${now} then old.counted_until else ${until} end
+    returning tries`);
+  return tries;
+}
+
 export async function deletePurchases(tx: Db, userId: string): Promise<void> {
+  await tx.run(sql`delete from receipt_tries where user_id = ${userId}`);
   await tx.run(sql`delete from purchases where user_id = ${userId}`);
 }

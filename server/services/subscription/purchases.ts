@@ -4,6 +4,7 @@ import type { StorePlatform } from '@tamis/shared/constants/plans';
 import { later } from '@tamis/shared/utils/time';
 import {
   claimDuePurchases,
+  countReceiptTry,
   nextPurchaseCheck,
   stopChecking,
   type PurchaseKey,
@@ -15,6 +16,7 @@ import { recordPurchase } from './record';
 import { readSubscription, type Subscription } from './status';
 
 const CHECKS_AT_ONCE = 8;
+const MAX_RECEIPTS_AN_HOUR = 30;
 
 async function askStore<Platform extends StorePlatform, Answer>(
   ctx: Context,
@@ -45,6 +47,9 @@ export async function verifyReceipt(
   { platform, receipt }: { platform: StorePlatform; receipt: string },
 ): Promise<Subscription> {
   const readAt = ctx.clock.now();
+  const tries = await countReceiptTry(ctx.db, claimantId, readAt, later(readAt, HOUR));
+  if (tries > MAX_RECEIPTS_AN_HOUR) throw new Refusal('too_many_receipts');
+
   const purchase = await askStore(ctx, platform, (store) => store.readReceipt(receipt));
   if (!purchase) throw new Refusal('receipt_invalid');
   const holderId = await recordPurchase(ctx, { platform, purchase, readAt, claimantId });
