@@ -31,13 +31,13 @@ export function codeText(code: string, locale: Locale): string {
 
 export function codeMail(code: string, locale: Locale): Omit<Mail, 'to'> {
   const { headline, prompt, life, notYou } = WORDS[locale];
-  const { brand, soft, text, muted } = PALETTES.light;
+  const { brand, soft, card, text, muted } = PALETTES.light;
   return {
     subject: headline(code),
     text: [prompt, code, life, notYou].join('\n\n'),
     html: html`<div
       lang="${locale}"
-      style="max-width:420px;margin:auto;padding:20px;font:16px/1.5 Inter,Arial,sans-serif;color:${text}"
+      style="max-width:420px;margin:auto;padding:20px;font:16px/1.5 Inter,Arial,sans-serif;border-radius:22px;background:${card};color:${text}"
     >
       <h1 style="font-size:24px;color:${brand}">Tamis</h1>
       <p>${prompt}</p>
