@@ -27,6 +27,7 @@ export const dataExport = z.object({
   signIns: records,
   notifications: z.unknown(),
   matches: records,
+  matchRecord: records,
   messages: records,
   money: z.unknown(),
   subscription: subscriptionExport,

@@ -32,11 +32,9 @@ export function deleteAccount(ctx: Context, userId: string): Promise<void> {
     await lockUsers(tx, [userId]);
     if (await hasUnfinishedMatch(ctx, tx, userId)) throw new Refusal('deletion_blocked');
 
-    // The name and the devices go first, so that no push about the closing carries either.
+    await closeOpenProposals(ctx, tx, userId);
     await endSessions(tx, userId);
     await eraseProfile(tx, userId);
-    await closeOpenProposals(ctx, tx, userId);
-
     await eraseMatchTexts(tx, userId);
     await eraseMessages(tx, userId);
     await erasePayer(tx, userId);

@@ -2,6 +2,7 @@
 import type { dataExport } from '@tamis/shared/api/account';
 import type { Held } from '@tamis/shared/api/endpoint';
 import { listIdentitiesOf } from '../../database/queries/identities';
+import { readPlayerRecords } from '../../database/queries/playerRecords';
 import { listSessionsOf } from '../../database/queries/sessions';
 import { exportMessages } from '../chat/records';
 import type { Context } from '../context';
@@ -25,6 +26,7 @@ export async function exportData(ctx: Context, userId: string): Promise<Held<typ
     signIns: await listSessionsOf(db, userId),
     notifications: await readSwitches(ctx, userId),
     matches: await exportMatches(db, userId),
+    matchRecord: await readPlayerRecords(db, userId),
     messages: await exportMessages(db, userId),
     money: await exportMoney(ctx, userId),
     subscription: await exportSubscription(db, userId),
