@@ -88,6 +88,11 @@ export const profileProblems = {
     en: 'This photo has more than {max} megapixels. Choose a smaller one.',
     fr: 'Cette photo dépasse {max} mégapixels. Choisissez-en une plus petite.',
   },
+  photo_not_processed: {
+    status: 422,
+    en: 'This photo could not be processed in time. Try again, or choose a smaller one.',
+    fr: 'Cette photo n’a pas pu être traitée à temps. Réessayez, ou choisissez-en une plus petite.',
+  },
   photos_busy: {
     status: 429,
     en: 'Too many photos are being sent right now. Try again in a moment.',

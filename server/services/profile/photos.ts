@@ -20,7 +20,7 @@ const inTurn = pLimit(1);
 async function toAvatar(path: string): Promise<Buffer> {
   const { output, succeeded } = runApart(DECODER, [path], 30 * SECOND);
   const [printed, finished] = await Promise.all([text(output), succeeded]);
-  if (!finished) throw new Refusal('photo_unreadable');
+  if (!finished) throw new Refusal('photo_not_processed');
   const outcome = JSON.parse(printed) as SquarePhoto;
   if ('code' in outcome) throw new Refusal(outcome.code, outcome.values);
   return Buffer.from(outcome.jpegBase64, 'base64');

@@ -5,8 +5,9 @@ export const heading = (page, name) => page.getByRole('heading', { name });
 
 export async function chooseLevel(page, sport, level) {
   await button(page, new RegExp(`^${sport}(,|$)`)).click();
-  await page.getByRole('radio', { name: level, exact: true }).click();
-  await expect(page.getByRole('dialog')).toBeHidden();
+  const key = page.getByRole('radio', { name: level, exact: true });
+  await key.click();
+  await expect(key).toBeHidden();
 }
 
 /** From the first step to Discover, free on weekday evenings. */
@@ -24,4 +25,10 @@ export async function onboard(
   await page.getByRole('checkbox', { name: /Weekday evenings/ }).click();
   await button(page, 'Find players').click();
   await expect(tab(page, 'Discover')).toBeVisible();
+}
+
+export async function pickPhoto(page, buffer) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, /Add a photo|Change photo/).click();
+  await (await chooser).setFiles({ name: 'me.png', mimeType: 'image/png', buffer });
 }

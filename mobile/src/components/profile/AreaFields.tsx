@@ -20,38 +20,36 @@ export function AreaFields({ editor }: { editor: Editor<AreaDraft> }): ReactNode
     busy: device.busy,
     onPress: device.locate,
   };
-  const failure = device.failure !== undefined && <Notice tone="warning" text={device.failure} />;
 
   function choose(home: ChosenHome | null): void {
     device.abandon();
-    edit({ home });
-  }
-
-  if (!draft.home) {
-    return (
-      <PlaceSearch
-        typed={draft.typed}
-        refusal={error?.field === 'q' ? error.message : undefined}
-        onType={(typed) => edit({ typed })}
-        onPick={choose}
-      >
-        <Button {...locate} />
-        {failure}
-      </PlaceSearch>
-    );
+    edit({ home, typed: '' });
   }
 
   return (
     <>
-      <HomeCard home={draft.home} onChange={choose} />
-      {draft.home.approximate && !draft.home.nearby && (
+      {draft.home ? (
+        <HomeCard home={draft.home} onChange={choose} />
+      ) : (
+        <PlaceSearch
+          typed={draft.typed}
+          refusal={error?.field === 'q' ? error.message : undefined}
+          onType={(typed) => edit({ typed })}
+          onPick={choose}
+        >
+          <Button {...locate} />
+        </PlaceSearch>
+      )}
+      {draft.home?.approximate && !draft.home.nearby && (
         <Notice
           tone="warning"
           text={t('area.approximate', { place: draft.home.districtLabel })}
           action={locate}
         />
       )}
-      {failure}
+      {device.failure !== undefined && draft.typed === '' && (
+        <Notice tone="warning" text={device.failure} />
+      )}
       <RadiusCard value={draft.radiusKm} onChange={(radiusKm) => edit({ radiusKm })} />
     </>
   );

@@ -33,7 +33,7 @@ export function Consent({ editor }: { editor: Editor<IdentityDraft> }): ReactNod
           </Text>
         </Row>
       </Touchable>
-      <Row wrap style={styles.links}>
+      <Row wrap gap="none" style={styles.links}>
         {(['terms', 'privacy'] as const).map((page) => (
           <Touchable key={page} role="link" onPress={() => openLegalPage(page)}>
             <Text variant="tag" color="brand" style={styles.link}>
@@ -49,6 +49,6 @@ export function Consent({ editor }: { editor: Editor<IdentityDraft> }): ReactNod
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: space.ms, paddingBottom: 0 },
   words: { flex: 1 },
-  links: { marginLeft: BOX + space.ms, columnGap: space.lg, rowGap: 0 },
-  link: { textDecorationLine: 'underline' },
+  links: { marginLeft: BOX + space.ms },
+  link: { marginRight: space.lg, textDecorationLine: 'underline' },
 });

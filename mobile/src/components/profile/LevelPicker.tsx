@@ -2,8 +2,8 @@
 import type { Sport } from '@tamis/shared/constants/sports';
 import type { ReactNode } from 'react';
 import { useLevelGroups } from '../../hooks/profile/useLevelGroups';
-import { Column, Row, Text } from '../ui';
-import { ChoiceKey } from './ChoiceKey';
+import { Column, Text } from '../ui';
+import { Keypad } from './Keypad';
 
 interface Props {
   sport: Sport;
@@ -22,17 +22,16 @@ export function LevelPicker({ sport, value, onChange }: Props): ReactNode {
               {help}
             </Text>
           </Column>
-          <Row wrap role="radiogroup" aria-label={title}>
-            {levels.map(({ ladderIndex, name }) => (
-              <ChoiceKey
-                key={name}
-                role="radio"
-                label={name}
-                selected={ladderIndex === value}
-                onPress={() => onChange(ladderIndex)}
-              />
-            ))}
-          </Row>
+          <Keypad
+            label={title}
+            columns={levels.length > 1 ? 6 : 3}
+            keys={levels.map(({ ladderIndex, name }) => ({
+              value: ladderIndex,
+              label: name,
+              selected: ladderIndex === value,
+            }))}
+            onPress={onChange}
+          />
         </Column>
       ))}
     </Column>

@@ -28,7 +28,25 @@ export function OnboardingStep({ step, editor, onMove, children }: Props): React
 
   return (
     <Screen
-      title={progress}
+      title={
+        <Column grow gap="xs" style={styles.progress}>
+          <Text variant="tag" color="onBar" aria-hidden>
+            {progress}
+          </Text>
+          <Row
+            gap="xs"
+            role="progressbar"
+            aria-label={progress}
+            aria-valuemin={0}
+            aria-valuemax={STEPS.length}
+            aria-valuenow={index + 1}
+          >
+            {STEPS.map((each, rank) => (
+              <View key={each} style={[styles.stretch, rank <= index && styles.reached]} />
+            ))}
+          </Row>
+        </Column>
+      }
       back={back}
       right={
         <SignOut
@@ -43,18 +61,6 @@ export function OnboardingStep({ step, editor, onMove, children }: Props): React
         />
       }
     >
-      <Row
-        gap="xs"
-        role="progressbar"
-        aria-label={progress}
-        aria-valuemin={0}
-        aria-valuemax={STEPS.length}
-        aria-valuenow={index + 1}
-      >
-        {STEPS.map((each, rank) => (
-          <View key={each} style={[styles.stretch, rank <= index && styles.reached]} />
-        ))}
-      </Row>
       <Column gap="xs" style={styles.question}>
         <Text variant="headline" role="heading">
           {t(`${step}.question`)}
@@ -67,7 +73,8 @@ export function OnboardingStep({ step, editor, onMove, children }: Props): React
 }
 
 const useStyles = themedStyles((colors) => ({
-  stretch: { flex: 1, height: 4, borderRadius: radius.pill, backgroundColor: colors.line },
-  reached: { backgroundColor: colors.brand },
+  progress: { marginRight: space.ms },
+  stretch: { flex: 1, height: 4, borderRadius: radius.pill, backgroundColor: colors.barLine },
+  reached: { backgroundColor: colors.mint },
   question: { marginVertical: space.xs },
 }));

@@ -40,7 +40,6 @@ export function PlaceSearch({ typed, refusal, onType, onPick, children }: Props)
           maxLength={MAX_PLACE_LENGTH}
           autoCapitalize="words"
           autoCorrect={false}
-          selectTextOnFocus
           returnKeyType="search"
         />
         {blank && children}

@@ -77,6 +77,9 @@ export function RadiusCard({
           onPress={() => onChange(value + 1)}
         />
       </Row>
+      <Text variant="caption" color="muted">
+        {t('area.mutual')}
+      </Text>
     </Card>
   );
 }

@@ -2,11 +2,15 @@
 import { formatMinute, WEEKDAYS_FROM_MONDAY, type Slot } from '@tamis/shared/utils/week';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useWeekdayNames } from '../../hooks/useWeekdayNames';
 import { readHours, toSlots } from '../../utils/weekEditing';
-import { Button, Notice, Row, Sheet } from '../ui';
-import { ChoiceKey } from './ChoiceKey';
+import { Button, Notice, Row, Sheet, Text } from '../ui';
+import { Keypad } from './Keypad';
 import { TimeField } from './TimeField';
+
+/** The narrowest screen on which seven keys are each large enough for a thumb. */
+const ONE_ROW_OF_DAYS = 368;
 
 interface Props {
   slot: Slot;
@@ -19,6 +23,7 @@ interface Props {
 export function SlotSheet({ slot, isNew, onDone, onClose }: Props): ReactNode {
   const { t } = useTranslation(['profile', 'common']);
   const days = useWeekdayNames();
+  const { width } = useWindowDimensions();
   const [weekdays, setWeekdays] = useState([slot.weekday]);
   const [from, setFrom] = useState(formatMinute(slot.startMinute));
   const [to, setTo] = useState(formatMinute(slot.endMinute));
@@ -57,19 +62,21 @@ export function SlotSheet({ slot, isNew, onDone, onClose }: Props): ReactNode {
     >
       <TimeField label={t('week.from')} value={from} onChange={setFrom} />
       <TimeField label={t('week.to')} value={to} onChange={setTo} />
-      {overnight && <Notice icon="moon" text={t('week.overnight')} />}
-      <Row wrap role="group" aria-label={t('week.days')} style={{ gap: 2 }}>
-        {WEEKDAYS_FROM_MONDAY.map((day) => (
-          <ChoiceKey
-            key={day}
-            role="checkbox"
-            label={days.short(day)}
-            spokenLabel={days.long(day)}
-            selected={weekdays.includes(day)}
-            onPress={() => toggle(day)}
-          />
-        ))}
-      </Row>
+      <Text variant="caption" color={overnight ? 'warning' : 'muted'} aria-live="polite">
+        {t(overnight ? 'week.overnight' : 'week.anyMinute')}
+      </Text>
+      <Keypad
+        multiple
+        label={t('week.days')}
+        columns={width < ONE_ROW_OF_DAYS ? 4 : 7}
+        keys={WEEKDAYS_FROM_MONDAY.map((day) => ({
+          value: day,
+          label: days.short(day),
+          spokenLabel: days.long(day),
+          selected: weekdays.includes(day),
+        }))}
+        onPress={toggle}
+      />
     </Sheet>
   );
 }

@@ -21,9 +21,16 @@ export function SportRow({ sport, value, onChange }: Props): ReactNode {
   const styles = useStyles();
   const name = sportName(sport, useLocale());
   const [open, setOpen] = useState(false);
+  // Fixed as the sheet opens, so that it keeps its shape while it fades out.
+  const [removable, setRemovable] = useState(false);
   const level = useLevelGroups(sport)
     .flatMap(({ title, levels }) => levels.map((each) => ({ ...each, group: title })))
     .find(({ ladderIndex }) => ladderIndex === value);
+
+  function openLadder(): void {
+    setRemovable(level !== undefined);
+    setOpen(true);
+  }
 
   function choose(ladderIndex?: number): void {
     setOpen(false);
@@ -34,7 +41,7 @@ export function SportRow({ sport, value, onChange }: Props): ReactNode {
     <>
       <Card
         aria-label={level ? `${name}, ${level.name}` : name}
-        onPress={() => setOpen(true)}
+        onPress={openLadder}
         style={[styles.card, level && styles.played]}
       >
         <Row gap="ms">
@@ -60,7 +67,9 @@ export function SportRow({ sport, value, onChange }: Props): ReactNode {
         title={t('levels.sheet', { sport: name.toLowerCase() })}
         onClose={() => setOpen(false)}
         footer={
-          level && <Button variant="dangerOutline" label={t('levels.remove')} onPress={choose} />
+          removable && (
+            <Button variant="dangerOutline" label={t('levels.remove')} onPress={choose} />
+          )
         }
       >
         <Text color="second">{t('levels.howToChoose')}</Text>

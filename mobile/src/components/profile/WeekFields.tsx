@@ -1,5 +1,5 @@
 /** A player's usual week: presets, then each day with its slots. */
-import { formatMinute, WEEKDAYS_FROM_MONDAY, type Slot } from '@tamis/shared/utils/week';
+import { WEEKDAYS_FROM_MONDAY, type Slot } from '@tamis/shared/utils/week';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,6 +7,7 @@ import { space } from '../../constants/theme';
 import type { Editor } from '../../hooks/profile/useEditor';
 import type { WeekDraft } from '../../hooks/profile/useWeekEditor';
 import { useWeekdayNames } from '../../hooks/useWeekdayNames';
+import { formatHours } from '../../utils/sharedSlots';
 import { withoutSlots, withSlots } from '../../utils/weekEditing';
 import { IconButton, Pill, Row, RowGroup, Text, Touchable } from '../ui';
 import { SlotSheet } from './SlotSheet';
@@ -21,10 +22,11 @@ export function WeekFields({ editor }: { editor: Editor<WeekDraft> }): ReactNode
   const [opened, setOpened] = useState<{ slot: Slot; isNew: boolean }>();
 
   function slotButton(slot: Slot): ReactNode {
-    const hours = `${formatMinute(slot.startMinute)}–${formatMinute(slot.endMinute)}`;
+    const hours = formatHours(slot);
     return (
       <Touchable
         key={hours}
+        style={styles.slot}
         aria-label={`${days.long(slot.weekday)} ${hours}`}
         onPress={() => setOpened({ slot, isNew: false })}
       >
@@ -42,7 +44,7 @@ export function WeekFields({ editor }: { editor: Editor<WeekDraft> }): ReactNode
             <Text variant="label" aria-hidden style={styles.name}>
               {days.short(weekday)}
             </Text>
-            <Row wrap grow style={styles.slots}>
+            <Row wrap grow gap="none">
               {week.filter((slot) => slot.weekday === weekday).map(slotButton)}
             </Row>
             <IconButton
@@ -72,5 +74,5 @@ export function WeekFields({ editor }: { editor: Editor<WeekDraft> }): ReactNode
 const styles = StyleSheet.create({
   day: { paddingLeft: space.md },
   name: { minWidth: 40 },
-  slots: { rowGap: 0 },
+  slot: { marginRight: space.sm },
 });

@@ -1,8 +1,9 @@
 /** The usual times to play, each added to the week or taken out with one tap. */
-import { formatMinute, type Slot } from '@tamis/shared/utils/week';
+import type { Slot } from '@tamis/shared/utils/week';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { space, themedStyles } from '../../constants/theme';
+import { formatHours } from '../../utils/sharedSlots';
 import { covers, toSlots, withoutSlots, withSlots } from '../../utils/weekEditing';
 import { Card, Icon, Row, Text } from '../ui';
 
@@ -13,7 +14,7 @@ const PRESETS = [
   { name: 'evenings', icon: 'moon', weekdays: WEEKDAYS, startMinute: 18 * 60, endMinute: 21 * 60 },
   {
     name: 'lunch',
-    icon: 'restaurant',
+    icon: 'pizza',
     weekdays: WEEKDAYS,
     startMinute: 12 * 60,
     endMinute: 14 * 60,
@@ -55,7 +56,7 @@ export function WeekPresets({
             </Text>
             <Row justify="space-between" gap="xs" wrap>
               <Text variant="caption" color={on ? 'onBrand' : 'muted'}>
-                {formatMinute(hours.startMinute)}–{formatMinute(hours.endMinute)}
+                {formatHours({ weekday: 0, ...hours })}
               </Text>
               <Icon
                 name={on ? 'checkmark-circle' : icon}
