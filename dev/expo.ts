@@ -39,6 +39,9 @@ export const RELEASE_SETTINGS = {
   GOOGLE_SERVICES_FILE: 'google-services.json',
 };
 
+/** Hermes ships no compiler for Linux on Arm. */
+const BYTECODE = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+
 interface ExportMetadata {
   fileMetadata: Record<string, { bundle: string; assets: { path: string }[] }>;
 }
@@ -47,7 +50,11 @@ interface ExportMetadata {
 export async function exportForPhones(): Promise<
   Record<string, { bundle: string; bytes: number }>
 > {
-  await runExpo('mobile', ['export', '--source-maps', '--output-dir', 'dist'], RELEASE_SETTINGS);
+  await runExpo(
+    'mobile',
+    ['export', '--source-maps', '--output-dir', 'dist', ...BYTECODE],
+    RELEASE_SETTINGS,
+  );
   const inExport = (path: string): string => join(ROOT, 'mobile/dist', path);
   const { fileMetadata } = JSON.parse(
     readFileSync(inExport('metadata.json'), 'utf8'),

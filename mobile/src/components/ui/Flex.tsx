@@ -12,8 +12,10 @@ interface Props extends ViewProps {
 }
 
 export function Column({ gap = 'sm', align, justify, grow, style, ...rest }: Props): ReactNode {
+  const between = gap === 'none' ? 0 : space[gap];
   const layout = {
-    gap: gap === 'none' ? 0 : space[gap],
+    rowGap: between,
+    columnGap: between,
     alignItems: align,
     justifyContent: justify,
   };

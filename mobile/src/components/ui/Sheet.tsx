@@ -51,7 +51,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   head: { paddingTop: space.sm, paddingLeft: space.lg, paddingRight: space.sm },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: space.sm },
   part: { gap: space.ms, paddingHorizontal: space.lg, paddingVertical: space.sm },
   footer: { paddingHorizontal: space.lg, paddingTop: space.sm },
 }));
