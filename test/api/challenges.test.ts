@@ -6,7 +6,7 @@ import sql, { raw } from 'sql-template-tag';
 import { describe, expect, test } from 'vitest';
 import { fileWorld } from '../support/fileWorld';
 import { challenge, challengeBody, matchIn, pair, refusalOf } from '../support/matches';
-import { pay } from '../support/money';
+import { pay, switchBooks } from '../support/money';
 import { pushInbox } from '../support/pushes';
 
 const world = fileWorld();
@@ -184,6 +184,16 @@ describe('answering', () => {
       expect((await matchIn(world, state, await pair(world))).funding).toBe('released');
     },
   );
+
+  test('a challenge that starts in 3 h expires at its start', async () => {
+    const players = await pair(world);
+    const { id } = await matchIn(world, 'proposed', players, { startAt: world.in({ hours: 3 }) });
+    await world.advance({ hours: 3 });
+    expect(await refusalOf(players.slicer.try.post(`/matches/${id}/accept`))).toBe(
+      '409 challenge_expired',
+    );
+    expect((await switchBooks(world, id)).payments).toMatchObject([{ status: 'cancelled' }]);
+  });
 });
 
 describe('clashes', () => {

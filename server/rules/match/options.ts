@@ -41,7 +41,7 @@ export function preview(...attempt: Parameters<typeof decide>): Step | undefined
 }
 
 /** The Challenger may give a card: for a first hold, for a new one, or to settle. */
-export function needsCard({ moneyGoal, funding }: MatchRecord): boolean {
+function needsCard({ moneyGoal, funding }: MatchRecord): boolean {
   return moneyGoal === 'hold'
     ? funding !== 'held'
     : moneyGoal === 'pay' && funding === 'capture_refused';

@@ -45,8 +45,10 @@ export const MatchCard = memo(function MatchCard({ match, onAccepted }: Props): 
     <Card stripe={tone === 'neutral' ? 'line' : tones[tone].ink} style={styles.card}>
       <Touchable onPress={open} style={styles.summary}>
         <Row align="flex-start">
-          <Row grow wrap align="baseline" style={styles.when}>
-            <Text variant="name">{day}</Text>
+          <Row grow wrap gap="none" align="baseline">
+            <Text variant="name" style={styles.day}>
+              {day}
+            </Text>
             <Text color="muted">{formatHours(match, reader)}</Text>
           </Row>
           <MatchStatusPill match={match} />
@@ -89,6 +91,6 @@ export const MatchCard = memo(function MatchCard({ match, onAccepted }: Props): 
 const styles = StyleSheet.create({
   card: { gap: space.sm, paddingLeft: space.lg, paddingBottom: space.ms },
   summary: { gap: space.ms },
-  when: { rowGap: 0 },
+  day: { marginRight: space.sm },
   line: { flexShrink: 1 },
 });
