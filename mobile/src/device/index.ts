@@ -1,7 +1,7 @@
 /** The services as a phone provides them. */
 import NetInfo from '@react-native-community/netinfo';
 import { createEventInCalendarAsync } from 'expo-calendar/legacy';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
@@ -12,6 +12,9 @@ import { devicePush } from './push';
 
 // Left on, NetInfo would ping a third party. Our own server tells us whether it can be reached.
 NetInfo.configure({ reachabilityShouldRun: () => false });
+
+/** A shared file must outlive the share sheet, since the other app may read it later. */
+const sharedFiles = (): Directory => new Directory(Paths.cache, 'shared');
 
 export const deviceServices: Omit<Services, 'reportCrash'> = {
   apiUrl: buildSettings.apiUrl,
@@ -31,8 +34,12 @@ export const deviceServices: Omit<Services, 'reportCrash'> = {
     await Share.share({ message });
   },
   async shareFile({ name, mediaType, content }) {
-    const file = new File(Paths.cache, name);
+    sharedFiles().create({ idempotent: true });
+    const file = new File(sharedFiles(), name);
     file.write(content);
     await shareAsync(file.uri, { mimeType: mediaType });
+  },
+  wipeSharedFiles() {
+    if (sharedFiles().exists) sharedFiles().delete();
   },
 };

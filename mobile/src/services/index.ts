@@ -38,5 +38,7 @@ export interface Services {
   addToCalendar: (entry: CalendarEntry) => Promise<void>;
   shareText: (message: string) => Promise<void>;
   shareFile: (file: TextFile) => Promise<void>;
+  /** Absent where sharing leaves no copy behind. */
+  wipeSharedFiles?: () => void;
   reportCrash: (error: unknown) => void;
 }
