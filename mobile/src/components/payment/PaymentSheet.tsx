@@ -28,16 +28,19 @@ function MatchPayment({ match, visible, onClose, onAuthorized }: Props): ReactNo
   const { t } = useTranslation('payment');
   const amount = formatPrice(match.priceCents, useLocale());
   const saved = useApiQuery('GET /me/card', {}, { enabled: visible });
-  const [preferred, prefer] = useState<CardChoice>('saved');
+  const purpose = purposeOf(match);
+  const [preferred, prefer] = useState<CardChoice>(purpose === 'settle' ? 'new' : 'saved');
   const { progress, busy, error, go } = useCardPayment(match.id, {
     active: visible,
     onAuthorized,
     onDeclined: () => prefer('new'),
   });
 
-  const purpose = purposeOf(match);
   const savedCard = saved.data?.card;
   const card = savedCard ? preferred : 'new';
+
+  // On a small phone, the steps would push the choice of card out of sight when it matters most.
+  const triesAgain = error !== null || progress.status === 'requires_action';
 
   const footer = (
     <>
@@ -75,11 +78,8 @@ function MatchPayment({ match, visible, onClose, onAuthorized }: Props): ReactNo
   return (
     <Sheet visible={visible} title={t(`title.${purpose}`)} onClose={onClose} footer={footer}>
       <PaymentSummary match={match} />
-      {purpose === 'hold' ? (
-        <HoldSteps amount={amount} />
-      ) : (
-        <Text color="second">{t(`why.${purpose}`)}</Text>
-      )}
+      {purpose === 'hold' && !(savedCard && triesAgain) && <HoldSteps amount={amount} />}
+      {purpose !== 'hold' && <Text color="second">{t(`why.${purpose}`)}</Text>}
       {savedCard && (
         <View role="radiogroup" aria-label={t('choose')}>
           <RowGroup>

@@ -28,14 +28,14 @@ export function Balance({ wallet }: { wallet: Wallet }): ReactNode {
   return (
     <>
       <Hero eyebrow={t('earned')}>
-        <Row wrap align="flex-end" style={styles.figures}>
+        <Row wrap align="flex-end" justify="space-between">
           <Column accessible gap="none">
             <Text variant="display" color="ball">
               {formatAmount(wallet.paidCents, locale)}
             </Text>
             <Text color="onBar">{t('paid')}</Text>
           </Column>
-          <Column accessible gap="xs">
+          <Column accessible gap="xs" align="flex-end">
             <Text variant="title" color="white">
               {formatAmount(wallet.pendingCents, locale)}
             </Text>
@@ -82,6 +82,5 @@ export function Balance({ wallet }: { wallet: Wallet }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  figures: { columnGap: space.xl },
   setUp: { marginTop: space.sm },
 });

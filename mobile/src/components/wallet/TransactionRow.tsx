@@ -7,22 +7,38 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { space, tones, type Tone } from '../../constants/theme';
-import { useReader } from '../../hooks/useReader';
-import { Card, Column, IconTile, Row, Text, type IconName } from '../ui';
+import { space } from '../../constants/theme';
+import { useLocale, useReader } from '../../hooks/useReader';
+import { Card, Column, IconTile, Row, Text } from '../ui';
 
-/** Commission has no sign, since the payout beside it is already net. */
-const LOOKS: Record<Transaction['type'], { icon: IconName; tone: Tone; sign: string }> = {
+const LOOKS = {
   charge: { icon: 'card', tone: 'brand', sign: '−' },
   payout: { icon: 'tennisball', tone: 'ball', sign: '+' },
   refund: { icon: 'arrow-undo', tone: 'sky', sign: '+' },
-  commission: { icon: 'pricetag', tone: 'neutral', sign: '' },
-};
+} as const;
 
-function stageTone({ stage, status }: Transaction): Tone {
-  if (stage === 'card_refused') return 'danger';
-  if (status === 'pending') return 'warning';
-  return status === 'succeeded' && stage !== 'kept' ? 'success' : 'neutral';
+const STATUS_COLORS = { succeeded: 'success', pending: 'warning', failed: 'danger' } as const;
+
+/** It came to nothing, and nobody has anything to do about it. */
+function isDropped({ stage }: Transaction): boolean {
+  return stage === 'released' || stage === 'withdrawn';
+}
+
+/** A footnote to the payout above it, which is already net. */
+function CommissionRow({ line }: { line: Transaction }): ReactNode {
+  const { t } = useTranslation('wallet');
+  const locale = useLocale();
+  return (
+    <Row accessible justify="space-between" style={styles.commission}>
+      <Text variant="caption" color="muted" style={styles.shrinking}>
+        {t('types.commission')}
+        {line.stage === 'kept' && ` · ${t('stages.kept')}`}
+      </Text>
+      <Text variant="tag" color="muted" style={isDropped(line) && styles.dropped}>
+        {formatAmount(line.amountCents, locale)}
+      </Text>
+    </Row>
+  );
 }
 
 interface Props {
@@ -34,14 +50,17 @@ interface Props {
 export function TransactionRow({ line, previous }: Props): ReactNode {
   const { t } = useTranslation('wallet');
   const reader = useReader();
+  if (line.type === 'commission') return <CommissionRow line={line} />;
+
   const { icon, tone, sign } = LOOKS[line.type];
-  const dropped = line.status === 'failed' && line.stage !== 'card_refused';
+  const moved = line.status === 'succeeded';
+  const dropped = isDropped(line);
   const day = formatDate(line.at, reader);
 
   return (
     <Column>
       {(!previous || formatDate(previous.at, reader) !== day) && (
-        <Text variant="tag" color="muted" style={[styles.day, previous && styles.laterDay]}>
+        <Text variant="label" color="second" style={[styles.day, previous && styles.laterDay]}>
           {day}
         </Text>
       )}
@@ -53,18 +72,22 @@ export function TransactionRow({ line, previous }: Props): ReactNode {
             <Text
               variant="name"
               weight="bold"
-              color={line.status === 'succeeded' && sign ? 'text' : 'muted'}
+              color={moved ? 'text' : 'muted'}
               style={dropped && styles.dropped}
             >
-              {line.status === 'succeeded' && sign}
+              {moved && sign}
               {formatAmount(line.amountCents, reader.locale)}
             </Text>
           </Row>
           <Text variant="caption" color="muted">
-            {line.partner.displayName} · {sportName(line.sport, reader.locale)},{' '}
-            {formatDay(line.startAt, reader)}
+            {line.partner.displayName} · {sportName(line.sport, reader.locale)}
+            {formatDate(line.startAt, reader) !== day && `, ${formatDay(line.startAt, reader)}`}
           </Text>
-          <Text variant="tag" color={tones[stageTone(line)].ink} style={styles.stage}>
+          <Text
+            variant="tag"
+            color={dropped ? 'second' : STATUS_COLORS[line.status]}
+            style={styles.stage}
+          >
             {t(`stages.${line.stage}`)}
           </Text>
         </Column>
@@ -77,6 +100,8 @@ const styles = StyleSheet.create({
   day: { marginLeft: space.xs },
   laterDay: { marginTop: space.sm },
   card: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.ms },
+  commission: { paddingHorizontal: space.md, paddingBottom: space.xs },
+  shrinking: { flexShrink: 1 },
   dropped: { textDecorationLine: 'line-through' },
   stage: { marginTop: 2 },
 });
