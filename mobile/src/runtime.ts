@@ -24,6 +24,7 @@ export function createRuntime(services: Services): Runtime {
     cache.clear();
     const keys = await AsyncStorage.getAllKeys();
     await AsyncStorage.multiRemove(keys.filter((key) => key !== LANGUAGE_KEY));
+    services.wipeSharedFiles?.();
   });
   const client = createClient(services.apiUrl, session);
   return {
