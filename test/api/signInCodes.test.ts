@@ -199,7 +199,7 @@ describe('20 requests at once, over two servers', () => {
     times(20, (index) => createClient(index % 2 ? twin.url : world.url).try.post(path, body));
 
   beforeAll(async () => {
-    twin = await launchDevServer({ databaseUrl: world.databaseUrl, frozenAt });
+    twin = await launchDevServer({ databaseUrl: world.databaseUrl, frozenAt, logLevel: 'error' });
   });
   afterAll(() => twin.stop());
 

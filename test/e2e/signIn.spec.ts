@@ -100,7 +100,9 @@ test('a sign-in outlives its access token, and a refused refresh returns to Welc
   await read;
   await expect(tab(page, 'Discover')).toBeVisible();
 
+  // Left open, the app would refresh on the way.
+  await page.goto('about:blank');
   await world.advance({ days: 60 });
-  await page.reload();
+  await page.goto('/');
   await expect(button(page, 'Continue with Google')).toBeVisible();
 });
