@@ -26,7 +26,7 @@ describe('a typed place', () => {
     ['Marcq-en-Barœul', ['Marcq en Baroeul', 'MARCQ-EN-BARŒUL']],
     ['Montpellier', ['Montpelier', 'Montpelier, France', 'Monpellier']],
     ['Lyon', ['Lyon, France', 'lyon france', 'Lyon 69', 'Lyon, Rhône, Auvergne-Rhône-Alpes']],
-    ['Paris', ['Paris', 'paris 75', 'Paris, Île-de-France']],
+    ['Paris', ['Paris', 'paris 75', '75000', 'Paris, Île-de-France']],
     ['Paris 15e', ['Paris 15', 'paris 15eme', 'Paris XV', '75015', '75 015', 'Paris15']],
     ['Paris 15e', ['Paris XVe', 'Paris (15ᵉ)', '15ème arrondissement de Paris', 'Paris 15th']],
     ['Paris 15e', ['Paris 75015', '12 rue de Vaugirard, 75015 Paris, France', 'F-75015 Paris']],
@@ -50,6 +50,8 @@ describe('a typed place', () => {
     ['Papeete', ['Papeete']],
     ['Bruxelles', ['Bruxelles', '1000 Bruxelles', 'Bruxelles, Belgique']],
     ['Genève', ['Genève', 'geneve suisse', 'CH-1201 Genève']],
+    ['Anvers', ['Anvers']],
+    ['Bâle', ['bâle']],
     ['Londres', ['Londres']],
     ['London', ['London, UK']],
     ['Köln', ['Koln Deutschland']],
@@ -85,6 +87,10 @@ describe('a typed place', () => {
     ['12 rue Victor Hugo, Nantes', 'Nantes'],
   ])('%s is only a guess at %s', async (typed, districtLabel) => {
     expect(await resolve(typed)).toMatchObject({ districtLabel, ambiguous: true });
+  });
+
+  test('a town that one source lacks takes its point from the other', async () => {
+    expect(await resolve('L’Arbresle')).toMatchObject({ approximate: false });
   });
 
   test('a city offers its arrondissements', async () => {

@@ -36,6 +36,6 @@ create table place_names (
   kind place_name_kind not null,
   key text collate "C" not null,
   -- A foreign town is shown as it was asked for: Londres or London.
-  spelling text
+  spellings text[]
 );
 create index on place_names (key);

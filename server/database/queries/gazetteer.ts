@@ -25,7 +25,7 @@ export interface NewName {
   weight: number;
   kind: 'name' | 'alias' | 'postcode';
   key: string;
-  spelling?: string;
+  spellings?: string[];
 }
 
 export interface GazetteerRows {
@@ -44,7 +44,7 @@ const INSERTS: Record<keyof GazetteerRows, (json: string) => Sql> = {
                 region text, label text, "timeZone" text)`,
   names: (json) => sql`
     insert into place_names select * from jsonb_to_recordset(${json})
-      as given ("placeId" int, weight int, kind place_name_kind, key text, spelling text)`,
+      as given ("placeId" int, weight int, kind place_name_kind, key text, spellings text[])`,
 };
 
 /** Waits for any other process that is filling the tables, and says whether they are still empty. */

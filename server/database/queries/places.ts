@@ -13,11 +13,19 @@ export interface PlaceRow extends Point {
   regionCode: string;
   departmentName: string | null;
 }
-export type NamesakeRow = PlaceRow & Namesake;
+
+export interface Named {
+  districtLabel: string;
+  /** Its spellings in the language that it was asked for in, if that is not its label's. */
+  spellings: string[] | null;
+}
+
+export type NamesakeRow = PlaceRow & Named & Namesake;
 export type NearbyRow = PlaceRow & { distanceKm: number };
 
 const PLACE = sql`
-  p.id, p.lat, p.lng, p.approximate, p.population, p.time_zone, p.region as region_code,
+  p.id, p.lat, p.lng, p.label as district_label, p.approximate, p.population, p.time_zone,
+  p.region as region_code,
   (select department_name from regions where code = p.region) as department_name`;
 
 /** For each reading `r`, the weightiest places of each fit among those that `names` gives. */
@@ -32,8 +40,7 @@ function bestOf(readings: readonly Reading[], names: Sql): Sql {
       from jsonb_to_record(reading) as (key text, within text[], postcode text)
       offset 0) r,
     lateral (
-      select ${PLACE}, fit, weight,
-             coalesce(case when fit = 'whole' then spelling end, label) as district_label
+      select ${PLACE}, fit, weight, case when fit = 'whole' then spellings end as spellings
       from (
         select *, row_number() over (partition by fit order by weight desc, id) as rank
         from (${names}) n,
@@ -50,7 +57,7 @@ export function findNamesakes(db: Db, readings: readonly Reading[]): Promise<Nam
     bestOf(
       readings,
       sql`
-      select place_id, weight, spelling,
+      select place_id, weight, spellings,
              case when key = r.key then 'whole'
                   when kind = 'name' and starts_with(key, r.key || ' ') then 'words'
                   else 'letters' end as fit
@@ -66,7 +73,7 @@ export function findMisspelt(db: Db, readings: readonly Reading[]): Promise<Name
     bestOf(
       readings,
       sql`
-      select place_id, weight / 20.0 ^ slips as weight, spelling, 'misspelt' as fit
+      select place_id, weight / 20.0 ^ slips as weight, spellings, 'misspelt' as fit
       from (
         select *, levenshtein_less_equal(key, r.key, 2) as slips
         from place_names
@@ -82,25 +89,24 @@ export function findMisspelt(db: Db, readings: readonly Reading[]): Promise<Name
 /** The index measures in degrees, so it gives more than enough for true distances to sort. */
 export function findNearest(db: Db, { lat, lng }: Point): Promise<NearbyRow[]> {
   return db.many(sql`
-    select ${PLACE}, label as district_label, distance_km(lat, lng, ${lat}, ${lng}) as distance_km
+    select ${PLACE}, distance_km(lat, lng, ${lat}, ${lng}) as distance_km
     from (select * from places where landmark
           order by point(lng, lat) <-> point(${lng}, ${lat}) limit 40) p
     order by distance_km, id`);
 }
 
-/** The proper spelling of the place that `key` names, if it lies within `withinKm` of the point. */
-export async function findLabelNear(
+/** The place that `key` names, if it lies within `withinKm` of the point. */
+export function findNamedNear(
   db: Db,
   key: string,
   { lat, lng }: Point,
   withinKm: number,
-): Promise<string | undefined> {
-  const found = await db.maybe<{ label: string }>(sql`
-    select coalesce(spelling, label) as label
+): Promise<Named | undefined> {
+  return db.maybe(sql`
+    select label as district_label, spellings
     from place_names join places on id = place_id
     where key = ${key} and kind <> 'postcode' and distance_km(lat, lng, ${lat}, ${lng}) <= ${withinKm}
     order by kind, weight desc limit 1`);
-  return found?.label;
 }
 
 export function findLargestAround(
@@ -111,7 +117,7 @@ export function findLargestAround(
   const height = radiusKm / 111;
   const width = height / Math.cos((lat * Math.PI) / 180);
   return db.many(sql`
-    select ${PLACE}, label as district_label from places p
+    select ${PLACE} from places p
     where landmark
       and point(lng, lat) <@ box(point(${lng - width}, ${lat - height}),
                                  point(${lng + width}, ${lat + height}))

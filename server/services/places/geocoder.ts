@@ -3,7 +3,8 @@ import type { Page, Point } from '@tamis/shared/api/fields';
 import type { FoundPlace, Place } from '@tamis/shared/api/places';
 import type { Locale } from '@tamis/shared/constants/locales';
 import {
-  findLabelNear,
+  findNamedNear,
+  type Named,
   findLargestAround,
   findMisspelt,
   findNamesakes,
@@ -44,6 +45,11 @@ function toPlace(row: PlaceRow, locale: Locale): Place {
   return { lat, lng, districtLabel, region, approximate };
 }
 
+function labelAsTyped({ districtLabel, spellings }: Named, typed: string): string {
+  const asTyped = spellings?.find((name) => typed.toLowerCase().includes(name.toLowerCase()));
+  return asTyped ?? spellings?.[0] ?? districtLabel;
+}
+
 export async function resolvePlace(
   ctx: Context,
   typed: string,
@@ -55,7 +61,9 @@ export async function resolvePlace(
     found.push(...(await findMisspelt(ctx.db, readings.slice(0, MISSPELT_READINGS))));
 
   const { ranked, ambiguous } = rankNamesakes(readings, found);
-  const [best, ...alternatives] = ranked.map((row) => toPlace(row, locale));
+  const [best, ...alternatives] = ranked.map((row) =>
+    toPlace({ ...row, districtLabel: labelAsTyped(row, typed) }, locale),
+  );
   if (!best) throw new Refusal('place_not_found', {}, 'q');
   return { ...best, ambiguous, alternatives };
 }
@@ -99,7 +107,11 @@ export async function settleHome(
   const point = snapToGrid(exact);
   const [[nearest], chosen] = await Promise.all([
     surroundingsOf(ctx, point),
-    findLabelNear(ctx.db, placeKey(districtLabel), exact, NEAR_KM),
+    findNamedNear(ctx.db, placeKey(districtLabel), exact, NEAR_KM),
   ]);
-  return { ...point, districtLabel: chosen ?? nearest.districtLabel, timeZone: nearest.timeZone };
+  return {
+    ...point,
+    districtLabel: chosen ? labelAsTyped(chosen, districtLabel) : nearest.districtLabel,
+    timeZone: nearest.timeZone,
+  };
 }

@@ -14,7 +14,7 @@ import type { SquarePhoto } from './squarePhoto';
 
 const DECODER = new URL('squarePhoto.ts', import.meta.url);
 const MAX_WAITING = 30;
-const inTurn = pLimit(1);
+const inTurn = pLimit(2);
 
 /** Decoded apart from the server: a progressive JPEG of 64 megapixels unpacks to 400 MB. */
 async function toAvatar(path: string): Promise<Buffer> {

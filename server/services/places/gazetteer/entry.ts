@@ -1,6 +1,7 @@
 /** A place on its way into the database, with every way to type it. */
 import type { NewName, NewPlace } from '../../../database/queries/gazetteer';
 import { placeKey, withoutArticle } from '../../../rules/places/keys';
+import { groupBy } from './groupBy';
 import type { Town } from './sources';
 
 export interface Entry extends Omit<NewPlace, 'id'> {
@@ -43,13 +44,14 @@ export function entryAt(
 
 export function namesOf(entry: Entry, placeId: number): NewName[] {
   const names = new Map<string, NewName>();
-  function add(key: string, kind: NewName['kind'], spelling?: string): void {
+  function add(key: string, kind: NewName['kind'], spellings?: string[]): void {
     const share = kind === 'alias' ? entry.relevance / 2 : entry.relevance;
-    names.set(key, { placeId, key, kind, spelling, weight: Math.ceil(entry.population * share) });
+    names.set(key, { placeId, key, kind, spellings, weight: Math.ceil(entry.population * share) });
   }
 
-  // Of those that share a key the last one stays, and GeoNames lists accented spellings last.
-  for (const name of entry.translations) add(placeKey(name), 'alias', name);
+  // Of those that share a key, the last one stays.
+  for (const [key, spellings] of groupBy(entry.translations, (name) => [placeKey(name)]))
+    add(key, 'alias', spellings);
   for (const name of entry.aliases) add(placeKey(name), 'alias');
   for (const postcode of entry.postcodes) add(postcode, 'postcode');
   const key = placeKey(entry.label);

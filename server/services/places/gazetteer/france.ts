@@ -1,10 +1,12 @@
 /** Every French commune, overseas included: official names and postcodes, on GeoNames' points. */
+import type { Point } from '@tamis/shared/api/fields';
 import type { NewRegion } from '../../../database/queries/gazetteer';
 import { placeKey, withoutArticle } from '../../../rules/places/keys';
 import { entryAt, otherNamesOf, type Entry } from './entry';
-import { groupBy, spotLender } from './neighbours';
+import { groupBy } from './groupBy';
+import { spotLender } from './neighbours';
 import {
-  readArrondissementPoints,
+  readLaterPoints,
   readCommunes,
   readDepartments,
   readRegions,
@@ -61,13 +63,16 @@ function factsOf(commune: Commune): Pick<Entry, 'label' | 'region' | 'population
 }
 
 /** They take over their city's postcodes, and name the positions within it. */
-function arrondissements(all: readonly Commune[], cities: Map<string, Entry>): Entry[] {
-  const points = readArrondissementPoints();
+function arrondissements(
+  all: readonly Commune[],
+  cities: Map<string, Entry>,
+  pointOf: (commune: Commune) => Point | undefined,
+): Entry[] {
   return all.flatMap((arrondissement) => {
     const city = cities.get(arrondissement.commune ?? '');
-    const point = city && points.get(placeKey(arrondissement.nom));
+    const point = city && pointOf(arrondissement);
     if (!point) return [];
-    Object.assign(city, { landmark: false, postcodes: [] });
+    Object.assign(city, { landmark: false, postcodes: [`${city.region}000`] });
     return entryAt({ ...city, ...point }, factsOf(arrondissement));
   });
 }
@@ -77,6 +82,9 @@ export function frenchEntries(largestFirst: readonly Town[]): Entry[] {
   const current = all.filter(({ type }) => type === 'commune-actuelle');
   const centres = findCentres(current, largestFirst);
   const borrowSpot = spotLender(centres);
+  const laterPoints = readLaterPoints();
+  const laterPoint = ({ departement, nom }: Commune): Point | undefined =>
+    laterPoints.get(`${departement} ${placeKey(nom)}`);
 
   const communes = new Map<string, Entry>();
   for (const commune of current) {
@@ -87,11 +95,9 @@ export function frenchEntries(largestFirst: readonly Town[]): Entry[] {
       largestFirst.find((town) => departmentOf(town) === commune.departement);
     const known = centre && centre.population >= KNOWN_ABROAD_FROM;
     const aliases = centre ? [centre.name, ...(known ? otherNamesOf(centre) : [])] : [];
-    if (spot)
-      communes.set(
-        commune.code,
-        entryAt(spot, { ...factsOf(commune), aliases, approximate: !centre }),
-      );
+    const point = centre ?? laterPoint(commune);
+    const facts = { ...factsOf(commune), aliases, approximate: !point };
+    if (spot) communes.set(commune.code, entryAt({ ...spot, ...point }, facts));
   }
   for (const { zone, chefLieu, nom } of readDepartments())
     if (zone !== 'metro') communes.get(chefLieu)?.aliases.push(nom);
@@ -109,7 +115,7 @@ export function frenchEntries(largestFirst: readonly Town[]): Entry[] {
     return joined ? entryAt(joined, { ...factsOf(former), postcodes: [], approximate: true }) : [];
   });
 
-  const official = [...communes.values(), ...arrondissements(all, communes)];
+  const official = [...communes.values(), ...arrondissements(all, communes, laterPoint)];
   return [...official, ...notAmong(official, [...localities, ...formerCommunes])];
 }
 

@@ -1,20 +1,6 @@
 /** Lends a point to a village that has none of its own. */
+import { groupBy } from './groupBy';
 import type { Commune, Town } from './sources';
-
-export function groupBy<Item>(
-  items: Iterable<Item>,
-  keysOf: (item: Item) => readonly string[],
-): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    for (const key of keysOf(item)) {
-      const group = groups.get(key);
-      if (group) group.push(item);
-      else groups.set(key, [item]);
-    }
-  }
-  return groups;
-}
 
 /** From the narrowest to the widest. */
 function areasOf({ codesPostaux = [], arrondissement }: Commune): string[] {
