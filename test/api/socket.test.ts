@@ -1,12 +1,12 @@
 import sql from 'sql-template-tag';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
+import { issueLastingToken } from '../../dev/demo/actor';
 import { launchDevServer } from '../../dev/server/launch';
 import { signal } from '../../server/database/queries/signals';
 import { hashSecret } from '../../server/rules/secrets';
 import { endSessions } from '../../server/services/signIn/sessions';
 import { fileWorld } from '../support/fileWorld';
 import { chatting, openSocket } from '../support/socket';
-import { issueLastingToken } from '../support/world';
 
 const world = fileWorld();
 const times = (count, make) => Array.from({ length: count }, (_, index) => make(index + 1));
