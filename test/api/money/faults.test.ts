@@ -2,9 +2,11 @@ import { DAY } from '@tamis/shared/constants/durations';
 import { later } from '@tamis/shared/utils/time';
 import sql from 'sql-template-tag';
 import { afterEach, beforeAll, expect, test } from 'vitest';
+import { startMoneyStandIns } from '../../../dev/standIns/money';
 import { deliverWebhook } from '../../../dev/standIns/money/webhooks';
 import { resolveDispute } from '../../../server/services/matches/commands';
 import { withMatch } from '../../../server/services/matches/life';
+import { authorize } from '../../../server/services/money/authorize';
 import { fileWorld } from '../../support/fileWorld';
 import { challenge, matchIn, pair } from '../../support/matches';
 import {
@@ -171,3 +173,14 @@ test.each([sql`update ledger set amount_cents = 1`, sql`delete from ledger`, sql
     await expect(world.db.run(statement)).rejects.toThrow('append-only');
   },
 );
+
+test('a card page outlives the switch process that gave its link', async () => {
+  const { challenger, slicer } = await pair(world);
+  const { id } = await challenge(world, challenger, slicer);
+  const earlier = await startMoneyStandIns(world.ctx);
+  const { url } = await authorize({ ...world.ctx, ports: earlier.ports }, challenger.id, id);
+  await earlier.stop();
+
+  await postForm(url, { card: CARDS.holds });
+  expect(await challenger.post(`/matches/${id}/authorize`)).toEqual({ status: 'authorized' });
+});
