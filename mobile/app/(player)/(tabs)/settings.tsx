@@ -28,31 +28,35 @@ export default function SettingsScreen(): ReactNode {
           tone={subscriber ? 'ball' : 'brand'}
           title={t('subscription')}
           help={t(subscriber ? 'subscribed' : 'notSubscribed')}
-          onPress={() => router.push('/subscription')}
+          onPress={() => router.navigate('/subscription')}
         />
-        <LinkRow icon="card" title={t('card')} onPress={() => router.push('/settings/card')} />
+        <LinkRow icon="card" title={t('card')} onPress={() => router.navigate('/settings/card')} />
       </RowGroup>
       <RowGroup label={t('groups.preferences')}>
         <LinkRow
           icon="notifications"
           title={t('notifications')}
-          onPress={() => router.push('/settings/notifications')}
+          onPress={() => router.navigate('/settings/notifications')}
         />
         <LinkRow
           icon="language"
           title={t('language')}
           help={t(`languages.${locale}`)}
-          onPress={() => router.push('/settings/language')}
+          onPress={() => router.navigate('/settings/language')}
         />
       </RowGroup>
       <RowGroup label={t('groups.account')}>
-        <LinkRow icon="ban" title={t('blocked')} onPress={() => router.push('/settings/blocked')} />
+        <LinkRow
+          icon="ban"
+          title={t('blocked')}
+          onPress={() => router.navigate('/settings/blocked')}
+        />
         <ExportRow />
         <LinkRow
           icon="trash"
           tone="danger"
           title={t('deleteAccount')}
-          onPress={() => router.push('/settings/delete-account')}
+          onPress={() => router.navigate('/settings/delete-account')}
         />
       </RowGroup>
       <AboutRows />

@@ -43,7 +43,10 @@ export default function ChallengeScreen(): ReactNode {
             icon="tennisball-outline"
             title={t('noSport.title')}
             help={t('noSport.help', { name })}
-            action={{ label: t('noSport.action'), onPress: () => router.push('/settings/levels') }}
+            action={{
+              label: t('noSport.action'),
+              onPress: () => router.navigate('/settings/levels'),
+            }}
           />
         )}
       </Loaded>

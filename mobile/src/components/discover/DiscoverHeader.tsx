@@ -56,7 +56,7 @@ export function DiscoverHeader({ level, onChoose }: Props): ReactNode {
       </View>
       <Touchable
         aria-label={t('header.area', { place: home?.districtLabel, km: radiusKm })}
-        onPress={() => router.push('/settings/area')}
+        onPress={() => router.navigate('/settings/area')}
         style={styles.area}
       >
         <Row gap="xs">
@@ -81,7 +81,7 @@ export function DiscoverHeader({ level, onChoose }: Props): ReactNode {
         <Button
           variant="link"
           label={t('header.editSports')}
-          onPress={closeThen(() => router.push('/settings/levels'))}
+          onPress={closeThen(() => router.navigate('/settings/levels'))}
         />
       </Sheet>
     </Row>

@@ -39,7 +39,7 @@ export function FilterBar({ mine, filters, onChange }: Props): ReactNode {
   }
   function editRadius(): void {
     close();
-    router.push('/settings/area');
+    router.navigate('/settings/area');
   }
 
   const [from, to] = [minLevel, maxLevel].map((index) =>

@@ -30,7 +30,7 @@ export function NoPlayers({ sport, children }: Props): ReactNode {
           variant="soft"
           icon="location-outline"
           label={t('empty.editArea')}
-          onPress={() => router.push('/settings/area')}
+          onPress={() => router.navigate('/settings/area')}
           style={styles.action}
         />
         <Button
@@ -38,7 +38,7 @@ export function NoPlayers({ sport, children }: Props): ReactNode {
           variant="soft"
           icon="calendar-outline"
           label={t('empty.addSlots')}
-          onPress={() => router.push('/settings/availability')}
+          onPress={() => router.navigate('/settings/availability')}
           style={styles.action}
         />
       </Row>

@@ -42,7 +42,7 @@ export function ProposalCard({ proposal }: { proposal: Suggestion }): ReactNode 
   const kind = myRole === 'slicer' && player.priceCents === 0 ? 'friendly' : myRole;
 
   const compose = (): void =>
-    router.push({
+    router.navigate({
       pathname: '/challenge/[id]',
       params: { id, sport: level.sport, startAt, durationMin },
     });

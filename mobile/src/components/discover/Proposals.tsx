@@ -44,7 +44,7 @@ export function Proposals({ sport }: { sport: Sport }): ReactNode {
                 help={t('proposals.emptyHelp')}
                 action={{
                   label: t('empty.addSlots'),
-                  onPress: () => router.push('/settings/availability'),
+                  onPress: () => router.navigate('/settings/availability'),
                 }}
               />
             </NoPlayers>

@@ -38,7 +38,7 @@ export function MatchActions({
           icon="repeat"
           label={t(cause === 'played' ? 'playAgain' : 'challengeAgain')}
           onPress={() =>
-            router.push(`/challenge/${partner.id}?sport=${sport}&durationMin=${durationMin}`)
+            router.navigate(`/challenge/${partner.id}?sport=${sport}&durationMin=${durationMin}`)
           }
         />
       );

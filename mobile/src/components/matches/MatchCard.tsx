@@ -39,7 +39,7 @@ export const MatchCard = memo(function MatchCard({ match, onAccepted }: Props): 
     levelName(match.partnerLevel.label, reader.locale),
     match.venueNote,
   ];
-  const open = (): void => router.push(`/match/${match.id}`);
+  const open = (): void => router.navigate(`/match/${match.id}`);
 
   return (
     <Card stripe={tone === 'neutral' ? 'line' : tones[tone].ink} style={styles.card}>

@@ -73,7 +73,7 @@ export function MatchHero({ match }: { match: Match }): ReactNode {
         </Text>
         <Column grow>
           {match.actions.includes('chat') ? (
-            <Touchable onPress={() => router.push(`/player/${partner.id}`)}>
+            <Touchable onPress={() => router.navigate(`/player/${partner.id}`)}>
               {partnerSide}
             </Touchable>
           ) : (

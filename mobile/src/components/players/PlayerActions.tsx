@@ -36,7 +36,7 @@ export function PlayerActions({ player, sport }: Props): ReactNode {
       {!player.paused && !quote && (
         <Notice
           text={t('noSharedSport')}
-          action={{ label: t('addSport'), onPress: () => router.push('/settings/levels') }}
+          action={{ label: t('addSport'), onPress: () => router.navigate('/settings/levels') }}
         />
       )}
       <ErrorNotice error={chat.error} />
@@ -55,7 +55,7 @@ export function PlayerActions({ player, sport }: Props): ReactNode {
           icon="flash"
           label={t('challenge')}
           disabled={!quote}
-          onPress={() => router.push(`/challenge/${player.id}?sport=${quote?.sport}`)}
+          onPress={() => router.navigate(`/challenge/${player.id}?sport=${quote?.sport}`)}
           style={styles.action}
         />
       </Row>

@@ -19,7 +19,7 @@ interface Props {
 }
 
 export function openProfile({ id, level }: Candidate): void {
-  router.push(`/player/${id}?sport=${level.sport}`);
+  router.navigate(`/player/${id}?sport=${level.sport}`);
 }
 
 export const PlayerCard = memo(function PlayerCard({ player, weekday }: Props): ReactNode {

@@ -31,7 +31,7 @@ export function ProfileBand(): ReactNode {
         variant="soft"
         icon="eye-outline"
         label={t('preview')}
-        onPress={() => router.push(`/player/${me.id}`)}
+        onPress={() => router.navigate(`/player/${me.id}`)}
       />
     </Card>
   );

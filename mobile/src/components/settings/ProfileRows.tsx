@@ -36,25 +36,25 @@ export function ProfileRows(): ReactNode {
         <LinkRow
           icon="person"
           title={t('profile')}
-          onPress={() => router.push('/settings/profile')}
+          onPress={() => router.navigate('/settings/profile')}
         />
         <LinkRow
           icon="podium"
           title={t('levels')}
           help={sports.join(' · ')}
-          onPress={() => router.push('/settings/levels')}
+          onPress={() => router.navigate('/settings/levels')}
         />
         <LinkRow
           icon="location"
           title={t('area')}
           help={`${home?.districtLabel} · ${radiusKm}\u00a0km`}
-          onPress={() => router.push('/settings/area')}
+          onPress={() => router.navigate('/settings/area')}
         />
         <LinkRow
           icon="calendar"
           title={t('availability')}
           help={week || t('noSlots')}
-          onPress={() => router.push('/settings/availability')}
+          onPress={() => router.navigate('/settings/availability')}
         />
         <SwitchRow
           icon="pause"

@@ -64,7 +64,7 @@ export function TransactionRow({ line, previous }: Props): ReactNode {
           {day}
         </Text>
       )}
-      <Card style={styles.card} onPress={() => router.push(`/match/${line.matchId}`)}>
+      <Card style={styles.card} onPress={() => router.navigate(`/match/${line.matchId}`)}>
         <IconTile icon={icon} tone={dropped ? 'neutral' : tone} />
         <Column gap="none" grow>
           <Row wrap justify="space-between" gap="none">
