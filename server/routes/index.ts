@@ -16,7 +16,7 @@ import { signInRoutes } from './signIn';
 import { subscriptionRoutes } from './subscription';
 import { systemRoutes } from './system';
 
-export const handlers: Partial<Handlers<Contract>> = {
+export const handlers: Handlers<Contract> = {
   ...systemRoutes,
   ...signInRoutes,
   ...accountRoutes,
