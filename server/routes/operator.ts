@@ -10,6 +10,7 @@ import {
   resolveCase,
   retryCase,
 } from '../services/operator/cases';
+import { deletePlayer } from '../services/operator/deletion';
 import { findPlayers, readPlayerFile } from '../services/operator/playerFiles';
 import { closeReport, listReports, openReport } from '../services/operator/reports';
 import {
@@ -46,6 +47,7 @@ export const operatorRoutes: Handlers<typeof operatorApi> = {
   'POST /admin/players/:id/reinstate': (call) => reinstatePlayer(call.ctx, order(call)),
   'POST /admin/players/:id/remove-photo': (call) => removePlayerPhoto(call.ctx, order(call)),
   'POST /admin/players/:id/level': (call) => correctPlayerLevel(call.ctx, order(call)),
+  'POST /admin/players/:id/delete': (call) => deletePlayer(call.ctx, order(call)),
 
   'GET /admin/actions': ({ ctx, query }) => listActions(ctx, query),
 };

@@ -95,6 +95,10 @@ export const operatorApi = {
     summary: 'Corrects a level',
     body: noted.extend({ sport, ladderIndex: z.int32() }),
   },
+  'POST /admin/players/:id/delete': {
+    ...onPlayer,
+    summary: 'Deletes an account at its owner’s request, by the same rules as in the app',
+  },
 
   'GET /admin/actions': {
     summary: 'The log of what operators did, the latest first',

@@ -58,6 +58,7 @@ export const loggedAction = z.object({
     'reinstate',
     'remove_photo',
     'correct_level',
+    'delete_account',
   ]),
   matchId: id.nullable(),
   playerId: id.nullable(),

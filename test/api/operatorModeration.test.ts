@@ -198,6 +198,26 @@ describe('sanctions', () => {
   });
 });
 
+test('an account is deleted for its owner, unless a match is under way', async () => {
+  const players = await pair(world);
+  const { challenger: alice } = players;
+  const { id } = await matchIn(world, 'accepted', players);
+  const path = `/admin/players/${alice.id}/delete`;
+  expect(await operator.try.post(path, { note })).toMatchObject(refusal(409, 'deletion_blocked'));
+
+  await alice.post(`/matches/${id}/cancel`);
+  expect(await actOnce(path)).toMatchObject({
+    displayName: null,
+    email: null,
+    deletedAt: world.in({}),
+  });
+  expect(await alice.try.get('/me')).toMatchObject({ status: 401 });
+  expect((await fileOf(alice)).actions).toMatchObject([{ action: 'delete_account', note }]);
+  expect(await operator.try.post(`/admin/players/${randomUUID()}/delete`, { note })).toMatchObject({
+    status: 404,
+  });
+});
+
 test('a player is found by their address, however it is typed', async () => {
   const player = await world.player({ email: 'lea+tamis@example.com' });
   await world.db.pool.query(`update users set phone = '+33612345678' where id = $1`, [player.id]);

@@ -1,5 +1,6 @@
 /** Deleting an account. Each subject erases its own part, all in one transaction. */
 import type { DeletionOutlook } from '@tamis/shared/api/account';
+import type { Db } from '../../database/connection';
 import { markDeleted } from '../../database/queries/accounts';
 import { lockUsers } from '../../database/queries/pairs';
 import { Refusal } from '../../rules/refusal';
@@ -26,22 +27,24 @@ export function readDeletionOutlook(ctx: Context, userId: string): Promise<Delet
   });
 }
 
-export function deleteAccount(ctx: Context, userId: string): Promise<void> {
-  return ctx.db.transaction(async (tx) => {
-    // Sending and accepting take this lock too, so no match slips in after the check.
-    await lockUsers(tx, [userId]);
-    if (await hasUnfinishedMatch(ctx, tx, userId)) throw new Refusal('deletion_blocked');
+export async function eraseAccount(ctx: Context, tx: Db, userId: string): Promise<void> {
+  // Sending and accepting take this lock too, so no match slips in after the check.
+  await lockUsers(tx, [userId]);
+  if (await hasUnfinishedMatch(ctx, tx, userId)) throw new Refusal('deletion_blocked');
 
-    await closeOpenProposals(ctx, tx, userId);
-    await endSessions(tx, userId);
-    await eraseProfile(tx, userId);
-    await eraseMatchTexts(tx, userId);
-    await eraseMessages(tx, userId);
-    await erasePayer(tx, userId);
-    await eraseSubscription(tx, userId);
-    await eraseSafety(tx, userId);
-    await eraseMatchmaking(tx, userId);
-    await eraseIdentities(tx, userId);
-    await markDeleted(tx, userId, ctx.clock.now());
-  });
+  await closeOpenProposals(ctx, tx, userId);
+  await endSessions(tx, userId);
+  await eraseProfile(tx, userId);
+  await eraseMatchTexts(tx, userId);
+  await eraseMessages(tx, userId);
+  await erasePayer(tx, userId);
+  await eraseSubscription(tx, userId);
+  await eraseSafety(tx, userId);
+  await eraseMatchmaking(tx, userId);
+  await eraseIdentities(tx, userId);
+  await markDeleted(tx, userId, ctx.clock.now());
+}
+
+export function deleteAccount(ctx: Context, userId: string): Promise<void> {
+  return ctx.db.transaction((tx) => eraseAccount(ctx, tx, userId));
 }

@@ -1,0 +1,22 @@
+/** Deletes the account of someone who no longer has the app and has asked support. */
+import { findAddressee } from '../../database/queries/operatorPlayers';
+import { lockUsers } from '../../database/queries/pairs';
+import { eraseAccount } from '../account/deletion';
+import type { Context } from '../context';
+import { logAction, type Order } from './actionLog';
+import { readRecord, type PlayerRecord } from './playerFiles';
+
+export async function deletePlayer(
+  ctx: Context,
+  order: Order,
+): Promise<PlayerRecord & { changed: boolean }> {
+  const playerId = order.id;
+  const changed = await ctx.db.transaction(async (tx) => {
+    await lockUsers(tx, [playerId]);
+    if (!(await findAddressee(tx, playerId))) return false;
+    await eraseAccount(ctx, tx, playerId);
+    await logAction(ctx, tx, order, { action: 'delete_account', playerId });
+    return true;
+  });
+  return { ...(await readRecord(ctx, playerId)), changed };
+}
