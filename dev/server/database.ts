@@ -50,11 +50,15 @@ async function readDevSchemas(): Promise<string[]> {
   );
 }
 
-export async function prepareDatabase(db: Database): Promise<void> {
-  await migrate(db, 'development');
-  await loadPlaces(db);
+export async function createDevSchema(db: Database): Promise<void> {
   await db.pool.query(`
     select pg_advisory_xact_lock(hashtext('tamis:dev'));
     create schema if not exists dev;
     ${(await readDevSchemas()).join('\n')}`);
+}
+
+export async function prepareDatabase(db: Database): Promise<void> {
+  await migrate(db, 'development');
+  await loadPlaces(db);
+  await createDevSchema(db);
 }
