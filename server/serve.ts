@@ -15,7 +15,7 @@ export async function serve(
   app: RequestListener,
 ): Promise<() => Promise<void>> {
   const stopRealtime = await startRealtime(ctx, http);
-  const stopJobs = await startJobs(ctx);
+  const stopJobs = startJobs(ctx);
   http.removeAllListeners('request').on('request', observeRequests(ctx.log)).on('request', app);
 
   return async () => {

@@ -12,7 +12,7 @@ const PATIENCE_MS = 120_000;
 async function queueIsBusy({ db }: Context): Promise<boolean> {
   const { busy } = await db.one<{ busy: boolean }>(sql`
     select exists (
-      select from graphile_worker.jobs
+      select from queued_jobs
       where locked_at > now() - interval '20 seconds'
          or (locked_at is null and run_at <= now() and attempts < max_attempts)) as busy`);
   return busy;

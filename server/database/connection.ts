@@ -1,4 +1,5 @@
 /** The connection pool, with rows in camelCase and every statement prepared once. */
+import { SECOND } from '@tamis/shared/constants/durations';
 import pg from 'pg';
 import type { Sql } from 'sql-template-tag';
 
@@ -19,6 +20,17 @@ export interface Database extends Db {
 
 const DEADLOCK = '40P01';
 const DEADLOCK_TRIES = 3;
+/** Includes one LISTEN connection per job queue. */
+const DEFAULT_POOL_SIZE = 12;
+
+const SESSION_SETTINGS = [
+  // Every statement is short: JIT compilation takes far longer than execution.
+  'jit=off',
+  // PostgreSQL releases the locks of an unreachable host after 30 s instead of two hours.
+  'tcp_keepalives_idle=15',
+  'tcp_keepalives_interval=5',
+  'tcp_keepalives_count=3',
+];
 
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -61,35 +73,42 @@ function runningOn(client: pg.Pool | pg.PoolClient): Db {
   };
 }
 
-export function connect(url: string, onLostConnection: (error: Error) => void): Database {
+export function connect(
+  url: string,
+  onLostConnection: (error: Error) => void,
+  poolSize = DEFAULT_POOL_SIZE,
+): Database {
   const pool = new pg.Pool({
     connectionString: url,
     types,
-    max: 12,
-    connectionTimeoutMillis: 10_000,
-    // Every statement is short: compiling one takes far longer than running it.
-    options: '-c jit=off',
+    max: poolSize,
+    connectionTimeoutMillis: 10 * SECOND,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10 * SECOND,
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
   });
   pool.on('error', onLostConnection);
   pool.on('connect', (client) => client.on('error', onLostConnection));
 
   async function transaction<Result>(work: (tx: Db) => Promise<Result>): Promise<Result> {
     const client = await pool.connect();
+    let rollbackFailed = false;
     try {
       for (let tries = 1; ; tries++) {
-        await client.query('begin');
         try {
+          await client.query('begin');
           const result = await work(runningOn(client));
           await client.query('commit');
           return result;
         } catch (error) {
-          await client.query('rollback');
+          await client.query('rollback').catch(() => (rollbackFailed = true));
           const deadlocked = error instanceof pg.DatabaseError && error.code === DEADLOCK;
           if (!deadlocked || tries === DEADLOCK_TRIES) throw error;
         }
       }
     } finally {
-      client.release();
+      // `release(true)` destroys the connection instead of returning it to the pool.
+      client.release(rollbackFailed);
     }
   }
 

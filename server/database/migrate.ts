@@ -4,6 +4,7 @@ import { Logger as QueueLogger, runMigrations } from 'graphile-worker';
 import { runner } from 'node-pg-migrate';
 import type { PoolClient } from 'pg';
 import type { Database } from './connection';
+import { QUEUE_NAMES } from './queries/queue';
 
 export type Purpose = 'development' | 'production';
 
@@ -29,7 +30,8 @@ export async function migrate(db: Database, purpose: Purpose): Promise<void> {
   try {
     await client.query(`select pg_advisory_lock(hashtext('tamis:migrate'))`);
     await claim(client, purpose);
-    await runMigrations({ pgPool: db.pool, logger: new QueueLogger(() => quiet) });
+    for (const schema of QUEUE_NAMES)
+      await runMigrations({ pgPool: db.pool, schema, logger: new QueueLogger(() => quiet) });
     await runner({
       dbClient: client,
       dir: fileURLToPath(new URL('migrations', import.meta.url)),

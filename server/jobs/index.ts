@@ -1,4 +1,5 @@
 /** All the background work, by name. */
+import type { TaskName } from '../database/queries/queue';
 import { matchesWork } from './matches';
 import { moneyWork } from './money';
 import { operatorWork } from './operator';
@@ -20,7 +21,9 @@ const all = [
   subscriptionWork,
 ];
 
-export const tasks = new Map<string, Task>(all.flatMap((work) => Object.entries(work.tasks ?? {})));
+export const tasks = new Map(
+  all.flatMap((work) => Object.entries(work.tasks ?? {}) as [TaskName, Task][]),
+);
 export const duties = new Map<string, Duty>(
   all.flatMap((work) => Object.entries(work.duties ?? {})),
 );

@@ -1,55 +1,62 @@
 /** Runs queued jobs, and sweeps for duties that have fallen due. Every process does both. */
+import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@tamis/shared/constants/durations';
-import { Logger as QueueLogger, run, type RunnerOptions } from 'graphile-worker';
+import { QUEUE_NAMES, releaseStaleJobLocks } from '../database/queries/queue';
 import type { Context } from '../services/context';
-import { duties, tasks } from './index';
+import { duties } from './index';
 import type { Duty } from './work';
+import { runWorkers } from './workers';
 
-const SWEEP_INTERVAL = 5 * SECOND;
-/** Lets requests in between two shares of a backlog. */
-const BACKLOG_PAUSE = 20;
+const POLL_INTERVAL = 5 * SECOND;
+/** Yields to requests between two batches of a backlog. */
+const BACKLOG_DELAY = 20;
+const RESTART_DELAY = 250;
 
-export function queueOptions(ctx: Context): RunnerOptions {
-  return {
-    pgPool: ctx.db.pool,
-    noHandleSignals: true,
-    parsedCronItems: [],
-    taskList: Object.fromEntries(
-      [...tasks].map(([name, task]) => [name, (payload: unknown) => task(ctx, payload as never)]),
-    ),
-    logger: new QueueLogger(() => (level, message) => {
-      ctx.log[(level as string) === 'error' ? 'warn' : 'debug'](message);
-    }),
-  };
+interface Loop {
+  name: string;
+  /** Resolves to the delay before the next iteration, in milliseconds. */
+  runIteration: () => Promise<number>;
 }
 
-async function sweep(ctx: Context, name: string, duty: Duty, signal: AbortSignal): Promise<void> {
+async function runDutyIfDue(ctx: Context, duty: Duty): Promise<number> {
+  const due = await duty.nextDue(ctx);
+  if (!due || due > ctx.clock.now()) return POLL_INTERVAL;
+  await duty.run(ctx);
+  return BACKLOG_DELAY;
+}
+
+async function runLoop(ctx: Context, loop: Loop, signal: AbortSignal): Promise<void> {
   while (!signal.aborted) {
-    let pause = SWEEP_INTERVAL;
-    try {
-      const due = await duty.nextDue(ctx);
-      if (due && due <= ctx.clock.now()) {
-        await duty.run(ctx);
-        pause = BACKLOG_PAUSE;
-      }
-    } catch (error) {
-      ctx.log.error({ err: error, duty: name }, 'duty failed');
-    }
-    await sleep(pause, undefined, { signal }).catch(() => undefined);
+    const delay = await loop.runIteration().catch((error: unknown) => {
+      ctx.log.error({ err: error, loop: loop.name }, 'background loop failed');
+      return POLL_INTERVAL;
+    });
+    await sleep(delay, undefined, { signal }).catch(() => undefined);
   }
 }
 
-/** Gives a function that stops the work, once what is under way has finished. */
-export async function startJobs(ctx: Context): Promise<() => Promise<void>> {
-  const queue = await run({ ...queueOptions(ctx), concurrency: 8 });
-  const stopping = new AbortController();
-  const sweeps = [...duties].map(([name, duty]) =>
-    sweep(ctx, name, duty, AbortSignal.any([stopping.signal])),
-  );
+/** Returns a function that stops every loop and waits for its current iteration. */
+export function startJobs(ctx: Context): () => Promise<void> {
+  const shutdown = new AbortController();
+  const stopRequested = once(shutdown.signal, 'abort');
+
+  const loops: Loop[] = [
+    ...[...duties].map(([name, duty]) => ({ name, runIteration: () => runDutyIfDue(ctx, duty) })),
+    ...QUEUE_NAMES.map((queue) => ({
+      name: `${queue} workers`,
+      runIteration: () => runWorkers(ctx, queue, stopRequested).then(() => RESTART_DELAY),
+    })),
+    ...QUEUE_NAMES.map((queue) => ({
+      name: `${queue} stale locks`,
+      runIteration: () => releaseStaleJobLocks(ctx.db, queue).then(() => POLL_INTERVAL),
+    })),
+  ];
+  // A derived signal per loop keeps each one under Node's listener limit.
+  const running = loops.map((loop) => runLoop(ctx, loop, AbortSignal.any([shutdown.signal])));
 
   return async () => {
-    stopping.abort();
-    await Promise.all([queue.stop(), ...sweeps]);
+    shutdown.abort();
+    await Promise.all(running);
   };
 }

@@ -1,4 +1,5 @@
 /** The two kinds of work that happen with nobody calling. */
+import type { TaskName } from '../database/queries/queue';
 import type { Context } from '../services/context';
 
 /** Handles a queued job. When it throws, the queue tries again later. */
@@ -13,6 +14,6 @@ export interface Duty {
 }
 
 export interface Work {
-  tasks?: Record<string, Task>;
+  tasks?: Partial<Record<TaskName, Task>>;
   duties?: Record<string, Duty>;
 }

@@ -28,8 +28,6 @@ export const PUSH_TASK = 'push';
 const MAX_DEVICES = 20;
 /** A push that has not left by then is stale, and its words leave the queue. */
 const PATIENCE = HOUR;
-/** Behind payment steps, so that a flood of pushes cannot hold money up. */
-const PRIORITY = 10;
 
 export interface Notice {
   userId: string;
@@ -61,7 +59,7 @@ export async function notify(ctx: Context, tx: Db, notices: readonly Notice[]): 
   );
   await enqueue(
     tx,
-    deliveries.map((payload) => ({ task: PUSH_TASK, payload, priority: PRIORITY })),
+    deliveries.map((payload) => ({ task: PUSH_TASK, payload })),
   );
 }
 

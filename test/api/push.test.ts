@@ -27,9 +27,9 @@ async function withPhone(platform) {
 /** The queue backs off by the wall clock. */
 const retryNow = () =>
   world.db.run(sql`
-    select graphile_worker.reschedule_jobs(array_agg(id), run_at := now()),
+    select queue_pushes.reschedule_jobs(array_agg(id), run_at := now()),
            pg_notify('jobs:insert', '{"count":1}')
-    from graphile_worker.jobs`);
+    from queue_pushes.jobs`);
 
 describe.each(['ios', 'android'])('a push to %s', (platform) => {
   it('brings a message once, and leads to its chat', async () => {
@@ -88,7 +88,7 @@ describe('a token', () => {
     await world.advance({ hours: 1 });
     await retryNow();
     expect(await bodies()).toEqual([]);
-    expect(await world.db.many(sql`select from graphile_worker.jobs`)).toEqual([]);
+    expect(await world.db.many(sql`select from queue_pushes.jobs`)).toEqual([]);
   });
 });
 

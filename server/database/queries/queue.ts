@@ -1,27 +1,53 @@
-/** The job queue, written to in the transaction that causes the work. */
-import sql from 'sql-template-tag';
+/** The job queues. A job is enqueued in the transaction that causes it, and runs by database time. */
+import sql, { raw } from 'sql-template-tag';
 import type { Db } from '../connection';
 
+/**
+ * Each queue has its own graphile-worker schema and workers, so neither an unresponsive external
+ * service nor its backlog delays the jobs of another queue.
+ */
+export const QUEUE_BY_TASK = {
+  moveMoney: 'queue_payments',
+  rereadMoney: 'queue_payments',
+  forgetPaymentMethod: 'queue_payments',
+  push: 'queue_pushes',
+  decisionMail: 'queue_accounts',
+  revokeIdentity: 'queue_accounts',
+} as const;
+
+export type TaskName = keyof typeof QUEUE_BY_TASK;
+export type QueueName = (typeof QUEUE_BY_TASK)[TaskName];
+
+export const QUEUE_NAMES: readonly QueueName[] = [...new Set(Object.values(QUEUE_BY_TASK))];
+
 export interface Job {
-  task: string;
+  task: TaskName;
   payload: object;
-  /** A job that still waits under the same key is replaced. */
-  key?: string;
   maxAttempts?: number;
-  /** Lower runs first; 0 if absent. */
-  priority?: number;
 }
 
 export async function enqueue(db: Db, jobs: readonly Job[]): Promise<void> {
-  if (jobs.length === 0) return;
-  const specs = jobs.map(({ task, payload, key, maxAttempts, priority }) => ({
-    identifier: task,
-    payload,
-    job_key: key,
-    max_attempts: maxAttempts,
-    priority,
-  }));
+  for (const queue of QUEUE_NAMES) {
+    const specs = jobs
+      .filter(({ task }) => QUEUE_BY_TASK[task] === queue)
+      .map(({ task, payload, maxAttempts }) => ({
+        identifier: task,
+        payload,
+        max_attempts: maxAttempts,
+      }));
+    if (specs.length === 0) continue;
+    await db.run(sql`
+      select count(*) from ${raw(queue)}.add_jobs(array(
+        select json_populate_recordset(null::${raw(queue)}.job_spec, ${JSON.stringify(specs)})))`);
+  }
+}
+
+/**
+ * External calls time out within seconds, so a lock older than one minute belongs to a dead worker.
+ * graphile-worker alone would keep it for four hours.
+ */
+export async function releaseStaleJobLocks(db: Db, queue: QueueName): Promise<void> {
   await db.run(sql`
-    select count(*) from graphile_worker.add_jobs(array(
-      select json_populate_recordset(null::graphile_worker.job_spec, ${JSON.stringify(specs)})))`);
+    select ${raw(queue)}.force_unlock_workers(array_agg(locked_by)) from ${raw(queue)}.jobs
+    where locked_at < now() - interval '1 minute' having count(*) > 0`);
 }

@@ -5,7 +5,6 @@ import { countHeldMatches, deleteCards, findSavedCard } from '../../database/que
 import { lockUsers } from '../../database/queries/pairs';
 import { enqueue } from '../../database/queries/queue';
 import type { Context } from '../context';
-import { PROVIDER_JOB_PRIORITY } from './plan';
 
 export async function readSavedCard({ db }: Context, userId: string): Promise<SavedCard> {
   const card = await findSavedCard(db, userId);
@@ -16,10 +15,9 @@ export async function readSavedCard({ db }: Context, userId: string): Promise<Sa
 
 /** Has the provider delete these cards or bank accounts, once the transaction commits. */
 export function forgetAtProvider(tx: Db, ids: string[]): Promise<void> {
-  const job = { task: 'forgetPaymentMethod', priority: PROVIDER_JOB_PRIORITY };
   return enqueue(
     tx,
-    ids.map((id) => ({ ...job, payload: { id } })),
+    ids.map((id) => ({ task: 'forgetPaymentMethod', payload: { id } })),
   );
 }
 

@@ -13,9 +13,6 @@ import { attentionOf, fundingOf, stagesOf } from '../../rules/money/standing';
 import type { Context } from '../context';
 import { announceStages } from './news';
 
-/** Behind pushes and mails, which a slow provider must not keep waiting. */
-export const PROVIDER_JOB_PRIORITY = 10;
-
 async function commitSteps(
   tx: Db,
   plans: { facts: MoneyFacts; step: Step | null }[],
@@ -85,9 +82,8 @@ export async function planMoney(ctx: Context, tx: Db, matchIds: readonly string[
 }
 
 export function queueMoney(tx: Db, matchIds: string[]): Promise<void> {
-  const job = { task: 'moveMoney', priority: PROVIDER_JOB_PRIORITY };
   return enqueue(
     tx,
-    matchIds.map((matchId) => ({ ...job, payload: { matchId } })),
+    matchIds.map((matchId) => ({ task: 'moveMoney', payload: { matchId } })),
   );
 }

@@ -9,7 +9,6 @@ import type { Context } from '../context';
 import type { Finding } from './calls';
 import { conclude } from './findings';
 import { moveMoney } from './move';
-import { PROVIDER_JOB_PRIORITY } from './plan';
 
 export async function receiveWebhook(
   ctx: Context,
@@ -19,10 +18,9 @@ export async function receiveWebhook(
   const mentions = ctx.ports.payments.readWebhook(body, (name) => request.get(name));
   if (!mentions) throw new Refusal('webhook_unsigned');
   const ours = mentions.filter((mention) => id.safeParse(mention.id).success);
-  const job = { task: 'rereadMoney', priority: PROVIDER_JOB_PRIORITY };
   await enqueue(
     ctx.db,
-    ours.map((payload) => ({ ...job, payload })),
+    ours.map((payload) => ({ task: 'rereadMoney', payload })),
   );
 }
 

@@ -11,7 +11,7 @@ import {
   saveIdentity,
   takeGrant,
 } from '../../database/queries/identities';
-import { enqueue } from '../../database/queries/queue';
+import { enqueue, type Job } from '../../database/queries/queue';
 import type { Identity } from '../../ports/signIn';
 import { Refusal } from '../../rules/refusal';
 import { unseal } from '../../rules/sealing';
@@ -19,8 +19,6 @@ import type { Context } from '../context';
 import { readMe } from '../profile/me';
 import { identityProvider } from './methods';
 import { openSession } from './sessions';
-
-export const REVOKE_IDENTITY = 'revoke_identity';
 
 async function verify(ctx: Context, provider: Provider, idToken: string): Promise<Identity> {
   const identity = await identityProvider(ctx, provider)
@@ -57,7 +55,7 @@ export async function eraseIdentities(tx: Db, userId: string): Promise<void> {
   const identities = await deleteIdentitiesOf(tx, userId);
   const revocations = identities
     .filter(({ sealedRefreshToken }) => sealedRefreshToken)
-    .map((payload) => ({ task: REVOKE_IDENTITY, payload }));
+    .map((payload): Job => ({ task: 'revokeIdentity', payload }));
   await enqueue(tx, revocations);
 }
 

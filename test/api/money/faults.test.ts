@@ -133,7 +133,7 @@ test('the sweep finishes an operation whose job died with its process', async ()
   await withMatch(world.ctx, id, null, async (tx, match) => {
     await resolveDispute(world.ctx, tx, match, 'pay');
     await tx.run(
-      sql`select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`,
+      sql`select queue_payments.complete_jobs(array(select id from queue_payments.jobs))`,
     );
   });
   expect((await switchStatuses(world, id)).payments).toEqual(['requires_capture']);
