@@ -52,7 +52,7 @@ create index on payments (payer_id, refund_at) where refund_at is not null;
 create index on payments (payer_id, charge_stage) where charge_stage in ('held', 'card_refused');
 create index on payments (payee_id) where payout_stage not in ('paid', 'withdrawn');
 create index on payments (attention_since, match_id) where attention is not null;
-create index on payments (due_at) where due_at is not null;
+create index on payments (due_at, match_id) where due_at is not null;
 
 -- A hold's id is also the id of its payment at the provider.
 create table holds (

@@ -100,9 +100,9 @@ export async function claimDueMoney(
     update payments set due_at = ${until}
     where match_id = any(array(
       select match_id from payments where due_at <= ${now}
-      order by due_at limit ${limit} for no key update skip locked))
+      order by due_at, match_id limit ${limit} for no key update skip locked))
     returning match_id`);
-  return rows.map(({ matchId }) => matchId);
+  return rows.map(({ matchId }) => matchId).sort();
 }
 
 /** Locks the matches for which this player has yet to be paid. */
