@@ -30,7 +30,7 @@ async function begin(tx: Db): Promise<Progress> {
   return tx.one(sql`insert into dev.demo (today) values (${today}) returning *`);
 }
 
-async function setStage({ ctx, clock }: DevServer, today: Date): Promise<Stage> {
+export async function setStage({ ctx, clock }: DevServer, today: Date): Promise<Stage> {
   const actors = {} as Record<Login, Actor>;
   for (const [login, { email }] of Object.entries(LOGINS)) {
     const { id } = await ctx.db.one<{ id: string }>(
