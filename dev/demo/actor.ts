@@ -1,15 +1,19 @@
 /** A player driven through the real API, so that what the demo holds is what the product makes. */
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Match } from '@tamis/shared/api/matches';
 import type { Quote } from '@tamis/shared/api/players';
 import { DAY } from '@tamis/shared/constants/durations';
 import type { Sport } from '@tamis/shared/constants/sports';
 import { later } from '@tamis/shared/utils/time';
 import sql from 'sql-template-tag';
+import type { Text } from '../../server/rules/chat';
 import { hashSecret, newSecret } from '../../server/rules/secrets';
-import { sendTexts } from '../../server/services/chat/send';
+import { sendTexts, type SendResult } from '../../server/services/chat/send';
 import type { Context } from '../../server/services/context';
 import { TEST_CARDS, TEST_IBANS } from '../standIns/money/testCards';
+
+const LOCK_RETRY_DELAY_MS = 10;
 
 export interface Actor {
   id: string;
@@ -37,6 +41,14 @@ export async function issueLastingToken(
     insert into access_tokens (hash, session_id, expires_at)
     select ${hashSecret(token)}, id, ${later(clock.now(), 3650 * DAY)} from session`);
   return token;
+}
+
+export async function sendTextWithRetry(ctx: Context, text: Text): Promise<SendResult | undefined> {
+  for (;;) {
+    const [result] = await sendTexts(ctx, [text]);
+    if (result !== 'deferred') return result;
+    await sleep(LOCK_RETRY_DELAY_MS);
+  }
 }
 
 async function submitForm(url: string, fields: Record<string, string>): Promise<void> {
@@ -95,7 +107,7 @@ export async function actAs(ctx: Context, id: string): Promise<Actor> {
       await payIfDue(match);
       await act(match, 'accept');
     },
-    say: (thread, body) => sendTexts(ctx, [{ senderId: id, matchId: thread.id, body }]),
+    say: (thread, body) => sendTextWithRetry(ctx, { senderId: id, matchId: thread.id, body }),
     async setUpPayouts(holder) {
       const { url } = await call<{ url: string }>('POST', '/wallet/payout-link');
       await submitForm(url, {

@@ -3,8 +3,8 @@ import { clientFrame, clientId } from '@tamis/shared/api/socket';
 import { z } from 'zod';
 import { parseInput } from '../rules/input';
 import { Refusal } from '../rules/refusal';
-import { send, type Peer } from './peers';
-import { refuse, type Writer } from './writer';
+import { send, sendRefusal, type Peer } from './peers';
+import type { Writer } from './writer';
 
 const labelled = z.object({ clientId });
 
@@ -15,10 +15,11 @@ export function receiveFrame(peer: Peer, data: Buffer, writer: Writer): void {
   try {
     sent = JSON.parse(data.toString());
     const frame = parseInput(clientFrame, sent, peer.locale);
-    if (frame.type === 'ping') send(peer, { type: 'pong' });
-    else writer.submit(peer, { ...frame, senderId: peer.userId });
+    if (frame.type === 'ping') return send(peer, { type: 'pong' });
+    const { matchId, body, clientId } = frame;
+    writer.submitText({ peer, senderId: peer.userId, matchId, body, clientId });
   } catch (error) {
     const refusal = error instanceof Refusal ? error : new Refusal('unreadable_request');
-    refuse(peer, refusal, labelled.safeParse(sent).data?.clientId);
+    sendRefusal(peer, refusal, labelled.safeParse(sent).data?.clientId);
   }
 }

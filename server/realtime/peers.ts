@@ -2,11 +2,15 @@
 import type { ServerEvent } from '@tamis/shared/api/socket';
 import type { Locale } from '@tamis/shared/constants/locales';
 import type { WebSocket } from 'ws';
+import type { Refusal } from '../rules/refusal';
 
 /** The close code for a sign-in that may no longer hold a socket. */
 const SIGNED_OUT = 4401;
-/** A reader this far behind is dropped, and catches up from the history. */
-const MAX_UNSENT_BYTES = 512 * 1024;
+/** The close code for a socket evicted by `MAX_SOCKETS_PER_USER`. */
+const TOO_MANY_SOCKETS = 4429;
+/** Per process. The oldest socket is evicted, so half-open sockets cannot lock a user out. */
+const MAX_SOCKETS_PER_USER = 20;
+const MAX_BUFFERED_BYTES = 512 * 1024;
 
 export interface Peer {
   socket: WebSocket;
@@ -15,17 +19,33 @@ export interface Peer {
   locale: Locale;
   /** Whether it has shown life since the last ping. */
   alive: boolean;
-  /** How many of its texts wait to be stored. */
-  waiting: number;
+  /** The number of its texts that are queued or being written. */
+  pendingTextCount: number;
 }
 
-function transmit({ socket }: Peer, json: string): void {
-  if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
-  else if (socket.readyState === socket.OPEN) socket.send(json);
+/** Bounds the send buffer of a slow reader, which reconnects and catches up from the history. */
+export function terminateIfSlow(socket: WebSocket): void {
+  if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
+}
+
+function sendFrame({ socket }: Peer, json: string): void {
+  terminateIfSlow(socket);
+  if (socket.readyState === socket.OPEN) socket.send(json);
 }
 
 export function send(peer: Peer, event: ServerEvent): void {
-  transmit(peer, JSON.stringify(event));
+  sendFrame(peer, JSON.stringify(event));
+}
+
+export function sendRefusal(peer: Peer, refusal: Refusal, clientId: string | null = null): void {
+  const { code, message } = refusal.explain(peer.locale);
+  send(peer, { type: 'error', code, message, clientId });
+}
+
+/** Sends the close code, then frees the socket without waiting for the closing handshake. */
+function evictPeer({ socket }: Peer): void {
+  socket.close(TOO_MANY_SOCKETS);
+  socket.terminate();
 }
 
 export function dismiss(peer: Peer): void {
@@ -35,26 +55,35 @@ export function dismiss(peer: Peer): void {
 export interface Peers {
   add: (peer: Peer) => void;
   all: () => Peer[];
-  tell: (userIds: readonly string[], event: ServerEvent) => void;
+  sendToUsers: (userIds: readonly string[], eventJson: string) => void;
   disconnect: (userId: string, sessionId?: string) => void;
 }
 
 export function createPeers(): Peers {
   const byUser = new Map<string, Set<Peer>>();
+
+  function removePeer(peer: Peer): void {
+    const userPeers = byUser.get(peer.userId);
+    userPeers?.delete(peer);
+    if (userPeers?.size === 0) byUser.delete(peer.userId);
+  }
+
   return {
     add(peer) {
-      const own = byUser.get(peer.userId) ?? new Set();
-      byUser.set(peer.userId, own.add(peer));
-      peer.socket.on('close', () => {
-        own.delete(peer);
-        if (own.size === 0) byUser.delete(peer.userId);
-      });
+      const userPeers = byUser.get(peer.userId) ?? new Set();
+      byUser.set(peer.userId, userPeers.add(peer));
+      peer.socket.on('close', () => removePeer(peer));
+
+      const [oldestPeer] = userPeers;
+      if (oldestPeer && userPeers.size > MAX_SOCKETS_PER_USER) {
+        removePeer(oldestPeer);
+        evictPeer(oldestPeer);
+      }
     },
     all: () => [...byUser.values()].flatMap((own) => [...own]),
-    tell(userIds, event) {
-      let json: string | undefined;
+    sendToUsers(userIds, eventJson) {
       for (const userId of userIds)
-        byUser.get(userId)?.forEach((peer) => transmit(peer, (json ??= JSON.stringify(event))));
+        byUser.get(userId)?.forEach((peer) => sendFrame(peer, eventJson));
     },
     disconnect(userId, sessionId) {
       for (const peer of byUser.get(userId) ?? [])

@@ -1,66 +1,81 @@
-/** Stores incoming texts: whatever has queued during one write goes as the next. */
+/** Stores incoming texts in batches: those queued during one write form the next batch. */
+import { setTimeout as sleep } from 'node:timers/promises';
+import { MESSAGES_A_MINUTE } from '../rules/chat';
 import { Refusal } from '../rules/refusal';
-import { sendTexts, type Text } from '../services/chat/send';
+import { sendTexts, type SendResult } from '../services/chat/send';
 import type { Context } from '../services/context';
-import { send, type Peer } from './peers';
+import { sendRefusal } from './peers';
+import { createTextQueue, type QueuedText } from './textQueue';
 
-const MAX_BATCH = 500;
-const MAX_QUEUED = 20_000;
-/** A socket with this many texts waiting is not read from, which slows its sender down. */
-const MAX_WAITING = 16;
+const BATCH_SIZE = 500;
+const MAX_QUEUED_TEXTS = 20_000;
+/** Stops one sender from filling the queue. Above the rate limit, to leave room for duplicates. */
+const MAX_QUEUED_TEXTS_PER_SENDER = 2 * MESSAGES_A_MINUTE;
+/** Backpressure: a socket with this many pending texts is not read until all are processed. */
+const MAX_PENDING_TEXTS_PER_SOCKET = 16;
+/** The delay after a batch in which every text was deferred. */
+const LOCK_RETRY_DELAY_MS = 5;
 
 export interface Writer {
-  submit: (peer: Peer, text: Text) => void;
+  /** Throws a `Refusal` if the queue, or the sender's share of it, is full. */
+  submitText: (text: QueuedText) => void;
   /** Texts queue up until `resume`. Settles once the write under way has ended. */
   pause: () => Promise<void>;
   resume: () => void;
 }
 
-export function refuse(peer: Peer, refusal: Refusal, clientId: string | null = null): void {
-  const { code, message } = refusal.explain(peer.locale);
-  send(peer, { type: 'error', code, message, clientId });
+function completeText({ peer, clientId }: QueuedText, result: SendResult | undefined): void {
+  if (result instanceof Refusal) sendRefusal(peer, result, clientId);
+  peer.pendingTextCount--;
+  if (peer.pendingTextCount === 0 && peer.socket.isPaused) peer.socket.resume();
 }
 
 export function createWriter(ctx: Context): Writer {
-  const queue: (Text & { peer: Peer })[] = [];
-  let writing: Promise<void> | undefined;
-  let paused = false;
+  const queue = createTextQueue();
+  let currentWrite: Promise<void> | undefined;
+  let isPaused = false;
 
-  async function write(batch: typeof queue): Promise<void> {
-    // A failed commit may have gone through, so only the sender, who has a clientId, tries again.
-    const refusals = await sendTexts(ctx, batch).catch((error: unknown) => {
+  async function writeBatch(batch: QueuedText[]): Promise<void> {
+    // A failed commit may have been applied, so only the client retries, with the same clientId.
+    const results = await sendTexts(ctx, batch).catch((error: unknown) => {
       ctx.log.error({ err: error }, 'messages not stored');
       return batch.map(() => new Refusal('server_error'));
     });
-    batch.forEach(({ peer, clientId }, position) => {
-      const refusal = refusals[position];
-      if (refusal) refuse(peer, refusal, clientId);
-      if (--peer.waiting === 0 && peer.socket.isPaused) peer.socket.resume();
+
+    const deferredTexts: QueuedText[] = [];
+    batch.forEach((text, index) => {
+      if (results[index] === 'deferred') deferredTexts.push(text);
+      else completeText(text, results[index]);
     });
+    queue.requeueTexts(deferredTexts);
+    if (deferredTexts.length === batch.length) await sleep(LOCK_RETRY_DELAY_MS);
   }
 
-  function next(): void {
-    if (writing || paused || queue.length === 0) return;
-    writing = write(queue.splice(0, MAX_BATCH)).finally(() => {
-      writing = undefined;
-      next();
+  function startNextWrite(): void {
+    if (currentWrite || isPaused || queue.getSize() === 0) return;
+    currentWrite = writeBatch(queue.dequeueBatch(BATCH_SIZE)).finally(() => {
+      currentWrite = undefined;
+      startNextWrite();
     });
   }
 
   return {
-    submit(peer, text) {
-      if (queue.length >= MAX_QUEUED) return refuse(peer, new Refusal('chat_busy'), text.clientId);
-      if (++peer.waiting >= MAX_WAITING) peer.socket.pause();
-      queue.push({ ...text, peer });
-      next();
+    submitText(text) {
+      if (queue.getSize() >= MAX_QUEUED_TEXTS) throw new Refusal('chat_busy');
+      if (queue.countTextsFrom(text.senderId) >= MAX_QUEUED_TEXTS_PER_SENDER)
+        throw new Refusal('too_many_messages', { max: MESSAGES_A_MINUTE });
+      text.peer.pendingTextCount++;
+      if (text.peer.pendingTextCount >= MAX_PENDING_TEXTS_PER_SOCKET) text.peer.socket.pause();
+      queue.enqueueText(text);
+      startNextWrite();
     },
     async pause() {
-      paused = true;
-      await writing;
+      isPaused = true;
+      await currentWrite;
     },
     resume() {
-      paused = false;
-      next();
+      isPaused = false;
+      startNextWrite();
     },
   };
 }

@@ -1,43 +1,53 @@
-/** Which texts of a batch enter their thread, and under which number. */
+/** Applies the chat limits to a batch of texts, and assigns their sequence numbers. */
 import { Refusal } from './refusal';
 
 export const MESSAGES_A_MINUTE = 120;
 export const MESSAGES_BEFORE_REPLY = 3;
 export const INTRODUCTIONS_A_DAY = 20;
 
-/** A sender's place in a thread, as it stood before the batch. */
-export interface Seat {
-  threadId: string;
-  matchId: string;
+export interface Text {
   senderId: string;
+  matchId: string;
+  body: string;
+  clientId?: string | null;
+}
+
+/** The state of a sender and their thread before the batch. */
+export interface SenderState {
+  threadId: string;
   partnerId: string;
   lastSeq: number;
-  introduction: boolean;
-  open: boolean;
-  sent: number;
-  received: number;
-  /** In all the sender's threads. */
+  /** False if either member is deleted or suspended, or blocks the other. */
+  isOpen: boolean;
+  /** True in an introduction that contains no text from the partner. */
+  isAwaitingReply: boolean;
+  /** Counted over all of the sender's threads. */
   sentLastMinute: number;
 }
 
-/** Gives a function to call for each new text of one batch, in order. */
-export function createTurnstile(): (seat: Seat) => number | Refusal {
-  const admitted = new Map<string, number>();
-  const inBatch = (key: string): number => admitted.get(key) ?? 0;
+type AssignSeq = (senderId: string, state: SenderState) => number | Refusal;
 
-  return (seat) => {
-    const { threadId, senderId, partnerId } = seat;
-    const sent = seat.sent + inBatch(threadId + senderId);
-    const received = seat.received + inBatch(threadId + partnerId);
+/** Returns a function to call once for each new text of one batch, in order. */
+export function createSequencer(): AssignSeq {
+  const lastSeqByThread = new Map<string, number>();
+  const authorsByThread = new Map<string, Set<string>>();
+  const sentCountBySender = new Map<string, number>();
 
-    if (!seat.open) return new Refusal('chat_closed');
-    if (seat.introduction && received === 0 && sent >= MESSAGES_BEFORE_REPLY)
+  return (senderId, state) => {
+    const lastSeq = lastSeqByThread.get(state.threadId) ?? state.lastSeq;
+    const authors = authorsByThread.get(state.threadId) ?? new Set();
+    const sentCount = sentCountBySender.get(senderId) ?? state.sentLastMinute;
+    const isAwaitingReply = state.isAwaitingReply && !authors.has(state.partnerId);
+
+    if (!state.isOpen) return new Refusal('chat_closed');
+    if (isAwaitingReply && lastSeq >= MESSAGES_BEFORE_REPLY)
       return new Refusal('awaiting_reply', { max: MESSAGES_BEFORE_REPLY });
-    if (seat.sentLastMinute + inBatch(senderId) >= MESSAGES_A_MINUTE)
+    if (sentCount >= MESSAGES_A_MINUTE)
       return new Refusal('too_many_messages', { max: MESSAGES_A_MINUTE });
 
-    for (const key of [threadId, senderId, threadId + senderId])
-      admitted.set(key, inBatch(key) + 1);
-    return seat.lastSeq + inBatch(threadId);
+    lastSeqByThread.set(state.threadId, lastSeq + 1);
+    authorsByThread.set(state.threadId, authors.add(senderId));
+    sentCountBySender.set(senderId, sentCount + 1);
+    return lastSeq + 1;
   };
 }

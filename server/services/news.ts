@@ -1,14 +1,14 @@
 /** What any process has committed that open sockets should hear of. */
-import type { Message } from '@tamis/shared/api/chat';
 import type { ServerEvent } from '@tamis/shared/api/socket';
 import { listen } from '../database/listen';
-import { ANNOUNCEMENT_CHANNEL, type Announcement } from '../database/queries/announcements';
+import { ANNOUNCEMENT_CHANNEL, decodeAnnouncement } from '../database/queries/announcements';
 import { findLiveSessions } from '../database/queries/liveSessions';
 import { SIGNAL_CHANNEL, type Signal } from '../database/queries/signals';
 import type { Context } from './context';
 
 export interface Audience {
-  tell: (userIds: readonly string[], event: ServerEvent) => void;
+  /** `eventJson` is a serialised `ServerEvent`. */
+  sendToUsers: (userIds: readonly string[], eventJson: string) => void;
   disconnect: (userId: string, sessionId?: string) => void;
   /** No news comes between these two, and what is missed is not sent again. */
   onCut: () => void;
@@ -20,14 +20,15 @@ export function followNews(ctx: Context, audience: Audience): Promise<() => Prom
   return listen(ctx.db, {
     channels: {
       [ANNOUNCEMENT_CHANNEL](payload) {
-        const { userIds, message } = JSON.parse(payload) as Announcement<Message>;
-        const type = message.kind === 'text' ? 'message' : 'system';
-        audience.tell(userIds, { type, ...message });
+        const { userIds, eventJson } = decodeAnnouncement(payload);
+        audience.sendToUsers(userIds, eventJson);
       },
       [SIGNAL_CHANNEL](payload) {
         const signal = JSON.parse(payload) as Signal;
-        if (signal.type === 'disconnect') audience.disconnect(signal.userId, signal.sessionId);
-        else audience.tell(signal.userIds, { type: 'changed', topic: signal.topic });
+        if (signal.type === 'disconnect')
+          return audience.disconnect(signal.userId, signal.sessionId);
+        const event: ServerEvent = { type: 'changed', topic: signal.topic };
+        audience.sendToUsers(signal.userIds, JSON.stringify(event));
       },
     },
     onCut(error) {

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import sql from 'sql-template-tag';
+import { sendTextWithRetry } from '../../dev/demo/actor';
 import { eraseMessages, exportMessages, readTranscript } from '../../server/services/chat/records';
-import { sendTexts } from '../../server/services/chat/send';
 import { openChat } from '../../server/services/chat/threads';
 import { fileWorld } from '../support/fileWorld';
 import { challenge } from '../support/matches';
@@ -186,7 +186,7 @@ describe('the inbox', () => {
     for (const n of range(1, 23)) {
       const { id: senderId } = await world.player();
       const { matchId } = await openChat(world.ctx, senderId, star.id);
-      await sendTexts(world.ctx, [{ senderId, matchId, body: `${n}` }]);
+      await sendTextWithRetry(world.ctx, { senderId, matchId, body: `${n}` });
       await world.clock.moveTo(new Date(world.in({ ms: 1 })));
     }
     const first = await star.get('/chats');
@@ -197,7 +197,7 @@ describe('the inbox', () => {
 
     const [top, bottom] = [first.items[0].matchId, second.items.at(-1).matchId];
     for (const matchId of [top, bottom, bottom, top]) {
-      await sendTexts(world.ctx, [{ senderId: star.id, matchId, body: 'Thanks' }]);
+      await sendTextWithRetry(world.ctx, { senderId: star.id, matchId, body: 'Thanks' });
       await world.clock.moveTo(new Date(world.in({ ms: 1 })));
       expect((await star.get('/chats')).items[0].matchId).toBe(matchId);
     }

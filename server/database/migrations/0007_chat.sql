@@ -13,8 +13,7 @@ create table thread_members (
   user_id uuid not null references users,
   partner_id uuid not null references users,
   read_seq integer not null default 0,
-  -- Both count texts only.
-  sent integer not null default 0,
+  -- Counts the partner's texts only.
   unread integer not null default 0,
   -- The two indexed columns seldom change during a conversation, which keeps its writes cheap.
   has_unread boolean generated always as (unread > 0) stored,

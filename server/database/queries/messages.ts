@@ -16,48 +16,39 @@ interface Entry {
 
 export type MessageRow = Entry & ({ event: null } | { event: MatchEvent; details: EventDetails });
 
+/** A condition on `thread_members m`: the thread is already first in the member's inbox. */
+const IS_FIRST_IN_INBOX = sql`(m.thread_id is not distinct from (
+  select thread_id from thread_members where user_id = m.user_id and last_at is not null
+  order by last_at desc, thread_id desc limit 1))`;
+
 /**
- * The threads are locked, and the rows numbered on from their last. Each `any` repeats its join,
- * to keep the planner on the index while the tables are small.
+ * The caller holds the thread locks and has numbered `rows` from each thread's `last_seq`. A member
+ * row is updated only if its unread count or inbox position changes. Each `any` repeats its join
+ * condition, to keep the planner on the index while the tables are small.
  */
 export async function appendMessages(tx: Db, rows: readonly MessageRow[]): Promise<void> {
   if (rows.length === 0) return;
   await tx.run(sql`
-    with added as (
+    with inserted as (
       insert into messages (id, thread_id, seq, author_id, client_id, body, event, details, sent_at)
       select * from json_to_recordset(${JSON.stringify(rows)}) as m (
         id uuid, "threadId" uuid, seq int, "authorId" uuid, "clientId" text, body text, event text,
         details jsonb, "sentAt" timestamptz)
       returning thread_id, seq, author_id, event, sent_at),
-    news as (
-      select thread_id, max(seq) as seq, max(sent_at) as at,
-             array_agg(case when event is null then author_id end) as writers
-      from added group by thread_id),
-    numbered as (
-      update threads set last_seq = news.seq from news
-      where id = news.thread_id and id = any(array(select thread_id from news)))
+    summary as (
+      select thread_id, max(seq) as seq, max(sent_at) as sent_at,
+             array_agg(case when event is null then author_id end) as author_ids
+      from inserted group by thread_id),
+    updated_threads as (
+      update threads set last_seq = summary.seq from summary
+      where id = summary.thread_id and id = any(array(select thread_id from summary)))
     update thread_members m
-    set last_at = case
-          when m.thread_id = (
-            select thread_id from thread_members where user_id = m.user_id and last_at is not null
-            order by last_at desc, thread_id desc limit 1)
-          then m.last_at else greatest(m.last_at, news.at) end,
-        sent = sent + cardinality(array_positions(writers, user_id)),
-        unread = unread + cardinality(array_positions(writers, partner_id))
-    from news
-    where m.thread_id = news.thread_id and m.thread_id = any(array(select thread_id from news))`);
-}
-
-export type TextKey = Pick<Entry, 'threadId' | 'authorId' | 'clientId'>;
-
-export async function findTexts(db: Db, keys: readonly TextKey[]): Promise<MessageRow[]> {
-  if (keys.length === 0) return [];
-  return db.many(sql`
-    select found.*
-    from json_to_recordset(${JSON.stringify(keys)}) as k ("threadId" uuid, "authorId" uuid, "clientId" text),
-    lateral (
-      select * from messages
-      where thread_id = "threadId" and author_id = "authorId" and client_id = "clientId" limit 1) found`);
+    set last_at = case when ${IS_FIRST_IN_INBOX} then m.last_at
+                       else greatest(m.last_at, summary.sent_at) end,
+        unread = unread + cardinality(array_positions(author_ids, partner_id))
+    from summary
+    where m.thread_id = summary.thread_id and m.thread_id = any(array(select thread_id from summary))
+      and (partner_id = any(author_ids) or not ${IS_FIRST_IN_INBOX})`);
 }
 
 export interface Stretch {

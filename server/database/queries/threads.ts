@@ -1,7 +1,6 @@
 /** Opening threads, and locking them to be written to. */
 import type { Reader } from '@tamis/shared/constants/locales';
 import sql, { type Sql } from 'sql-template-tag';
-import type { Seat } from '../../rules/chat';
 import type { Db } from '../connection';
 import { eitherBlocks } from './pairs';
 
@@ -90,40 +89,6 @@ export async function insertMatchThreads(tx: Db, matches: readonly MatchPair[]):
       select id, id from wanted where id not in (select match_id from taken) returning id)
     insert into thread_members (thread_id, user_id, partner_id)
     select id, side.* from opened join wanted using (id), lateral (values (a, b), (b, a)) side`);
-}
-
-export interface LockedSeat extends Seat {
-  /** Which of the texts asked about it belongs to. */
-  position: number;
-  senderName: string;
-}
-
-/**
- * A text whose sender is not in its thread gets no row. The senders are locked already.
- * `limit 1` keeps the planner to index look-ups, however large the batch.
- */
-export function lockSeats(
-  tx: Db,
-  texts: readonly { senderId: string; matchId: string }[],
-  minuteAgo: Date,
-): Promise<LockedSeat[]> {
-  return tx.many(sql`
-    select asked.n - 1 as position, t.id as thread_id, coalesce(t.match_id, t.id) as match_id,
-           t.last_seq, t.match_id is null as introduction, side.*
-    from unnest(${texts.map((text) => text.senderId)}::uuid[],
-                ${texts.map((text) => text.matchId)}::uuid[]) with ordinality asked (sender_id, id, n)
-    join threads t on ${goesBy(sql`asked.id`)},
-    lateral (
-      select u.id as sender_id, u.display_name as sender_name, m.partner_id, m.sent,
-             u.deleted_at is null and u.suspended_at is null and ${reachableBy(sql`u.id`)} as open,
-             (select sent from thread_members where thread_id = t.id and user_id = p.id) as received,
-             (select count(*) from messages
-              where author_id = u.id and event is null and sent_at > ${minuteAgo}) as sent_last_minute
-      from thread_members m
-      join users u on u.id = m.user_id
-      join users p on p.id = m.partner_id
-      where m.thread_id = t.id and m.user_id = asked.sender_id limit 1) side
-    order by t.id for no key update of t`);
 }
 
 export interface MatchThread {

@@ -1,17 +1,12 @@
-/** Stores a batch of texts, in the same few statements however many there are. */
+/** Stores a batch of texts in one transaction, with a fixed number of statements. */
 import { randomUUID } from 'node:crypto';
 import { MINUTE } from '@tamis/shared/constants/durations';
 import { later } from '@tamis/shared/utils/time';
-import { announce } from '../../database/queries/announcements';
-import {
-  appendMessages,
-  findTexts,
-  type MessageRow,
-  type TextKey,
-} from '../../database/queries/messages';
-import { lockUsers } from '../../database/queries/pairs';
-import { lockSeats, type LockedSeat } from '../../database/queries/threads';
-import { createTurnstile } from '../../rules/chat';
+import type { Db } from '../../database/connection';
+import { announce, type Announcement } from '../../database/queries/announcements';
+import { appendMessages, type MessageRow } from '../../database/queries/messages';
+import { findSenders, tryLockSenders, type SenderRow } from '../../database/queries/senders';
+import { createSequencer, type Text } from '../../rules/chat';
 import { Refusal } from '../../rules/refusal';
 import type { Context } from '../context';
 import { notify, type Notice } from '../push';
@@ -20,86 +15,113 @@ import { toMessage } from './wording';
 /** Keeps a push well within the 4 kB that APNs and FCM take. */
 const PREVIEW = /^(.{200}).+$/su;
 
-export interface Text {
-  senderId: string;
-  matchId: string;
-  body: string;
-  clientId?: string | null;
+/**
+ * `deferred` means that another transaction holds a required lock and the caller must retry. It
+ * applies to all of a sender's texts in the batch, which preserves their order.
+ */
+export type SendResult = 'stored' | 'deferred' | Refusal;
+
+type TextRow = MessageRow & { authorId: string; body: string };
+
+interface AcceptedText {
+  sender: SenderRow;
+  row: TextRow;
+  isDuplicate: boolean;
 }
 
-interface Accepted {
-  seat: LockedSeat;
-  row: MessageRow;
-  body: string;
-  /** False for a text that had been stored before. */
-  isNew: boolean;
-}
-
-function keyOf({ threadId, senderId }: LockedSeat, text: Text | undefined): TextKey {
-  return { threadId, authorId: senderId, clientId: text?.clientId ?? null };
-}
-
-function sortOut(
+/** Returns one entry per text, in order. */
+function classifyTexts(
   texts: readonly Text[],
-  seats: readonly LockedSeat[],
-  stored: readonly MessageRow[],
-  sentAt: Date,
-): (Accepted | Refusal)[] {
-  const label = (key: TextKey): string => `${key.threadId}${key.authorId}${key.clientId}`;
-  const known = new Map(stored.map((row) => [label(row), row]));
-  const seatAt = new Map(seats.map((seat) => [seat.position, seat]));
-  const admit = createTurnstile();
+  senders: readonly SenderRow[],
+  now: Date,
+): (AcceptedText | Refusal)[] {
+  const sendersByIndex = new Map(senders.map((sender) => [sender.textIndex, sender]));
+  const newRowsByKey = new Map<string, TextRow>();
+  const assignSeq = createSequencer();
 
-  return texts.map((text, position) => {
-    const seat = seatAt.get(position);
-    if (!seat) return new Refusal('chat_not_found');
-    const key = keyOf(seat, text);
-    const earlier = key.clientId === null ? undefined : known.get(label(key));
-    if (earlier?.body) return { seat, row: earlier, body: earlier.body, isNew: false };
+  return texts.map(({ senderId: authorId, clientId = null, body }, index) => {
+    const sender = sendersByIndex.get(index);
+    if (!sender) return new Refusal('chat_not_found');
+    const { threadId, duplicate } = sender;
+    if (duplicate) {
+      const sentAt = new Date(duplicate.sentAt);
+      const row = { ...duplicate, threadId, authorId, clientId, event: null, sentAt };
+      return { sender, row, isDuplicate: true };
+    }
+    const key = clientId === null ? undefined : `${threadId}:${authorId}:${clientId}`;
+    const duplicateInBatch = key && newRowsByKey.get(key);
+    if (duplicateInBatch) return { sender, row: duplicateInBatch, isDuplicate: true };
 
-    const seq = admit(seat);
+    const seq = assignSeq(authorId, sender);
     if (seq instanceof Refusal) return seq;
-    const row = { ...key, id: randomUUID(), seq, body: text.body, event: null, sentAt };
-    if (key.clientId !== null) known.set(label(key), row);
-    return { seat, row, body: text.body, isNew: true };
+    const id = randomUUID();
+    const row = { id, threadId, seq, authorId, clientId, body, event: null, sentAt: now };
+    if (key) newRowsByKey.set(key, row);
+    return { sender, row, isDuplicate: false };
   });
 }
 
-function toNotice({ seat, body }: Accepted): Notice {
+function toNotice({ sender, row }: AcceptedText): Notice {
   return {
-    userId: seat.partnerId,
+    userId: sender.partnerId,
     group: 'messages',
-    target: { screen: 'chat', matchId: seat.matchId },
-    text: () => ({ title: seat.senderName, body: body.replace(PREVIEW, '$1…') }),
+    target: { screen: 'chat', matchId: sender.matchId },
+    text: () => ({ title: sender.senderName, body: row.body.replace(PREVIEW, '$1…') }),
   };
 }
 
-/**
- * Gives each text's refusal, or null. The others reach both players' sockets at commit,
- * but for a repeat, which only its sender hears again.
- */
-export function sendTexts(ctx: Context, texts: readonly Text[]): Promise<(Refusal | null)[]> {
+/** A duplicate is announced to its sender only, as the acknowledgement. */
+function toAnnouncement({ sender, row, isDuplicate }: AcceptedText): Announcement {
+  return {
+    userIds: isDuplicate ? [row.authorId] : [row.authorId, sender.partnerId],
+    message: toMessage(row, sender.matchId, row.body),
+  };
+}
+
+/** `tx` must hold the sender and thread locks of every text. */
+async function storeTexts(
+  ctx: Context,
+  tx: Db,
+  texts: readonly Text[],
+): Promise<Map<Text, SendResult>> {
+  if (texts.length === 0) return new Map();
+  const now = ctx.clock.now();
+  const senders = await findSenders(tx, texts, later(now, -MINUTE));
+  const entries = classifyTexts(texts, senders, now);
+  const acceptedTexts = entries.filter(
+    (entry): entry is AcceptedText => !(entry instanceof Refusal),
+  );
+  const newTexts = acceptedTexts.filter(({ isDuplicate }) => !isDuplicate);
+  const newRows = newTexts.map(({ row }) => row);
+  const notices = newTexts.filter(({ sender }) => sender.partnerHasDevice).map(toNotice);
+
+  await appendMessages(tx, newRows);
+  await notify(ctx, tx, notices);
+  await announce(tx, acceptedTexts.map(toAnnouncement));
+  return new Map(
+    texts.map((text, index) => {
+      const entry = entries[index];
+      return [text, entry instanceof Refusal ? entry : 'stored'];
+    }),
+  );
+}
+
+/** Returns one result per text, in order. Stored texts reach the members' sockets at commit. */
+export function sendTexts(ctx: Context, texts: readonly Text[]): Promise<SendResult[]> {
   return ctx.db.transaction(async (tx) => {
-    // The limits and the search for repeats hold across processes because senders take turns.
-    await lockUsers(tx, [...new Set(texts.map((text) => text.senderId))]);
-    const seats = await lockSeats(tx, texts, later(ctx.clock.now(), -MINUTE));
-    const keys = seats.map((seat) => keyOf(seat, texts[seat.position]));
-    const stored = await findTexts(tx, keys);
-
-    const outcomes = sortOut(texts, seats, stored, ctx.clock.now());
-    const accepted = outcomes.flatMap((outcome) => (outcome instanceof Refusal ? [] : outcome));
-    const added = accepted.filter(({ isNew }) => isNew);
-    const rows = added.map(({ row }) => row);
-
-    await appendMessages(tx, rows);
-    await notify(ctx, tx, added.map(toNotice));
-    await announce(
-      tx,
-      accepted.map(({ seat, row, body, isNew }) => ({
-        userIds: isNew ? [seat.senderId, seat.partnerId] : [seat.senderId],
-        message: toMessage(row, seat.matchId, body),
-      })),
+    // The sender's lock makes the rate limit and duplicate detection hold across processes.
+    const failures = await tryLockSenders(tx, texts);
+    const failedIndexes = new Set(failures.map(({ textIndex }) => textIndex));
+    const deferredSenderIds = new Set(
+      failures.filter(({ isContended }) => isContended).map(({ senderId }) => senderId),
     );
-    return outcomes.map((outcome) => (outcome instanceof Refusal ? outcome : null));
+    const lockedTexts = texts.filter(
+      ({ senderId }, index) => !failedIndexes.has(index) && !deferredSenderIds.has(senderId),
+    );
+    const results = await storeTexts(ctx, tx, lockedTexts);
+    return texts.map((text) => {
+      if (deferredSenderIds.has(text.senderId)) return 'deferred';
+      return results.get(text) ?? new Refusal('chat_not_found');
+    });
   });
 }
