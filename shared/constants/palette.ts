@@ -69,7 +69,7 @@ const dark: Palette = {
   skyFill: '#16323F',
   violet: '#D8B4FE',
   violetFill: '#332544',
-  scrim: 'rgba(0, 0, 0, 0.55)',
+  scrim: 'rgba(0, 0, 0, 0.68)',
   shadow: 'rgba(0, 0, 0, 0.25)',
 };
 

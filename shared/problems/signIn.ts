@@ -9,8 +9,8 @@ export const signInProblems = {
   },
   invalid_phone: {
     status: 400,
-    en: 'Enter a mobile number such as +33 6 12 34 56 78.',
-    fr: 'Saisissez un numéro de mobile comme +33 6 12 34 56 78.',
+    en: 'Enter a mobile number such as +33\u00a06\u00a012\u00a034\u00a056\u00a078.',
+    fr: 'Saisissez un numéro de mobile comme +33\u00a06\u00a012\u00a034\u00a056\u00a078.',
   },
   sms_country_not_served: {
     status: 400,

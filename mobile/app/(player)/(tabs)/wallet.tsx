@@ -46,7 +46,7 @@ export default function WalletScreen(): ReactNode {
         renderItem={(line, previous) => <TransactionRow line={line} previous={previous} />}
         onRefresh={refetch}
         header={
-          <Column style={{ marginTop: space.sm }}>
+          <Column gap="ms" style={{ marginTop: space.sm }}>
             {unsettledMatchId && (
               <UnsettledCharge key={unsettledMatchId} matchId={unsettledMatchId} />
             )}

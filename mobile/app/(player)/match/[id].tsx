@@ -31,7 +31,7 @@ export default function MatchScreen(): ReactNode {
         <>
           {chatInHeader && (
             <IconButton
-              icon="chatbubble"
+              icon="chatbubble-outline"
               color="onBar"
               label={t('chat')}
               onPress={() => router.navigate(`/chat/${id}`)}

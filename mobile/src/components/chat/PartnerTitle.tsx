@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { space } from '../../constants/theme';
 import { Avatar, Column, Row, Text, Touchable } from '../ui';
 
 export function PartnerTitle({ chat: { partner, open } }: { chat: Chat }): ReactNode {
@@ -33,4 +34,4 @@ export function PartnerTitle({ chat: { partner, open } }: { chat: Chat }): React
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1, paddingVertical: space.xs } });

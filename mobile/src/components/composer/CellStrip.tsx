@@ -1,10 +1,8 @@
 /** A scrolling line of equal cells, one of which is chosen and brought into view. */
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView } from 'react-native';
 import { radius, space, themedStyles } from '../../constants/theme';
 import { Text, Touchable } from '../ui';
-
-const CELL_WIDTH = 56;
 
 interface Cell {
   spokenLabel?: string;
@@ -17,15 +15,16 @@ interface Cell {
 
 export function CellStrip({ label, cells }: { label: string; cells: Cell[] }): ReactNode {
   const styles = useStyles();
-  const width = CELL_WIDTH * Math.min(2, Math.max(1, useWindowDimensions().fontScale));
   const strip = useRef<ScrollView>(null);
-  const [room, setRoom] = useState(0);
-  const chosen = cells.findIndex((cell) => cell.selected);
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const [contentWidth, setContentWidth] = useState(0);
+  const selectedIndex = cells.findIndex((cell) => cell.selected);
+  const selectedCenter = (contentWidth * (selectedIndex + 0.5)) / Math.max(cells.length, 1);
 
   useEffect(() => {
-    if (room > 0)
-      strip.current?.scrollTo({ x: Math.max(0, chosen * (width + space.sm) - (room - width) / 2) });
-  }, [chosen, room, width]);
+    if (viewportWidth > 0)
+      strip.current?.scrollTo({ x: Math.max(0, selectedCenter - viewportWidth / 2) });
+  }, [selectedCenter, viewportWidth]);
 
   return (
     <ScrollView
@@ -35,7 +34,9 @@ export function CellStrip({ label, cells }: { label: string; cells: Cell[] }): R
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
+      onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
+      onContentSizeChange={(width) => setContentWidth(width)}
+      style={styles.strip}
       contentContainerStyle={styles.cells}
     >
       {cells.map(({ spokenLabel, above, text, below, selected, onPress }) => (
@@ -45,7 +46,7 @@ export function CellStrip({ label, cells }: { label: string; cells: Cell[] }): R
           aria-label={spokenLabel}
           aria-checked={selected}
           onPress={onPress}
-          style={[styles.cell, { width }, selected && styles.selected]}
+          style={[styles.cell, selected && styles.selected]}
         >
           {above !== undefined && (
             <Text variant="caption" color={selected ? 'onBrand' : 'muted'}>
@@ -67,8 +68,12 @@ export function CellStrip({ label, cells }: { label: string; cells: Cell[] }): R
 }
 
 const useStyles = themedStyles((colors) => ({
-  cells: { gap: space.sm },
+  strip: { marginHorizontal: -space.md },
+  cells: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.md },
   cell: {
+    flexGrow: 1,
+    minWidth: 56,
+    paddingHorizontal: 6,
     alignItems: 'center',
     paddingVertical: 6,
     borderRadius: radius.md,

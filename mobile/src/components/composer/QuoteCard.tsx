@@ -42,7 +42,7 @@ function Side({
       aria-label={`${name}, ${level}, ${roleName}`}
     >
       <Avatar player={player} />
-      <Text variant="label" center numberOfLines={1} style={useStyles().name}>
+      <Text variant="label" center numberOfLines={2} style={useStyles().name}>
         {name}
       </Text>
       <Pill tone="brand" label={level} />
@@ -71,9 +71,9 @@ export function QuoteCard({
 
   return (
     <Card>
-      <Row style={quote.myRole === 'slicer' && styles.weakerFirst}>
+      <Row align="stretch" style={quote.myRole === 'slicer' && styles.weakerFirst}>
         <Side player={me} name={t('you')} role={quote.myRole} sport={sport} />
-        <Column grow align="center" gap="none">
+        <Column grow align="center" justify="center" gap="none">
           <Text variant="display" maxFontSizeMultiplier={1.2}>
             {formatPrice(quote.priceCents, locale)}
           </Text>
@@ -108,8 +108,8 @@ export function QuoteCard({
 
 const useStyles = themedStyles((colors) => ({
   weakerFirst: { flexDirection: 'row-reverse' },
-  name: { maxWidth: '100%' },
-  ladder: { gap: 3 },
+  name: { flexGrow: 1, maxWidth: '100%' },
+  ladder: { columnGap: 3 },
   rung: { flex: 1, height: 6, borderRadius: radius.sm, backgroundColor: colors.line },
   between: { backgroundColor: colors.brand, opacity: 0.5 },
   taken: { height: 16, backgroundColor: colors.brand },

@@ -60,6 +60,7 @@ export function FilterBar({ mine, filters, onChange }: Props): ReactNode {
             <Chip
               key={sheet}
               role="button"
+              hasMenu
               label={value ?? name}
               spokenLabel={value && t('filters.set', { name, value })}
               selected={value !== undefined}

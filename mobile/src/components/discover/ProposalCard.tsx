@@ -58,7 +58,7 @@ export function ProposalCard({ proposal }: { proposal: Suggestion }): ReactNode 
               <Text variant="eyebrow" color="brand">
                 {t(`proposals.kinds.${kind}`)}
               </Text>
-              <Text variant="name" numberOfLines={1}>
+              <Text variant="name" numberOfLines={2}>
                 {name}
               </Text>
             </View>

@@ -27,7 +27,7 @@ function Side({ player, name, level, role }: SideProps): ReactNode {
   return (
     <Column gap="xs" align="center">
       <Avatar player={player} size={52} />
-      <Text variant="label" color="white" center numberOfLines={2} style={styles.name}>
+      <Text variant="label" color="white" center style={styles.name}>
         {name}
       </Text>
       <Text variant="caption" color="onBar" center>
@@ -64,7 +64,7 @@ export function MatchHero({ match }: { match: Match }): ReactNode {
         </Column>
         <MatchStatusPill match={match} />
       </Row>
-      <Row align="flex-start" style={styles.players}>
+      <Row gap="xs" align="flex-start" style={styles.players}>
         <Column grow>
           <Side player={me} name={t('you')} level={match.myLevel} role={myRole} />
         </Column>
@@ -86,7 +86,7 @@ export function MatchHero({ match }: { match: Match }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  players: { marginTop: space.sm },
+  players: { marginTop: space.sm, marginHorizontal: -space.ms },
   versus: { marginTop: 18 },
   name: { alignSelf: 'stretch' },
 });

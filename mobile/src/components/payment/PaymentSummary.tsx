@@ -14,7 +14,7 @@ export function PaymentSummary({ match }: { match: Match }): ReactNode {
     <Row gap="ms" style={useStyles().summary}>
       <Avatar player={match.partner} />
       <Column gap="none" grow>
-        <Text variant="name" numberOfLines={1}>
+        <Text variant="name" numberOfLines={2}>
           {match.partner.displayName}
         </Text>
         <Text variant="caption" color="muted">

@@ -3,7 +3,8 @@ import type { Player } from '@tamis/shared/api/players';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { radius, space, themedStyles } from '../../constants/theme';
-import { Avatar, Card, Column, Icon, Pill, Row, Text } from '../ui';
+import { Card, Column, Icon, Pill, Row, Text } from '../ui';
+import { ProfileHeader } from './ProfileHeader';
 import { SubscriberBadge } from './SubscriberBadge';
 
 function asStatedPercent({ levelAnswers }: Player['trust']): number | null {
@@ -28,23 +29,20 @@ export function PlayerBand({ player }: { player: Player }): ReactNode {
 
   return (
     <Card style={styles.band}>
-      <Row gap="md">
-        <Avatar player={player} size={80} />
-        <Column gap="xs" grow>
-          <Text variant="title" role="heading">
-            {player.displayName}
+      <ProfileHeader player={player}>
+        <Row gap="xs">
+          <Icon name="location-outline" size={16} color="muted" />
+          <Text color="muted" style={styles.district}>
+            {player.districtLabel}
           </Text>
-          <Row gap="xs">
-            <Icon name="location-outline" size={16} color="muted" />
-            <Text color="muted" style={styles.district}>
-              {player.districtLabel}
-            </Text>
-          </Row>
-          <Row gap="xs" wrap>
-            {player.subscriber && <SubscriberBadge />}
-            <Pill tone={isAround ? 'success' : 'neutral'} label={t(`active.${trust.lastActive}`)} />
-          </Row>
-        </Column>
+        </Row>
+      </ProfileHeader>
+      <Row gap="xs" wrap>
+        {player.subscriber && <SubscriberBadge />}
+        <Pill tone={isAround ? 'success' : 'neutral'} label={t(`active.${trust.lastActive}`)} />
+        {misses.map((kind) => (
+          <Pill key={kind} tone="warning" label={t(`missed.${kind}`, { count: trust[kind] })} />
+        ))}
       </Row>
       <Row gap="none" align="stretch" style={styles.figures}>
         {figures.map(({ value, label }, index) => (
@@ -63,21 +61,19 @@ export function PlayerBand({ player }: { player: Player }): ReactNode {
           </Column>
         ))}
       </Row>
-      {misses.length > 0 && (
-        <Row gap="xs" justify="center" wrap>
-          {misses.map((kind) => (
-            <Pill key={kind} tone="warning" label={t(`missed.${kind}`, { count: trust[kind] })} />
-          ))}
-        </Row>
-      )}
     </Card>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  band: { gap: space.md, borderRadius: radius.xl },
+  band: { borderRadius: radius.xl },
   district: { flexShrink: 1 },
-  figures: { paddingTop: space.ms, borderTopWidth: 1, borderTopColor: colors.faintLine },
+  figures: {
+    marginHorizontal: -space.md,
+    paddingTop: space.ms,
+    borderTopWidth: 1,
+    borderTopColor: colors.faintLine,
+  },
   figure: { flex: 1, paddingHorizontal: space.xs },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.faintLine },
 }));

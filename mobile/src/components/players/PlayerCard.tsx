@@ -32,8 +32,8 @@ export const PlayerCard = memo(function PlayerCard({ player, weekday }: Props): 
       <Row gap="ms">
         <RankedAvatar player={player} />
         <Column gap="xs" grow>
-          <Row>
-            <Text variant="name" numberOfLines={1} style={styles.name}>
+          <Row align="baseline">
+            <Text variant="name" numberOfLines={2} style={styles.name}>
               {player.displayName}
             </Text>
             <Text variant="tag" color="muted">

@@ -1,6 +1,7 @@
 /** The chosen home and, for the device's position, the other names that it may go by. */
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { ChosenHome } from '../../hooks/profile/useAreaEditor';
 import { Button, Card, Chip, ChipStrip, Column, Row, Text } from '../ui';
 
@@ -14,8 +15,8 @@ export function HomeCard({ home, onChange }: Props): ReactNode {
   const { districtLabel, region, nearby = [] } = home;
   return (
     <Card>
-      <Row gap="ms">
-        <Column gap="none" grow aria-live="polite">
+      <Row wrap justify="space-between">
+        <Column gap="none" aria-live="polite" style={styles.name}>
           <Text variant="heading">{districtLabel}</Text>
           {region !== undefined && (
             <Text variant="caption" color="muted">
@@ -45,3 +46,5 @@ export function HomeCard({ home, onChange }: Props): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ name: { maxWidth: '100%' } });

@@ -35,6 +35,7 @@ export function OnboardingStep({ step, editor, onMove, children }: Props): React
           </Text>
           <Row
             gap="xs"
+            accessible
             role="progressbar"
             aria-label={progress}
             aria-valuemin={0}

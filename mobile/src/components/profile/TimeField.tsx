@@ -54,7 +54,7 @@ export function TimeField({ label, value, onChange }: Props): ReactNode {
 const styles = StyleSheet.create({
   label: { flex: 1 },
   time: {
-    width: 112,
+    width: 96,
     paddingHorizontal: space.xs,
     fontFamily: fonts.semibold,
     fontSize: 18,

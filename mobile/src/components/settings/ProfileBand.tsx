@@ -3,29 +3,26 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../contexts/MeContext';
+import { ProfileHeader } from '../players/ProfileHeader';
 import { SubscriberBadge } from '../players/SubscriberBadge';
-import { Avatar, Button, Card, Column, Pill, Row, Text } from '../ui';
+import { Button, Card, Pill, Row, Text } from '../ui';
 
 export function ProfileBand(): ReactNode {
   const { t } = useTranslation('settings');
   const me = useMe();
   return (
     <Card>
-      <Row gap="md">
-        <Avatar player={me} size={80} />
-        <Column gap="xs" grow>
-          <Text variant="title">{me.displayName}</Text>
-          <Text variant="caption" color="muted" numberOfLines={1} ellipsizeMode="middle">
-            {me.email ?? me.phone}
-          </Text>
-          {(me.subscriber || me.paused) && (
-            <Row wrap gap="xs">
-              {me.subscriber && <SubscriberBadge />}
-              {me.paused && <Pill tone="warning" icon="pause" label={t('pause.on')} />}
-            </Row>
-          )}
-        </Column>
-      </Row>
+      <ProfileHeader player={me}>
+        <Text variant="caption" color="muted" numberOfLines={1} ellipsizeMode="middle">
+          {me.email ?? me.phone}
+        </Text>
+        {(me.subscriber || me.paused) && (
+          <Row wrap gap="xs">
+            {me.subscriber && <SubscriberBadge />}
+            {me.paused && <Pill tone="warning" icon="pause" label={t('pause.on')} />}
+          </Row>
+        )}
+      </ProfileHeader>
       <Button
         small
         variant="soft"

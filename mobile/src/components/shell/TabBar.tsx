@@ -70,6 +70,6 @@ const useStyles = themedStyles((colors) => ({
   backdrop: { backgroundColor: colors.page },
   bar: { paddingTop: space.sm, borderTopLeftRadius: 24, borderTopRightRadius: 24 },
   tab: { flex: 1, alignItems: 'center', gap: 2 },
-  label: { textTransform: 'uppercase', letterSpacing: 0.4 },
-  count: { position: 'absolute', top: 0, left: '54%' },
+  label: { textTransform: 'uppercase', letterSpacing: 0.1 },
+  count: { position: 'absolute', top: -2, left: '50%', marginLeft: 6 },
 }));

@@ -45,7 +45,7 @@ export function PlanPicker({ offers, value, onChange }: Props): ReactNode {
                 color={selected ? 'brand' : 'muted'}
               />
               <Column gap="none" grow>
-                <Row wrap gap="xs">
+                <Row wrap style={styles.titleRow}>
                   <Text variant="name">{t(`plans.${plan}`)}</Text>
                   {percent > 0 && <Pill tone="success" label={t('discount', { percent })} />}
                 </Row>
@@ -77,5 +77,6 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.faintLine,
     backgroundColor: colors.card,
   },
+  titleRow: { rowGap: 2, marginBottom: 2 },
   selected: { borderColor: colors.brand },
 }));

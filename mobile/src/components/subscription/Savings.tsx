@@ -3,6 +3,8 @@ import { SAVINGS_DAYS } from '@tamis/shared/constants/plans';
 import { formatPrice } from '@tamis/shared/utils/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../constants/theme';
 import { useLocale } from '../../hooks/useReader';
 import { Notice } from '../ui';
 
@@ -16,7 +18,11 @@ export function Savings({ cents, wording }: Props): ReactNode {
   const amount = formatPrice(cents, useLocale());
   return (
     cents > 0 && (
-      <Notice tone="ball" icon="trending-up" text={t(wording, { amount, days: SAVINGS_DAYS })} />
+      <View style={styles.savings}>
+        <Notice tone="ball" icon="trending-up" text={t(wording, { amount, days: SAVINGS_DAYS })} />
+      </View>
     )
   );
 }
+
+const styles = StyleSheet.create({ savings: { marginTop: space.sm } });

@@ -13,14 +13,19 @@ interface Props {
   size?: number;
 }
 
-export function Avatar({ player, size = 44 }: Props): ReactNode {
-  const name = player.deleted ? '' : (player.displayName ?? '');
+/** Uses the first and last words, so that a particle such as "de" gives no initial. */
+function getInitials(name: string): string {
   const words = name.match(/[\p{L}\p{N}]\S*/gu) ?? [];
-  const initials = words
-    .slice(0, 2)
+  return words
+    .filter((_, index) => index === 0 || index === words.length - 1)
     .map((word) => Array.from(word)[0])
     .join('')
     .toUpperCase();
+}
+
+export function Avatar({ player, size = 44 }: Props): ReactNode {
+  const name = player.deleted ? '' : (player.displayName ?? '');
+  const initials = getInitials(name);
   const { ink, fill } = TINTS[(initials.charCodeAt(0) + name.length) % TINTS.length] ?? tones.brand;
 
   return (

@@ -86,7 +86,12 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
     borderWidth: 1,
   },
-  small: { minHeight: 38, paddingHorizontal: space.ms, borderRadius: radius.md },
+  small: {
+    minHeight: 38,
+    marginVertical: space.xs,
+    paddingHorizontal: space.ms,
+    borderRadius: radius.md,
+  },
   label: { flexShrink: 1 },
   hidden: { opacity: 0 },
 });

@@ -12,6 +12,8 @@ interface Props {
   onPress: () => void;
   selected?: boolean;
   icon?: IconName;
+  /** Shows a chevron, for a chip that opens a list of options. */
+  hasMenu?: boolean;
   role?: 'radio' | 'checkbox' | 'button';
   disabled?: boolean;
   spokenLabel?: string;
@@ -22,6 +24,7 @@ export function Chip({
   onPress,
   selected = false,
   icon,
+  hasMenu,
   role = 'radio',
   disabled,
   spokenLabel,
@@ -37,11 +40,16 @@ export function Chip({
       onPress={() => onPress()}
       style={styles.target}
     >
-      <Row gap="xs" justify="center" style={[styles.chip, selected && styles.selected]}>
+      <Row
+        gap="xs"
+        justify="center"
+        style={[styles.chip, hasMenu && styles.withMenu, selected && styles.selected]}
+      >
         {icon && <Icon name={icon} size={14} color={ink} />}
         <Text variant="tag" color={ink} style={styles.label}>
           {label}
         </Text>
+        {hasMenu && <Icon name="chevron-down" size={12} color={ink} />}
       </Row>
     </Touchable>
   );
@@ -71,6 +79,7 @@ export function ChipStrip({ children }: { children: ReactNode }): ReactNode {
 const useStyles = themedStyles((colors) => ({
   target: { flexShrink: 1 },
   chip: {
+    marginVertical: space.xs,
     paddingHorizontal: 14,
     paddingVertical: 9,
     borderRadius: radius.xl,
@@ -78,6 +87,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
+  withMenu: { paddingLeft: space.ms, paddingRight: space.sm },
   selected: { borderColor: colors.brand, backgroundColor: colors.brand },
   label: { flexShrink: 1 },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },

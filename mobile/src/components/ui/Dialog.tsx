@@ -40,7 +40,7 @@ export function Dialog({
         <Text color="second">{body}</Text>
         {children}
         <ErrorNotice error={error} />
-        <Column>
+        <Column style={styles.actions}>
           <Button {...confirm} />
           <Button variant="soft" label={dismissLabel ?? t('cancel')} onPress={overlay.onClose} />
         </Column>
@@ -51,6 +51,13 @@ export function Dialog({
 
 const useStyles = themedStyles((colors) => ({
   layout: { justifyContent: 'center', paddingHorizontal: space.lg, paddingBottom: space.xxl },
-  dialog: { flexGrow: 0, borderRadius: radius.xl, backgroundColor: colors.card },
+  dialog: {
+    flexGrow: 0,
+    borderRadius: radius.xl,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  actions: { marginTop: space.xs },
   content: { gap: space.ms, padding: space.lg },
 }));

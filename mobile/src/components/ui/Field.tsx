@@ -2,6 +2,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { fonts, radius, space, themedStyles, TOUCH, useColors } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Column } from './Flex';
 import { Text } from './Text';
 
@@ -28,6 +29,7 @@ export function Field({
   const colors = useColors();
   const [focused, setFocused] = useState(false);
   const note = error || help;
+  useAnnouncement(error);
 
   return (
     <Column gap="xs">
@@ -38,6 +40,7 @@ export function Field({
       )}
       <TextInput
         aria-label={label}
+        accessibilityHint={note}
         placeholderTextColor={colors.muted}
         cursorColor={colors.brand}
         maxFontSizeMultiplier={2}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { toApiError } from '../../api/errors';
 import { radius, space, tones, useColors, type Tone } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Button, type ButtonProps } from './Button';
 import { Column, Row } from './Flex';
 import { Icon, type IconName } from './Icon';
@@ -25,6 +26,7 @@ export function Notice({
   action,
 }: Props): ReactNode {
   const { ink, fill } = tones[tone];
+  useAnnouncement(tone === 'danger' ? (title ?? text) : null);
   return (
     <Row
       role={tone === 'danger' ? 'alert' : undefined}

@@ -45,10 +45,11 @@ export function InfoRow({
   tone,
   children,
 }: RowProps & { children?: ReactNode }): ReactNode {
+  const styles = useStyles();
   return (
-    <Row gap="ms" style={useStyles().row}>
+    <Row gap="ms" wrap justify="flex-end" style={styles.row}>
       {icon && <IconTile icon={icon} tone={tone} />}
-      <Column gap="none" grow>
+      <Column gap="none" grow style={styles.texts}>
         <Text variant="name" color={tone === 'danger' ? 'danger' : 'text'}>
           {title}
         </Text>
@@ -128,7 +129,15 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   divider: { height: 1, marginLeft: space.md, backgroundColor: colors.faintLine },
-  row: { minHeight: 56, paddingHorizontal: space.md, paddingVertical: space.ms },
+  // A trailing control wraps to a second line before the texts get narrower than this.
+  texts: { minWidth: '36%' },
+  row: {
+    minHeight: 56,
+    alignContent: 'center',
+    rowGap: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.ms,
+  },
   track: { width: 48, padding: 3, borderRadius: radius.pill, backgroundColor: colors.muted },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.brand },
   thumb: { width: 22, height: 22, borderRadius: radius.pill, backgroundColor: colors.card },

@@ -57,7 +57,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.faintLine,
     backgroundColor: colors.card,
   },
-  segment: { flex: 1, padding: space.xs },
+  segment: { flexGrow: 1, flexShrink: 1, padding: space.xs },
   underline: {
     position: 'absolute',
     bottom: 0,

@@ -35,7 +35,7 @@ export function Balance({ wallet }: { wallet: Wallet }): ReactNode {
             </Text>
             <Text color="onBar">{t('paid')}</Text>
           </Column>
-          <Column accessible gap="xs" align="flex-end">
+          <Column accessible gap="xs">
             <Text variant="title" color="white">
               {formatAmount(wallet.pendingCents, locale)}
             </Text>

@@ -67,7 +67,7 @@ export function TransactionRow({ line, previous }: Props): ReactNode {
       <Card style={styles.card} onPress={() => router.navigate(`/match/${line.matchId}`)}>
         <IconTile icon={icon} tone={dropped ? 'neutral' : tone} />
         <Column gap="none" grow>
-          <Row wrap justify="space-between" gap="none">
+          <Row wrap justify="space-between" style={styles.titleRow}>
             <Text variant="name">{t(`types.${line.type}`)}</Text>
             <Text
               variant="name"
@@ -100,6 +100,7 @@ const styles = StyleSheet.create({
   day: { marginLeft: space.xs },
   laterDay: { marginTop: space.sm },
   card: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.ms },
+  titleRow: { rowGap: 0 },
   commission: { paddingHorizontal: space.md, paddingBottom: space.xs },
   shrinking: { flexShrink: 1 },
   dropped: { textDecorationLine: 'line-through' },

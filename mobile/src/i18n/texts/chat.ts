@@ -60,7 +60,7 @@ const fr: typeof en = {
   yesterday: 'Hier',
   you: 'Vous',
   message: 'Message',
-  placeholder: 'Écrivez un message',
+  placeholder: 'Votre message',
   send: 'Envoyer',
   sending: 'Envoi',
   queued: 'En attente',

@@ -64,7 +64,7 @@ const fr: typeof en = {
     late: 'Le match a lieu dans les 24 h : une fois accepté, l’annuler vous coûte le prix entier.',
   },
   send: 'Envoyer le défi',
-  pickTime: 'Choisissez un jour et une heure',
+  pickTime: 'Choisissez un horaire',
   noSport: {
     title: 'Aucun sport en commun',
     help: 'Ajoutez à votre profil un sport que pratique {{name}} pour envoyer un défi.',
