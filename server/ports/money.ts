@@ -72,7 +72,7 @@ export interface PaymentProvider {
   saveBankAccount(payeeId: string, iban: string, holder: AccountHolder): Promise<string | null>;
   /** Deletes a card or a bank account. */
   forget(id: string): Promise<void>;
-  /** Gives null unless the provider sent it. */
+  /** Returns null for an invalid signature. Throws a Refusal if a signed `body` is malformed. */
   readWebhook(body: Buffer, header: (name: string) => string | undefined): Mention[] | null;
 }
 
