@@ -9,11 +9,14 @@ import express, { type Request, type Response } from 'express';
 import multer from 'multer';
 import { Refusal } from '../rules/refusal';
 
-const limit = '64kb';
+const MAX_BODY_BYTES = 64 * 1024;
+/** Leaves room for the multipart boundaries and headers around the file. */
+const MAX_PHOTO_BODY_BYTES = MAX_PHOTO_BYTES + MAX_BODY_BYTES;
+
 const READERS = {
-  json: promisify(express.json({ limit, type: () => true })),
-  form: promisify(express.urlencoded({ limit })),
-  raw: promisify(express.raw({ limit, type: () => true })),
+  json: promisify(express.json({ limit: MAX_BODY_BYTES, type: () => true })),
+  form: promisify(express.urlencoded({ limit: MAX_BODY_BYTES })),
+  raw: promisify(express.raw({ limit: MAX_BODY_BYTES, type: () => true })),
   // On disk, so that uploads side by side do not add up in memory.
   photo: promisify(
     multer({ dest: tmpdir(), limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 0 } }).single(
@@ -29,6 +32,14 @@ function uploadedPath({ file }: Request, response: Response): string {
   return file.path;
 }
 
+/** The readers report an oversized body only after its last byte. This check needs no byte. */
+function assertContentLength(request: Request, encoding: keyof typeof READERS): void {
+  const contentLength = Number(request.get('Content-Length') ?? 0);
+  const isPhoto = encoding === 'photo';
+  if (contentLength > (isPhoto ? MAX_PHOTO_BODY_BYTES : MAX_BODY_BYTES))
+    throw new Refusal(isPhoto ? 'photo_too_large' : 'request_too_large');
+}
+
 export async function readBody(
   request: Request,
   response: Response,
@@ -36,6 +47,8 @@ export async function readBody(
 ): Promise<unknown> {
   const encoding = endpoint.encoding ?? (endpoint.body && 'json');
   if (!encoding) return undefined;
+  // Without keep-alive, an early response would reset the connection of a client that still writes.
+  if (response.shouldKeepAlive) assertContentLength(request, encoding);
   try {
     await READERS[encoding](request, response);
   } catch (error) {
