@@ -20,9 +20,37 @@ export function refusing(code: ProblemCode, values?: ProblemValues): { params: N
 /** Every string that comes in starts from this one. */
 export const storable = z.string().refine(isStorable, refusing('unstorable_text'));
 
+/** Leaves room for surrogate pairs, decomposed accents and surrounding whitespace. */
+const CODE_UNITS_PER_CHARACTER = 4;
+
+/**
+ * The base of every string that is normalized. Unicode normalization takes quadratic time on a run
+ * of combining marks, so a string far longer than `maxCharacters` fails with `code` beforehand.
+ */
+export function boundedString(maxCharacters: number, code: ProblemCode): z.ZodString {
+  return storable.refine((value) => value.length <= maxCharacters * CODE_UNITS_PER_CHARACTER, {
+    ...refusing(code, { max: maxCharacters }),
+    abort: true,
+  });
+}
+
+/**
+ * Passes at most `maxItems + 1` items to `schema`, which must reject more than `maxItems`.
+ * Otherwise zod would build an issue for each item of an oversized array.
+ */
+export function boundedArray<Item extends z.ZodType>(
+  maxItems: number,
+  schema: z.ZodArray<Item>,
+): z.ZodType<z.output<Item>[], z.input<Item>[]> {
+  return z.preprocess(
+    (items: z.input<Item>[]) => (Array.isArray(items) ? items.slice(0, maxItems + 1) : items),
+    schema,
+  );
+}
+
 /** Text that a person typed, tidied. It may be empty. */
 export function text(max: number): z.ZodString {
-  return storable
+  return boundedString(max, 'text_too_long')
     .overwrite(tidyText)
     .refine((value) => characterCount(value) <= max, refusing('text_too_long', { max }));
 }
@@ -44,6 +72,18 @@ export const point = z.object({
   lat: z.number().min(-90).max(90),
   lng: z.number().min(-180).max(180),
 });
+
+/** Seven decimals are about 1 cm. A value such as 1e-300 would underflow in SQL distance formulas. */
+function roundDegrees(degrees: number): number {
+  return Number(degrees.toFixed(7));
+}
+
+/** A position in a request. */
+export const inputPoint = z.object({
+  lat: point.shape.lat.overwrite(roundDegrees),
+  lng: point.shape.lng.overwrite(roundDegrees),
+});
+
 export const level = z.object({ sport, ladderIndex: z.int(), label: z.string() });
 export const slot = z.object({ weekday: z.int(), startMinute: z.int(), endMinute: z.int() });
 

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { MAX_PLACE_LENGTH } from '../utils/profile';
 import type { Endpoints, Wire } from './endpoint';
-import { page, point, requiredText } from './fields';
+import { inputPoint, page, point, requiredText } from './fields';
 
 const place = point.extend({
   districtLabel: z.string(),
@@ -25,7 +25,10 @@ function inQuery(bounds: z.ZodNumber): z.ZodType<number, number | string> {
   return z.union([z.number(), z.string().trim().min(1).transform(Number)]).pipe(bounds);
 }
 
-const position = z.object({ lat: inQuery(point.shape.lat), lng: inQuery(point.shape.lng) });
+const position = z.object({
+  lat: inQuery(inputPoint.shape.lat),
+  lng: inQuery(inputPoint.shape.lng),
+});
 
 export const placesApi = {
   'GET /geo/resolve': {

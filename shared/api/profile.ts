@@ -1,7 +1,8 @@
 /** One's own profile. */
 import { z } from 'zod';
-import { RADIUS_KM } from '../constants/limits';
+import { MAX_SLOTS, NAME_LENGTH, RADIUS_KM } from '../constants/limits';
 import { LOCALES } from '../constants/locales';
+import { SPORTS } from '../constants/sports';
 import {
   levelsProblem,
   MAX_PLACE_LENGTH,
@@ -12,8 +13,11 @@ import {
 } from '../utils/profile';
 import type { Endpoints, Held, Wire } from './endpoint';
 import {
+  boundedArray,
+  boundedString,
   id,
   idParams,
+  inputPoint,
   instant,
   level,
   page,
@@ -21,7 +25,6 @@ import {
   refusing,
   slot,
   sport,
-  storable,
   text,
 } from './fields';
 
@@ -57,8 +60,10 @@ function obeying<Value>(rule: (value: Value) => ProfileProblem | undefined) {
 
 const profileEdit = z
   .object({
-    displayName: storable.overwrite(tidyName).superRefine(obeying(nameProblem)),
-    home: point.extend({ districtLabel: text(MAX_PLACE_LENGTH).optional() }),
+    displayName: boundedString(NAME_LENGTH.max, 'name_too_long')
+      .overwrite(tidyName)
+      .superRefine(obeying(nameProblem)),
+    home: inputPoint.extend({ districtLabel: text(MAX_PLACE_LENGTH).optional() }),
     radiusKm: z.int().min(RADIUS_KM.min).max(RADIUS_KM.max),
     /** Also confirms being 18 or older. */
     acceptTerms: z.boolean().refine(Boolean, refusing('terms_required')),
@@ -68,8 +73,12 @@ const profileEdit = z
   .partial();
 export type ProfileEdit = Held<typeof profileEdit>;
 
-const chosenLevels = z.array(z.object({ sport, ladderIndex: z.int() }));
-const weeklySlots = z.array(slot.extend({ weekday: z.int().min(0).max(6) }));
+const chosenLevels = z
+  .array(z.object({ sport, ladderIndex: z.int() }))
+  .superRefine(obeying(levelsProblem));
+const weeklySlots = z
+  .array(slot.extend({ weekday: z.int().min(0).max(6) }))
+  .superRefine(obeying(slotsProblem));
 
 export const profileApi = {
   'GET /me': { summary: 'The signed-in user', access: 'account', response: me },
@@ -82,13 +91,13 @@ export const profileApi = {
   'PUT /me/levels': {
     summary: 'Replaces the sports played and their levels',
     access: 'member',
-    body: z.object({ levels: chosenLevels.superRefine(obeying(levelsProblem)) }),
+    body: z.object({ levels: boundedArray(SPORTS.length, chosenLevels) }),
     response: me,
   },
   'PUT /me/slots': {
     summary: 'Replaces the weekly availability',
     access: 'member',
-    body: z.object({ slots: weeklySlots.superRefine(obeying(slotsProblem)) }),
+    body: z.object({ slots: boundedArray(MAX_SLOTS, weeklySlots) }),
     response: me,
   },
   'POST /me/photo': {

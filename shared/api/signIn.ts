@@ -3,12 +3,20 @@ import { z } from 'zod';
 import { CODE_CHANNELS, PROVIDERS } from '../constants/signIn';
 import { isCode, isEmail, isPhoneLike, tidyDigits, tidyEmail } from '../utils/signIn';
 import type { Endpoints, Held, Wire } from './endpoint';
-import { refusing, storable } from './fields';
+import { boundedString, refusing, storable } from './fields';
 import { me } from './profile';
 
-const email = storable.overwrite(tidyEmail).refine(isEmail, refusing('invalid_email'));
-const phone = storable.overwrite(tidyDigits).refine(isPhoneLike, refusing('invalid_phone'));
-const code = storable.overwrite(tidyDigits).refine(isCode, refusing('incomplete_code'));
+const MAX_FIELD_LENGTH = 254;
+
+const email = boundedString(MAX_FIELD_LENGTH, 'invalid_email')
+  .overwrite(tidyEmail)
+  .refine(isEmail, refusing('invalid_email'));
+const phone = boundedString(MAX_FIELD_LENGTH, 'invalid_phone')
+  .overwrite(tidyDigits)
+  .refine(isPhoneLike, refusing('invalid_phone'));
+const code = boundedString(MAX_FIELD_LENGTH, 'incomplete_code')
+  .overwrite(tidyDigits)
+  .refine(isCode, refusing('incomplete_code'));
 const provider = z.enum(PROVIDERS);
 const withRefreshToken = z.object({ refreshToken: storable.max(2000) });
 
