@@ -8,8 +8,15 @@ import { connect } from '../../server/database/connection';
 
 const urlOf = (name) => siblingUrl(devSettings.databaseUrl, name);
 const administer = (statement) => runOnce(urlOf('postgres'), statement);
-const drop = (name) => administer(`drop database ${name} with (force)`);
 const randomName = () => `tamis_test_${randomBytes(6).toString('hex')}`;
+
+/** `with (force)` fails for an ordinary role whenever an autovacuum worker is connected. */
+async function dropDatabase(name) {
+  await administer(`
+    select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = '${name}' and usename = current_user and backend_type = 'client backend'`);
+  await administer(`drop database ${name}`);
+}
 
 function schemaHash() {
   const sources = ['server/database/migrations', 'dev/standIns']
@@ -32,7 +39,7 @@ export default async function createTemplate() {
   await createIfMissing(urlOf(name));
   await prepareDatabase(db).finally(() => db.pool.end());
   process.env.TEST_TEMPLATE = name;
-  return () => (keepTestTemplate ? undefined : drop(name));
+  return () => (keepTestTemplate ? undefined : dropDatabase(name));
 }
 
 /** With `empty`, the database is not migrated. */
@@ -41,5 +48,10 @@ export async function createDatabase({ empty = false } = {}) {
   await administer(
     `create database ${name} template ${empty ? 'template0' : process.env.TEST_TEMPLATE}`,
   );
-  return { url: urlOf(name), drop: () => drop(name) };
+  return {
+    url: urlOf(name),
+    allowConnections: (allowed) =>
+      administer(`alter database ${name} allow_connections ${allowed}`),
+    drop: () => dropDatabase(name),
+  };
 }
