@@ -6,6 +6,7 @@ import { createFcm } from '../../server/adapters/fcm';
 import { createGoogleAuth } from '../../server/adapters/googleAuth';
 import { endSessions } from '../../server/services/signIn/sessions';
 import { fileWorld } from '../support/fileWorld';
+import { skipRetryDelays } from '../support/jobs';
 import { pushInbox } from '../support/pushes';
 import { chatting } from '../support/socket';
 
@@ -24,13 +25,6 @@ async function withPhone(platform) {
   return { ...pair, matchId, token, pushes, bodies, say };
 }
 
-/** The queue backs off by the wall clock. */
-const retryNow = () =>
-  world.db.run(sql`
-    select queue_pushes.reschedule_jobs(array_agg(id), run_at := now()),
-           pg_notify('jobs:insert', '{"count":1}')
-    from queue_pushes.jobs`);
-
 describe.each(['ios', 'android'])('a push to %s', (platform) => {
   it('brings a message once, and leads to its chat', async () => {
     const { matchId, token, pushes, say } = await withPhone(platform);
@@ -45,7 +39,7 @@ describe.each(['ios', 'android'])('a push to %s', (platform) => {
   it.each(['outage', 'expired_credentials'])('is tried again after %s', async (fault) => {
     const { bodies, say } = await withPhone(platform);
     expect(await say('Hello', fault)).toEqual([]);
-    await retryNow();
+    await skipRetryDelays(world.db);
     expect(await bodies()).toEqual(['Hello']);
   });
 
@@ -53,7 +47,7 @@ describe.each(['ios', 'android'])('a push to %s', (platform) => {
     const [dead, refused] = [await withPhone(platform), await withPhone(platform)];
     await dead.say('One', 'uninstalled');
     await refused.say('One', 'bad_token');
-    await retryNow();
+    await skipRetryDelays(world.db);
     expect([await dead.say('Two'), await refused.say('Two')]).toEqual([[], ['Two']]);
   });
 });
@@ -64,7 +58,7 @@ describe('a token', () => {
     await say('Private', 'outage');
     await pushInbox(world, await world.player(), { token });
     await say('Also private');
-    await retryNow();
+    await skipRetryDelays(world.db);
     expect(await bodies()).toEqual([]);
   });
 
@@ -86,7 +80,7 @@ describe('a token', () => {
     const { bodies, say } = await withPhone('ios');
     await say('On my way', 'outage');
     await world.advance({ hours: 1 });
-    await retryNow();
+    await skipRetryDelays(world.db);
     expect(await bodies()).toEqual([]);
     expect(await world.db.many(sql`select from queue_pushes.jobs`)).toEqual([]);
   });
