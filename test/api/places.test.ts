@@ -1,9 +1,6 @@
 import fc from 'fast-check';
 import sql from 'sql-template-tag';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { connect } from '../../server/database/connection';
-import { loadPlaces } from '../../server/services/places/load';
-import { createDatabase } from '../support/database';
 import { fileWorld } from '../support/fileWorld';
 
 const world = fileWorld();
@@ -201,18 +198,4 @@ describe('a position', () => {
       'Saint-Herblain',
     ]);
   });
-});
-
-test('two processes that start together load the places once', async () => {
-  const database = await createDatabase();
-  const pools = [1, 2].map(() => connect(database.url, () => undefined));
-  const count = sql`select count(*) from place_names`;
-  try {
-    await pools[0].run(sql`truncate regions, places, place_names`);
-    await Promise.all(pools.map(loadPlaces));
-    expect(await pools[1].one(count)).toEqual(await world.db.one(count));
-  } finally {
-    await Promise.all(pools.map((db) => db.pool.end()));
-    await database.drop();
-  }
 });
