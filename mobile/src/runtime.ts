@@ -7,7 +7,7 @@ import { createCache, storedCache } from './api/cache';
 import { createClient, type Client } from './api/client';
 import { createConnection, type Connection } from './api/connection';
 import { createSession, type Session } from './api/session';
-import { LANGUAGE_KEY, restoreLanguage } from './i18n/language';
+import { LANGUAGE_KEY, restoreLanguage, syncDeviceLanguage } from './i18n/language';
 import type { Services } from './services';
 
 export interface Runtime {
@@ -43,9 +43,10 @@ export function startRuntime({ services, session, connection, cache }: Runtime):
 } {
   const [stopStoring, cacheRestored] = persistQueryClient({ queryClient: cache, ...storedCache() });
   const stopWatching = connection.watch(() => void cache.invalidateQueries());
-  const foreground = AppState.addEventListener('change', (state) =>
-    focusManager.setFocused(state === 'active'),
-  );
+  const foreground = AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state === 'active');
+    if (state === 'active') void syncDeviceLanguage();
+  });
   const restoring = [cacheRestored, session.restore(), restoreLanguage()];
 
   return {

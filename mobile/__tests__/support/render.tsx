@@ -1,5 +1,7 @@
 /** Renders a component as a signed-in player sees it. */
 import { act, render } from '@testing-library/react-native';
+import { NavigationContext } from 'expo-router/react-navigation';
+import { PaymentSheetProvider } from '../../src/components/payment/PaymentSheetProvider';
 import { MeContext } from '../../src/contexts/MeContext';
 import { RuntimeProvider } from '../../src/contexts/RuntimeContext';
 
@@ -32,6 +34,8 @@ export function memorySecrets() {
   };
 }
 
+const focusedScreen = { isFocused: () => true, addListener: () => () => undefined };
+
 export async function renderSignedIn(element, { me = camille, services = {} } = {}) {
   jest.useFakeTimers();
   const all = {
@@ -45,7 +49,11 @@ export async function renderSignedIn(element, { me = camille, services = {} } = 
   };
   render(
     <RuntimeProvider services={all}>
-      <MeContext value={me}>{element}</MeContext>
+      <MeContext value={me}>
+        <NavigationContext value={focusedScreen}>
+          <PaymentSheetProvider>{element}</PaymentSheetProvider>
+        </NavigationContext>
+      </MeContext>
     </RuntimeProvider>,
   );
   await act(() => jest.advanceTimersByTimeAsync(0));

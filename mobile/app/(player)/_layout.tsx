@@ -1,10 +1,13 @@
 /** The screens of an onboarded player: the tabs, and whatever is pushed over them. */
 import type { ReactNode } from 'react';
+import { PaymentSheetProvider } from '../../src/components/payment/PaymentSheetProvider';
 import { ScreenStack } from '../../src/components/shell/ScreenStack';
 import { MessengerProvider } from '../../src/contexts/MessengerContext';
 import { usePurchaseRecovery } from '../../src/hooks/useBilling';
 import { useInbox } from '../../src/hooks/useChat';
 import { usePush } from '../../src/hooks/usePush';
+
+export { ErrorBoundary } from '../../src/components/shell/ErrorBoundary';
 
 /** A screen opened from a link has the tabs behind it. */
 export const unstable_settings = { anchor: '(tabs)' };
@@ -16,7 +19,9 @@ export default function PlayerLayout(): ReactNode {
   useInbox();
   return (
     <MessengerProvider>
-      <ScreenStack />
+      <PaymentSheetProvider>
+        <ScreenStack />
+      </PaymentSheetProvider>
     </MessengerProvider>
   );
 }

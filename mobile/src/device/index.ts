@@ -1,14 +1,14 @@
 /** The services as a phone provides them. */
 import NetInfo from '@react-native-community/netinfo';
-import { createEventInCalendarAsync } from 'expo-calendar/legacy';
 import { Directory, File, Paths } from 'expo-file-system';
-import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import { buildSettings } from '../config/build';
 import type { Services } from '../services';
+import { addToCalendar } from './calendar';
 import { DeviceMap } from './DeviceMap';
 import { devicePush } from './push';
+import { deviceSecrets } from './secrets';
 
 // Left on, NetInfo would ping a third party. Our own server tells us whether it can be reached.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -18,7 +18,7 @@ const sharedFiles = (): Directory => new Directory(Paths.cache, 'shared');
 
 export const deviceServices: Omit<Services, 'reportCrash'> = {
   apiUrl: buildSettings.apiUrl,
-  secrets: { read: getItemAsync, write: setItemAsync, remove: deleteItemAsync },
+  secrets: deviceSecrets,
   push: devicePush,
   PinMap: DeviceMap,
   watchNetwork: (listener) =>
@@ -26,10 +26,7 @@ export const deviceServices: Omit<Services, 'reportCrash'> = {
   // React Native's FormData streams a file from its address.
   toUpload: (uri) =>
     Promise.resolve({ uri, name: 'photo.jpg', type: 'image/jpeg' } as unknown as Blob),
-  // The system's own form needs no calendar permission.
-  async addToCalendar(entry) {
-    await createEventInCalendarAsync(entry);
-  },
+  addToCalendar,
   async shareText(message) {
     await Share.share({ message });
   },

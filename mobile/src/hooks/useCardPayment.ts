@@ -17,8 +17,6 @@ type Progress = Authorization | { status: 'none' };
 type Move = { card: CardChoice } | { url: string } | 'check';
 
 interface Options {
-  /** While false, an unfinished hold is no longer followed. */
-  active: boolean;
   onAuthorized: () => void;
   onDeclined: () => void;
 }
@@ -63,8 +61,7 @@ export function useCardPayment(matchId: string, options: Options): CardPayment {
   });
 
   const { status } = progress;
-  const follows =
-    options.active && !isPending && (status === 'pending' || status === 'requires_action');
+  const follows = !isPending && (status === 'pending' || status === 'requires_action');
   useEffect(() => {
     if (!follows) return;
     const timer = setInterval(() => mutate('check'), CHECK_INTERVAL);

@@ -1,25 +1,26 @@
-/** Keeps a link that came before sign-in or onboarding, and follows it once the player is in. */
+/** Defers a link that arrives before the player's screens are open, and opens it afterwards. */
 import { addEventListener, getLinkingURL } from 'expo-linking';
-import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
-import { linkedScreen } from '../utils/links';
+import { isDetailLink, openLink } from '../utils/links';
 
-/** While the player's screens are open, the router follows links by itself. */
+/** While the player's screens are open, the router opens links by itself. */
 export function useDeferredLink(playerScreens: 'open' | 'closed' | 'unknown'): void {
-  const [atLaunch] = useState(() => linkedScreen(getLinkingURL()));
-  const link = useRef(atLaunch);
-  const turnedAway = useRef(false);
+  const [initialUrl] = useState(getLinkingURL);
+  const launchLink = useRef(isDetailLink(initialUrl) ? initialUrl : null);
+  const deferredLink = useRef<string>(null);
 
   useEffect(() => {
     if (playerScreens === 'open') {
-      if (turnedAway.current && link.current) router.navigate(link.current, { withAnchor: true });
-      link.current = undefined;
+      if (deferredLink.current) openLink(deferredLink.current);
+      deferredLink.current = null;
+      launchLink.current = null;
       return;
     }
-    turnedAway.current ||= playerScreens === 'closed';
-    const links = addEventListener('url', ({ url }) => {
-      link.current = linkedScreen(url) ?? link.current;
+    // The router keeps the launch link while the user loads, and drops it when a guard rejects it.
+    if (playerScreens === 'closed') deferredLink.current ??= launchLink.current;
+    const subscription = addEventListener('url', ({ url }) => {
+      if (isDetailLink(url)) deferredLink.current = url;
     });
-    return () => links.remove();
+    return () => subscription.remove();
   }, [playerScreens]);
 }

@@ -2,7 +2,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useRuntime } from '../contexts/RuntimeContext';
-import { openTarget } from '../utils/links';
+import { createTargetLink, openLink } from '../utils/links';
 
 /** As a query it runs again on return to the app, when the permission or the token may be new. */
 export function usePushPermission(): UseQueryResult<'granted' | 'refused'> {
@@ -24,7 +24,10 @@ export function usePush(): void {
   const { push } = services;
   usePushPermission();
 
-  useEffect(() => push.onReceive(({ target, tapped }) => tapped && openTarget(target)), [push]);
+  useEffect(
+    () => push.onReceive(({ target, tapped }) => tapped && openLink(createTargetLink(target))),
+    [push],
+  );
 
   useEffect(
     () =>

@@ -14,20 +14,29 @@ function isSpoken(code: string | null): code is Locale {
   return LOCALES.some((locale) => locale === code);
 }
 
-async function apply(choice: LanguageChoice): Promise<void> {
-  const ofDevice = getLocales()
-    .map(({ languageCode }) => languageCode)
-    .find(isSpoken);
+function resolveLocale(choice: LanguageChoice): Locale {
+  if (choice !== 'device') return choice;
+  const deviceLanguages = getLocales().map(({ languageCode }) => languageCode);
+  return deviceLanguages.find(isSpoken) ?? 'en';
+}
+
+async function applyLanguage(choice: LanguageChoice): Promise<void> {
   languageChoice.set(choice);
-  await i18n.changeLanguage(choice === 'device' ? (ofDevice ?? 'en') : choice);
+  await i18n.changeLanguage(resolveLocale(choice));
+}
+
+/** Android does not restart the app when the device's language changes. */
+export async function syncDeviceLanguage(): Promise<void> {
+  const locale = resolveLocale(languageChoice.get());
+  if (locale !== i18n.language) await i18n.changeLanguage(locale);
 }
 
 export async function restoreLanguage(): Promise<void> {
   const stored = await AsyncStorage.getItem(LANGUAGE_KEY);
-  await apply(isSpoken(stored) ? stored : 'device');
+  await applyLanguage(isSpoken(stored) ? stored : 'device');
 }
 
 export async function chooseLanguage(choice: LanguageChoice): Promise<void> {
-  await apply(choice);
+  await applyLanguage(choice);
   await AsyncStorage.setItem(LANGUAGE_KEY, choice);
 }

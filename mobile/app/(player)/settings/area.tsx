@@ -1,4 +1,5 @@
 /** Editing one's home and search radius. */
+import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AreaFields } from '../../../src/components/profile/AreaFields';
@@ -12,6 +13,8 @@ export default function AreaScreen(): ReactNode {
   const editor = useAreaEditor();
   return (
     <EditorScreen title={t('area')} lead={t('profile:area.why')} editor={editor}>
+      {/* From iOS 26 a swipe anywhere goes back, which competes with the radius slider. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <AreaFields editor={editor} />
     </EditorScreen>
   );

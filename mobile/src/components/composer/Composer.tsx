@@ -9,7 +9,6 @@ import { formatDayAndTime } from '@tamis/shared/utils/time';
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReader } from '../../hooks/useReader';
-import { PaymentSheet } from '../payment/PaymentSheet';
 import { StakePill } from '../players/StakePill';
 import {
   Button,
@@ -49,7 +48,7 @@ export function Composer({ player, firstQuote, proposed, reloadQuote }: Props): 
     { ...proposed, sport: firstQuote.sport, venueNote: '', courtBooker: undefined },
     reloadQuote,
   );
-  const { choices, choose, draft } = form;
+  const { choices, choose } = form;
   const chooseStart = useCallback((startAt: string) => choose({ startAt }), [choose]);
   const quote = player.quotes.find(({ sport }) => sport === choices.sport) ?? firstQuote;
   const noteTooLong = characterCount(tidyText(choices.venueNote)) > MAX_VENUE_NOTE_LENGTH;
@@ -139,14 +138,6 @@ export function Composer({ player, firstQuote, proposed, reloadQuote }: Props): 
         </Column>
       </Card>
 
-      {draft && (
-        <PaymentSheet
-          visible
-          match={draft}
-          onClose={() => form.dropDraft(draft)}
-          onAuthorized={() => form.finish(draft)}
-        />
-      )}
       <DiscardGuard unsaved={form.unsaved} />
     </Screen>
   );

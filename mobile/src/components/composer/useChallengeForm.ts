@@ -9,6 +9,7 @@ import { useCallback, useEffect, useState } from 'react';
 import type { ApiError } from '../../api/errors';
 import { useApiMutation } from '../../api/hooks';
 import { feelFailure, feelSuccess } from '../../utils/haptics';
+import { useOpenPaymentSheet } from '../payment/PaymentSheetProvider';
 
 export interface Choices {
   sport: Sport;
@@ -25,10 +26,6 @@ interface ChallengeForm {
   sending: boolean;
   error: ApiError | null;
   unsaved: boolean;
-  /** The challenge that waits for the sender's card. */
-  draft: Match | undefined;
-  dropDraft: (draft: Match) => void;
-  finish: (match: Match) => void;
 }
 
 export function useChallengeForm(
@@ -39,13 +36,25 @@ export function useChallengeForm(
   const [choices, setChoices] = useState(initial);
   // The same choices go out under the same id, which makes sending them again harmless.
   const [clientId, setClientId] = useState(randomUUID);
-  const [draft, setDraft] = useState<Match>();
+  const openPaymentSheet = useOpenPaymentSheet();
   const [sent, setSent] = useState<Match>();
 
   const cancel = useApiMutation('POST /matches/:id/cancel', { changes: ['matches'] });
+
+  function requestPayment(draft: Match): void {
+    openPaymentSheet({
+      match: draft,
+      onAuthorized: () => setSent(draft),
+      onCancel() {
+        cancel.mutate({ params: { id: draft.id }, body: {} });
+        setClientId(randomUUID());
+      },
+    });
+  }
+
   const create = useApiMutation('POST /matches', {
     changes: ['matches'],
-    onSuccess: (match) => (match.state === 'draft' ? setDraft(match) : setSent(match)),
+    onSuccess: (match) => (match.state === 'draft' ? requestPayment(match) : setSent(match)),
     onError(error) {
       feelFailure();
       if (error.status === 409) reloadQuote();
@@ -79,12 +88,5 @@ export function useChallengeForm(
     sending: create.isPending,
     error: create.error,
     unsaved: !sent && choices.venueNote.trim() !== '',
-    draft: sent ? undefined : draft,
-    dropDraft({ id }) {
-      cancel.mutate({ params: { id }, body: {} });
-      setDraft(undefined);
-      setClientId(randomUUID());
-    },
-    finish: setSent,
   };
 }

@@ -1,8 +1,8 @@
 /** Accept or Decline. A paying Challenger gives their card on the way. */
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMatchCommand } from '../../hooks/useMatchCommand';
-import { PaymentSheet } from '../payment/PaymentSheet';
+import { useOpenPaymentSheet } from '../payment/PaymentSheetProvider';
 import { Button, ErrorNotice } from '../ui';
 import { ActionRow, inRow, type ActionProps } from './ActionRow';
 
@@ -12,7 +12,7 @@ export function AnswerActions({
   onAccepted,
 }: ActionProps & { onAccepted?: () => void }): ReactNode {
   const { t } = useTranslation('matches');
-  const [paying, setPaying] = useState(false);
+  const openPaymentSheet = useOpenPaymentSheet();
   const accept = useMatchCommand('POST /matches/:id/accept', match, onAccepted);
   const decline = useMatchCommand('POST /matches/:id/decline', match);
 
@@ -37,22 +37,12 @@ export function AnswerActions({
           disabled={decline.busy}
           onPress={() => {
             decline.reset();
-            if (match.actions.includes('authorize')) setPaying(true);
+            if (match.actions.includes('authorize'))
+              openPaymentSheet({ match, onAuthorized: accept.send });
             else accept.send();
           }}
         />
       </ActionRow>
-      {paying && (
-        <PaymentSheet
-          match={match}
-          visible
-          onClose={() => setPaying(false)}
-          onAuthorized={() => {
-            setPaying(false);
-            accept.send();
-          }}
-        />
-      )}
     </>
   );
 }

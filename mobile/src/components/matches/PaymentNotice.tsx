@@ -1,8 +1,8 @@
 /** Asks the Challenger for a card when theirs has failed, and keeps the Slicer informed. */
 import type { Match } from '@tamis/shared/api/matches';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PaymentSheet } from '../payment/PaymentSheet';
+import { useOpenPaymentSheet } from '../payment/PaymentSheetProvider';
 import { Notice } from '../ui';
 import { moneyPhaseOf } from './phase';
 
@@ -17,32 +17,24 @@ function troubleOf(match: Match): 'draft' | 'beforeMatch' | 'afterMatch' | 'unse
 
 export function PaymentNotice({ match }: { match: Match }): ReactNode {
   const { t } = useTranslation('matches');
-  const [paying, setPaying] = useState(false);
+  const openPaymentSheet = useOpenPaymentSheet();
   const trouble = troubleOf(match);
-  const close = (): void => setPaying(false);
+  if (!trouble) return null;
+  if (!match.actions.includes('authorize')) {
+    const text = t('payment.partner', { name: match.partner.displayName });
+    return <Notice tone="warning" icon="card" text={text} />;
+  }
 
   return (
-    <>
-      {trouble &&
-        (match.actions.includes('authorize') ? (
-          <Notice
-            tone="warning"
-            icon="card"
-            text={t(`payment.${trouble}`)}
-            action={{
-              label: t(trouble === 'unsettled' ? 'payment.settle' : 'payment.giveCard'),
-              writes: true,
-              onPress: () => setPaying(true),
-            }}
-          />
-        ) : (
-          <Notice
-            tone="warning"
-            icon="card"
-            text={t('payment.partner', { name: match.partner.displayName })}
-          />
-        ))}
-      {paying && <PaymentSheet match={match} visible onClose={close} onAuthorized={close} />}
-    </>
+    <Notice
+      tone="warning"
+      icon="card"
+      text={t(`payment.${trouble}`)}
+      action={{
+        label: t(trouble === 'unsettled' ? 'payment.settle' : 'payment.giveCard'),
+        writes: true,
+        onPress: () => openPaymentSheet({ match }),
+      }}
+    />
   );
 }

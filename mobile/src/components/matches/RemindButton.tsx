@@ -1,7 +1,7 @@
 /** Reminds the partner, or counts down to when that is allowed again. */
 import type { Match } from '@tamis/shared/api/matches';
 import { HOUR, MINUTE, SECOND } from '@tamis/shared/constants/durations';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMatchCommand } from '../../hooks/useMatchCommand';
 import { useNow } from '../../hooks/useNow';
@@ -19,14 +19,29 @@ function formatWait(wait: number): string {
 
 export function RemindButton({ match, ...look }: Props): ReactNode {
   const { t } = useTranslation(['matches', 'common']);
-  const remind = useMatchCommand('POST /matches/:id/remind', match);
+  // Keeps the dialog open during a retry: iOS cannot present it again while it is being dismissed.
+  const [retriedError, setRetriedError] = useState<Error>();
+  const remind = useMatchCommand('POST /matches/:id/remind', match, () =>
+    setRetriedError(undefined),
+  );
   const { nextReminderAt } = match;
   const now = useNow(nextReminderAt ? SECOND : MINUTE);
   if (!nextReminderAt && !match.actions.includes('remind')) return null;
 
   const wait = nextReminderAt ? Date.parse(nextReminderAt) - now : 0;
   const words = { wait: formatWait(wait) };
-  const { error, onRetry } = remind.failure;
+  const error = remind.failure.error ?? retriedError;
+
+  function retryReminder(): void {
+    setRetriedError(error);
+    remind.send();
+  }
+
+  function closeDialog(): void {
+    setRetriedError(undefined);
+    remind.reset();
+  }
+
   return (
     <>
       <Button
@@ -44,8 +59,8 @@ export function RemindButton({ match, ...look }: Props): ReactNode {
           visible
           title={t('remindFailed')}
           body={error.message}
-          confirm={{ label: t('common:retry'), onPress: onRetry }}
-          onClose={remind.reset}
+          confirm={{ label: t('common:retry'), busy: remind.busy, onPress: retryReminder }}
+          onClose={closeDialog}
         />
       )}
     </>

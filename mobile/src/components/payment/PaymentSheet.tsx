@@ -14,24 +14,22 @@ import { PaymentSummary } from './PaymentSummary';
 
 interface Props {
   match: Match;
-  visible: boolean;
   onClose: () => void;
   onAuthorized: () => void;
 }
 
 function purposeOf({ funding }: Match): 'hold' | 'renew' | 'settle' {
-  if (funding === 'capture_refused' || funding === 'captured') return 'settle';
+  if (funding === 'capture_refused') return 'settle';
   return funding === 'renewal_refused' || funding === 'lapsed' ? 'renew' : 'hold';
 }
 
-function MatchPayment({ match, visible, onClose, onAuthorized }: Props): ReactNode {
+export function PaymentSheet({ match, onClose, onAuthorized }: Props): ReactNode {
   const { t } = useTranslation('payment');
   const amount = formatPrice(match.priceCents, useLocale());
-  const saved = useApiQuery('GET /me/card', {}, { enabled: visible });
+  const saved = useApiQuery('GET /me/card', {});
   const purpose = purposeOf(match);
   const [preferred, prefer] = useState<CardChoice>(purpose === 'settle' ? 'new' : 'saved');
   const { progress, busy, error, go } = useCardPayment(match.id, {
-    active: visible,
     onAuthorized,
     onDeclined: () => prefer('new'),
   });
@@ -76,7 +74,7 @@ function MatchPayment({ match, visible, onClose, onAuthorized }: Props): ReactNo
   );
 
   return (
-    <Sheet visible={visible} title={t(`title.${purpose}`)} onClose={onClose} footer={footer}>
+    <Sheet visible title={t(`title.${purpose}`)} onClose={onClose} footer={footer}>
       <PaymentSummary match={match} />
       {purpose === 'hold' && !(savedCard && triesAgain) && <HoldSteps amount={amount} />}
       {purpose !== 'hold' && <Text color="second">{t(`why.${purpose}`)}</Text>}
@@ -98,9 +96,4 @@ function MatchPayment({ match, visible, onClose, onAuthorized }: Props): ReactNo
       )}
     </Sheet>
   );
-}
-
-/** Nothing of one match's payment carries over to another's. */
-export function PaymentSheet(props: Props): ReactNode {
-  return <MatchPayment key={props.match.id} {...props} />;
 }

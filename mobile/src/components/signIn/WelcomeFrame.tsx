@@ -33,7 +33,11 @@ export function WelcomeFrame({ above, below, children }: Props): ReactNode {
         <ScrollView
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
-          contentContainerStyle={[styles.content, { paddingBottom: bottom + space.md }]}
+          contentContainerStyle={[
+            styles.content,
+            typing && styles.topAligned,
+            { paddingBottom: bottom + space.md },
+          ]}
         >
           {!typing && above}
           <View style={styles.card}>{children}</View>
@@ -51,6 +55,8 @@ const useStyles = themedStyles((colors) => ({
   highDisc: { width: 280, top: -150, left: '70%', backgroundColor: '#4FFFB0' },
   lowDisc: { width: 220, bottom: 40, left: -110, backgroundColor: '#0EA5E9' },
   content: { flexGrow: 1, justifyContent: 'center', gap: space.lg, padding: space.md },
+  // KeyboardAvoidingView adds no padding for a keyboard left open by the previous screen.
+  topAligned: { justifyContent: 'flex-start' },
   card: {
     gap: space.ms,
     padding: space.lg,

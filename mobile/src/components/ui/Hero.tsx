@@ -15,30 +15,33 @@ interface Props {
 export function Hero({ eyebrow, title, line, children }: Props): ReactNode {
   const styles = useStyles();
   return (
-    <LinearGradient colors={gradients.hero} start={[0, 0]} end={[1, 1]} style={styles.hero}>
-      <View style={[styles.disc, styles.highDisc]} />
-      <View style={[styles.disc, styles.lowDisc]} />
-      <Text variant="eyebrow" color="mint">
-        {eyebrow}
-      </Text>
-      {title !== undefined && (
-        <Text variant="headline" color="white">
-          {title}
+    <View style={styles.shadow}>
+      <LinearGradient colors={gradients.hero} start={[0, 0]} end={[1, 1]} style={styles.hero}>
+        <View style={[styles.disc, styles.highDisc]} />
+        <View style={[styles.disc, styles.lowDisc]} />
+        <Text variant="eyebrow" color="mint">
+          {eyebrow}
         </Text>
-      )}
-      {line !== undefined && <Text color="onBar">{line}</Text>}
-      {children}
-    </LinearGradient>
+        {title !== undefined && (
+          <Text variant="headline" color="white">
+            {title}
+          </Text>
+        )}
+        {line !== undefined && <Text color="onBar">{line}</Text>}
+        {children}
+      </LinearGradient>
+    </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
+  // On iOS, a gradient with its own boxShadow is not clipped to its border radius.
+  shadow: { borderRadius: radius.xl, boxShadow: '0 10px 18px rgba(3, 25, 16, 0.2)' },
   hero: {
     gap: space.sm,
     padding: space.lg,
     borderRadius: radius.xl,
     overflow: 'hidden',
-    boxShadow: '0 10px 18px rgba(3, 25, 16, 0.2)',
   },
   disc: { position: 'absolute', aspectRatio: 1, borderRadius: radius.pill },
   highDisc: { width: 200, top: -90, right: -60, backgroundColor: colors.white, opacity: 0.08 },

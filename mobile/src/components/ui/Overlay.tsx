@@ -2,8 +2,10 @@
  * The dimmed layer under a sheet or a dialog. Android's back button and a tap outside close it.
  * iOS shows one modal per parent at a time: to go from one to the next, nest it or swap the content.
  */
-import type { ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useLayoutEffect, type ReactNode } from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -30,9 +32,17 @@ export function Overlay({
 }: OverlayProps & { layout: ViewStyle }): ReactNode {
   const { top } = useSafeAreaInsets();
   const { scrim } = useColors();
+  // A Modal covers every screen, including one that a notification or a link pushes over its own.
+  const isPresented = useIsFocused() && visible;
+
+  // KeyboardAvoidingView ignores a keyboard that is already open when it mounts.
+  useLayoutEffect(() => {
+    if (isPresented) Keyboard.dismiss();
+  }, [isPresented]);
+
   return (
     <Modal
-      visible={visible}
+      visible={isPresented}
       aria-label={title}
       onRequestClose={onClose}
       animationType="fade"
@@ -41,7 +51,10 @@ export function Overlay({
       navigationBarTranslucent
     >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: scrim }}>
-        <View style={[layout, { flex: 1, paddingTop: top + space.xl }]}>
+        <View
+          onAccessibilityEscape={onClose}
+          style={[layout, { flex: 1, paddingTop: top + space.xl }]}
+        >
           <Pressable
             aria-hidden
             tabIndex={-1}

@@ -1,12 +1,13 @@
 /** The frame of a screen: the evergreen header, then content kept clear of bars and keyboard. */
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, themedStyles } from '../../constants/theme';
 import { goBack } from '../../utils/navigation';
 import { ConnectionStrip } from './ConnectionStrip';
 import { Column, Row } from './Flex';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useBottomInset } from './useBottomInset';
@@ -73,15 +74,13 @@ export function Screen({
       {fixed ? (
         <View style={styles.fill}>{children}</View>
       ) : (
-        <ScrollView
+        <FormScrollView
           ref={scrollRef}
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={[styles.content, !footer && { paddingBottom: bottom + space.md }]}
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       )}
       {footer ? (
         <Column style={[styles.footer, { paddingBottom: bottom + space.ms }]}>{footer}</Column>

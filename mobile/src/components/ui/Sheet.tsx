@@ -1,10 +1,11 @@
 /** A panel at the bottom of the screen, with content that scrolls and a pinned footer. */
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space, themedStyles } from '../../constants/theme';
 import { Column, Row } from './Flex';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Overlay, type OverlayProps } from './Overlay';
 import { Text } from './Text';
@@ -29,13 +30,7 @@ export function Sheet({
           </Text>
           <IconButton icon="close" color="muted" label={t('close')} onPress={overlay.onClose} />
         </Row>
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.part}
-        >
-          {children}
-        </ScrollView>
+        <FormScrollView contentContainerStyle={styles.part}>{children}</FormScrollView>
         {footer ? <Column style={styles.footer}>{footer}</Column> : null}
       </View>
     </Overlay>

@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 export function useKeyboardShown(): boolean {
-  const [shown, setShown] = useState(false);
+  const [shown, setShown] = useState(() => Keyboard.isVisible());
   useEffect(() => {
     // iOS announces the keyboard, and Android only reports it.
     const events = [

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/hooks';
 import { useServices } from '../../contexts/RuntimeContext';
+import { waitForDismissal } from '../../utils/dismissal';
 import { Button, ErrorNotice, Sheet, Text } from '../ui';
 
 /** Excel needs the byte order mark to read accents, and decoding an answer may have dropped it. */
@@ -15,12 +16,17 @@ export function StatementButton({ years }: { years: number[] }): ReactNode {
   const { shareFile } = useServices();
   const [open, setOpen] = useState(false);
   const statement = useApiMutation('GET /wallet/statements/:year', {
-    onSuccess: (csv, { params }) =>
-      shareFile({
+    async onSuccess(csv, { params }) {
+      // On iOS, a Modal that closes under the share sheet is never dismissed, so it closes first.
+      setOpen(false);
+      await waitForDismissal();
+      await shareFile({
         name: `tamis-${params.year}.csv`,
         mediaType: 'text/csv',
         content: withByteOrderMark(csv),
-      }),
+      });
+    },
+    onError: () => setOpen(true),
   });
   if (years.length === 0) return null;
 

@@ -1,15 +1,16 @@
 /** Asks the player to settle a charge that their bank refused. */
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiQuery } from '../../api/hooks';
-import { PaymentSheet } from '../payment/PaymentSheet';
+import { useApiMutation } from '../../api/hooks';
+import { useOpenPaymentSheet } from '../payment/PaymentSheetProvider';
 import { ErrorNotice, Notice } from '../ui';
 
 export function UnsettledCharge({ matchId }: { matchId: string }): ReactNode {
   const { t } = useTranslation('wallet');
-  const [paying, setPaying] = useState(false);
-  const match = useApiQuery('GET /matches/:id', { params: { id: matchId } });
-  const close = (): void => setPaying(false);
+  const openPaymentSheet = useOpenPaymentSheet();
+  const matchRequest = useApiMutation('GET /matches/:id', {
+    onSuccess: (match) => openPaymentSheet({ match }),
+  });
 
   return (
     <>
@@ -21,15 +22,11 @@ export function UnsettledCharge({ matchId }: { matchId: string }): ReactNode {
         action={{
           label: t('unsettled.action'),
           writes: true,
-          busy: paying && match.isLoading,
-          onPress: () => setPaying(true),
+          busy: matchRequest.isPending,
+          onPress: () => matchRequest.mutate({ params: { id: matchId } }),
         }}
       />
-      {match.data ? (
-        <PaymentSheet match={match.data} visible={paying} onClose={close} onAuthorized={close} />
-      ) : (
-        paying && <ErrorNotice error={match.error} onRetry={() => void match.refetch()} />
-      )}
+      <ErrorNotice error={matchRequest.error} />
     </>
   );
 }

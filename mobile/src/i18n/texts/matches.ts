@@ -157,6 +157,7 @@ const en = {
   ready: {
     title: 'Get ready',
     calendar: 'Add to calendar',
+    calendarDenied: 'Tamis has no access to your calendar. Allow it in your phone’s settings.',
     share: 'Share with a friend',
     shareHelp: 'Tell someone where, and with whom.',
     event: '{{sport}} with {{name}}',
@@ -390,6 +391,8 @@ const fr: typeof en = {
   ready: {
     title: 'Avant le match',
     calendar: 'Ajouter au calendrier',
+    calendarDenied:
+      'Tamis n’a pas accès à votre calendrier. Autorisez-le dans les réglages du téléphone.',
     share: 'Prévenir un proche',
     shareHelp: 'Dites-lui où vous jouez, et avec qui.',
     event: '{{sport}} avec {{name}}',
