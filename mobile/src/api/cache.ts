@@ -3,13 +3,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DAY, SECOND } from '@tamis/shared/constants/durations';
 import type { Topic } from '@tamis/shared/constants/topics';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, type InfiniteData } from '@tanstack/react-query';
-import type {
-  PersistedClient,
-  PersistQueryClientOptions,
-} from '@tanstack/react-query-persist-client';
+import { QueryClient } from '@tanstack/react-query';
+import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import { appVersion } from '../config/build';
 import type { ApiError } from './errors';
+import { serializeCache } from './serializeCache';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -18,8 +16,6 @@ declare module '@tanstack/react-query' {
 }
 
 const LIFETIME = 14 * DAY;
-/** Android reads no stored value above 2 MB. */
-const STORED_ANSWERS = 80;
 
 const ROUTES_BY_TOPIC: Record<Topic, RegExp> = {
   // A match also takes a shared time, and the place of a proposal.
@@ -46,37 +42,12 @@ export function refreshTopics(cache: QueryClient, topics: readonly Topic[]): Pro
   });
 }
 
-function firstPage(data: unknown): unknown {
-  const { pages, pageParams } = data as Partial<InfiniteData<unknown>>;
-  return pages && pageParams
-    ? { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) }
-    : data;
-}
-
-/** Keeps the latest answers, each as a success that is due to be read again. */
-function serialize(stored: PersistedClient): string {
-  const queries = [...stored.clientState.queries]
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .filter(({ queryKey }, rank) => rank < STORED_ANSWERS || queryKey[0] === 'GET /me')
-    .map(({ state, ...query }) => ({
-      ...query,
-      state: {
-        ...state,
-        data: firstPage(state.data),
-        status: 'success',
-        error: null,
-        isInvalidated: true,
-      },
-    }));
-  return JSON.stringify({ ...stored, clientState: { queries, mutations: [] } });
-}
-
 export function storedCache(): Omit<PersistQueryClientOptions, 'queryClient'> {
   return {
     persister: createAsyncStoragePersister({
       storage: AsyncStorage,
       key: 'tamis.cache',
-      serialize,
+      serialize: serializeCache,
     }),
     maxAge: LIFETIME,
     buster: appVersion,
