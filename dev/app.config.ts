@@ -4,10 +4,12 @@ import app from '../mobile/app.json' with { type: 'json' };
 import type { BuildSettings } from '../mobile/src/config/build';
 
 const fromHere = JSON.stringify(app.expo).replaceAll('"./', '"../mobile/');
+const appConfig = JSON.parse(fromHere) as ExpoConfig;
 const apiUrl = process.env.TAMIS_API_URL ?? 'http://127.0.0.1:3001';
 
 export default {
-  ...(JSON.parse(fromHere) as ExpoConfig),
+  ...appConfig,
+  plugins: [...(appConfig.plugins ?? []), ['expo-router', { asyncRoutes: { web: 'production' } }]],
   platforms: ['ios', 'android', 'web'],
   web: { output: 'single', favicon: '../mobile/assets/icon.png' },
   extra: { apiUrl } satisfies BuildSettings,

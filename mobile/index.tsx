@@ -5,7 +5,8 @@ import { reportCrash } from './src/device/crashes';
 import { registerRootComponent } from 'expo';
 import { App } from './src/App';
 import { deviceServices } from './src/device';
+import { routes } from './src/routes';
 
 const services = { ...deviceServices, reportCrash };
 
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => <App services={services} routes={routes} />);

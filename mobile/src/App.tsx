@@ -1,17 +1,17 @@
-/** The app, given its services. */
+/** The app, given its services and its route modules. */
 import { ExpoRoot, SplashScreen } from 'expo-router';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { RuntimeProvider } from './contexts/RuntimeContext';
 import type { Services } from './services';
 
 void SplashScreen.preventAutoHideAsync();
 
-const screens = require.context('../app');
+export type Routes = ComponentProps<typeof ExpoRoot>['context'];
 
-export function App({ services }: { services: Services }): ReactNode {
+export function App({ services, routes }: { services: Services; routes: Routes }): ReactNode {
   return (
     <RuntimeProvider services={services}>
-      <ExpoRoot context={screens} />
+      <ExpoRoot context={routes} />
     </RuntimeProvider>
   );
 }

@@ -20,6 +20,8 @@ function formatter(options: Intl.DateTimeFormatOptions): Formatter {
 export const formatDay = formatter({ weekday: 'short', day: 'numeric', month: 'short' });
 /** "14 June 2027" */
 export const formatDate = formatter({ day: 'numeric', month: 'long', year: 'numeric' });
+/** "2027" */
+export const formatYear = formatter({ year: 'numeric' });
 /** "19:00" */
 export const formatTime = formatter({ hour: '2-digit', minute: '2-digit', hourCycle: 'h23' });
 

@@ -2,7 +2,6 @@
 import type { Provider } from '@tamis/shared/constants/signIn';
 import { wordProblem } from '@tamis/shared/problems/problem';
 import { signInProblems } from '@tamis/shared/problems/signIn';
-import { AuthRequest, exchangeCodeAsync } from 'expo-auth-session';
 import { currentLocale, i18n } from '../i18n';
 import { returnUrl } from '../utils/browserStep';
 import { TIME_OUT } from './client';
@@ -27,6 +26,7 @@ export async function obtainIdToken(
   apiUrl: string,
   provider: Provider,
 ): Promise<string | undefined> {
+  const { AuthRequest, exchangeCodeAsync } = await import('expo-auth-session');
   const app = { clientId: 'tamis', redirectUri: returnUrl() };
   const endpoints = {
     authorizationEndpoint: `${apiUrl}/auth/oauth/${provider}/authorize`,

@@ -1,4 +1,6 @@
 /** The services as a phone provides them. */
+// Hermes lacks Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
 import NetInfo from '@react-native-community/netinfo';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';

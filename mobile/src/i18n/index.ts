@@ -1,5 +1,4 @@
 /** The app's words, one namespace a subject, each in both languages. */
-import 'intl-pluralrules';
 import { LOCALES, type Locale } from '@tamis/shared/constants/locales';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';

@@ -1,0 +1,3 @@
+/** Every route module under mobile/app, for the router. */
+
+export const routes = require.context('../app');
