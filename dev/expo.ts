@@ -39,6 +39,9 @@ export const RELEASE_SETTINGS = {
   GOOGLE_SERVICES_FILE: 'google-services.json',
 };
 
+/** The budget per platform, for bytecode plus assets. */
+export const MAX_EXPORT_BYTES = 7_800_000;
+
 /** Hermes ships no compiler for Linux on Arm. */
 const BYTECODE = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
 

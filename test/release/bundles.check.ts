@@ -2,9 +2,7 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { exportForPhones, RELEASE_SETTINGS, runExpo } from '../../dev/expo';
-
-const MAX_BYTES = 7_800_000;
+import { exportForPhones, MAX_EXPORT_BYTES, RELEASE_SETTINGS, runExpo } from '../../dev/expo';
 
 for (const [platform, { bundle, bytes }] of Object.entries(await exportForPhones())) {
   test(`the ${platform} bundle holds the app and nothing from development`, () => {
@@ -23,7 +21,7 @@ for (const [platform, { bundle, bytes }] of Object.entries(await exportForPhones
   });
 
   test(`the ${platform} export weighs ${(bytes / 1e6).toFixed(2)} MB, within its budget`, () => {
-    assert.ok(bytes <= MAX_BYTES);
+    assert.ok(bytes <= MAX_EXPORT_BYTES);
   });
 }
 

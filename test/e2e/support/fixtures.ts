@@ -1,6 +1,7 @@
 /** What a journey gets: a `world` of its own, and `phone()` to open the app in. */
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
+import { connectApp } from '../../../dev/browserApp';
 import { serveExport } from '../../../dev/serveExport';
 import { startWorld } from '../../support/world';
 
@@ -37,16 +38,7 @@ export const test = base.extend({
       });
       contexts.push(context);
       context.on('weberror', (crash) => crashes.push(crash.error()));
-      await context.addInitScript(`window.tamisApiUrl = ${JSON.stringify(world.url)}`);
-      if (player) {
-        const tokens = JSON.stringify({
-          accessToken: player.token,
-          refreshToken: player.refreshToken ?? 'none',
-        });
-        await context.addCookies([
-          { name: 'tamis.tokens', value: encodeURIComponent(tokens), url: appUrl },
-        ]);
-      }
+      await connectApp(context, { appUrl, apiUrl: world.url, player });
       const page = await context.newPage();
       await page.goto(path);
       return page;
