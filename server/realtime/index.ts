@@ -6,7 +6,7 @@ import type { Context } from '../services/context';
 import { followNews, stillSignedIn } from '../services/news';
 import { receiveFrame } from './frames';
 import { verifyToken, type Handshake } from './handshake';
-import { createPeers, dismiss, send, terminateIfSlow, type Peer } from './peers';
+import { createPeers, dismiss, send, type Peer } from './peers';
 import { createWriter } from './writer';
 
 const MAX_FRAME_BYTES = 16 * 1024;
@@ -56,8 +56,6 @@ export async function startRealtime(ctx: Context, http: Server): Promise<() => P
     const peer = { socket, userId, sessionId, locale, alive: true, pendingTextCount: 0 };
     socket
       .on('message', (data: Buffer) => receiveFrame(peer, data, writer))
-      // ws buffers a pong for each ping, whether or not the client reads.
-      .on('ping', () => terminateIfSlow(socket))
       .on('pong', () => (peer.alive = true))
       .on('error', (error) => ctx.log.debug({ err: error }, 'socket broke the protocol'));
     peers.add(peer);

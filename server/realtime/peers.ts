@@ -23,14 +23,10 @@ export interface Peer {
   pendingTextCount: number;
 }
 
-/** Bounds the send buffer of a slow reader, which reconnects and catches up from the history. */
-export function terminateIfSlow(socket: WebSocket): void {
-  if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
-}
-
+/** Terminates a slow reader instead of buffering more. It reconnects and reads the history. */
 function sendFrame({ socket }: Peer, json: string): void {
-  terminateIfSlow(socket);
-  if (socket.readyState === socket.OPEN) socket.send(json);
+  if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
+  else if (socket.readyState === socket.OPEN) socket.send(json);
 }
 
 export function send(peer: Peer, event: ServerEvent): void {
