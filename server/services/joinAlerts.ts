@@ -56,6 +56,7 @@ export function announceArrival(ctx: Context): Promise<void> {
       tx,
       answered.map(({ userId, displayName, ladderIndex }) => ({
         userId,
+        mentionedUserId: arrival.playerId,
         group: 'suggestions',
         target: { screen: 'player', playerId: arrival.playerId },
         text: (reader) =>

@@ -8,6 +8,7 @@ import {
   type PushTarget,
 } from '@tamis/shared/constants/notifications';
 import type { Db } from '../database/connection';
+import { isUserDeleted } from '../database/queries/accounts';
 import {
   changeMuted,
   dropToken,
@@ -18,7 +19,7 @@ import {
   saveToken,
   type Device,
 } from '../database/queries/push';
-import { enqueue } from '../database/queries/queue';
+import { deleteJobsWithFlag, enqueue, QUEUE_BY_TASK } from '../database/queries/queue';
 import type { Push } from '../ports/push';
 import type { Caller } from './callers';
 import type { Context } from './context';
@@ -31,6 +32,8 @@ const PATIENCE = HOUR;
 
 export interface Notice {
   userId: string;
+  /** The other user whose name or message is in `text`. Deleting them cancels the push. */
+  mentionedUserId: string | null;
   group: NotificationGroup;
   target: PushTarget;
   text: (reader: Reader) => { title: string; body: string };
@@ -38,6 +41,7 @@ export interface Notice {
 
 interface Delivery {
   userId: string;
+  mentionedUserId: string | null;
   queuedAt: number;
   push: Push;
 }
@@ -49,23 +53,34 @@ export async function notify(ctx: Context, tx: Db, notices: readonly Notice[]): 
     devices.get(device.userId)?.push(device);
 
   const queuedAt = ctx.clock.now().getTime();
-  const deliveries = notices.flatMap(({ userId, group, target, text }) =>
+  const deliveries = notices.flatMap(({ userId, mentionedUserId, group, target, text }) =>
     (devices.get(userId) ?? [])
       .filter(({ mutedGroups }) => !mutedGroups.includes(group))
       .map(({ token, locale, timeZone }): Delivery => {
         const { title, body } = text({ locale, timeZone });
-        return { userId, queuedAt, push: { token, title, body, group, target } };
+        return { userId, mentionedUserId, queuedAt, push: { token, title, body, group, target } };
       }),
   );
   await enqueue(
     tx,
-    deliveries.map((payload) => ({ task: PUSH_TASK, payload })),
+    deliveries.map((payload) => ({
+      task: PUSH_TASK,
+      payload,
+      flags: payload.mentionedUserId ? [payload.userId, payload.mentionedUserId] : [payload.userId],
+    })),
   );
 }
 
+/** Deletes the queued pushes that are addressed to `userId` or mention them. */
+export function eraseQueuedPushes(tx: Db, userId: string): Promise<void> {
+  return deleteJobsWithFlag(tx, QUEUE_BY_TASK[PUSH_TASK], userId);
+}
+
 export async function deliverPush(ctx: Context, delivery: Delivery): Promise<void> {
-  const { userId, queuedAt, push } = delivery;
+  const { userId, mentionedUserId, queuedAt, push } = delivery;
   if (ctx.clock.now().getTime() - queuedAt >= PATIENCE) return;
+  // `eraseQueuedPushes` misses a job that was running or uncommitted during the deletion.
+  if (mentionedUserId && (await isUserDeleted(ctx.db, mentionedUserId))) return;
   // The phone may have been signed out, or have changed hands, while the push waited.
   const device = await findOwnToken(ctx.db, userId, push.token);
   if (!device) return;

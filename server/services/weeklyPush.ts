@@ -41,6 +41,7 @@ async function pushBest(ctx: Context, { userId, sports, lastPlayerId }: DuePush)
     await notify(ctx, tx, [
       {
         userId,
+        mentionedUserId: best.player.id,
         group: 'suggestions',
         target: { screen: 'suggestions', sport: best.player.level.sport },
         text: (reader) => proposalPush(best, reader),

@@ -27,3 +27,10 @@ export async function markDeleted(tx: Db, userId: string, now: Date): Promise<vo
     update users set email = null, phone = null, deleted_at = ${now}
     where id = ${userId} and deleted_at is null`);
 }
+
+export async function isUserDeleted(db: Db, userId: string): Promise<boolean> {
+  const rowCount = await db.run(
+    sql`select from users where id = ${userId} and deleted_at is not null`,
+  );
+  return rowCount > 0;
+}

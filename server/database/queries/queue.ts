@@ -24,22 +24,32 @@ export interface Job {
   task: TaskName;
   payload: object;
   maxAttempts?: number;
+  /** Labels by which `deleteJobsWithFlag` finds the job. */
+  flags?: string[];
 }
 
 export async function enqueue(db: Db, jobs: readonly Job[]): Promise<void> {
   for (const queue of QUEUE_NAMES) {
     const specs = jobs
       .filter(({ task }) => QUEUE_BY_TASK[task] === queue)
-      .map(({ task, payload, maxAttempts }) => ({
+      .map(({ task, payload, maxAttempts, flags }) => ({
         identifier: task,
         payload,
         max_attempts: maxAttempts,
+        flags,
       }));
     if (specs.length === 0) continue;
     await db.run(sql`
       select count(*) from ${raw(queue)}.add_jobs(array(
         select json_populate_recordset(null::${raw(queue)}.job_spec, ${JSON.stringify(specs)})))`);
   }
+}
+
+/** A job that a worker is currently running is not deleted. */
+export async function deleteJobsWithFlag(db: Db, queue: QueueName, flag: string): Promise<void> {
+  await db.run(sql`
+    select count(*) from ${raw(queue)}.complete_jobs(array(
+      select id from ${raw(queue)}.jobs where flags ? ${flag}))`);
 }
 
 /**

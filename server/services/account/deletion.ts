@@ -11,6 +11,7 @@ import { eraseMatchTexts, hasUnfinishedMatch } from '../matches/records';
 import { eraseMatchmaking } from '../matchmakingData';
 import { erasePayer, heldPayoutCents } from '../money/account';
 import { eraseProfile } from '../profile/erase';
+import { eraseQueuedPushes } from '../push';
 import { eraseSafety } from '../safety/account';
 import { eraseIdentities } from '../signIn/identities';
 import { endSessions } from '../signIn/sessions';
@@ -37,6 +38,7 @@ export async function eraseAccount(ctx: Context, tx: Db, userId: string): Promis
   await eraseProfile(tx, userId);
   await eraseMatchTexts(tx, userId);
   await eraseMessages(tx, userId);
+  await eraseQueuedPushes(tx, userId);
   await erasePayer(tx, userId);
   await eraseSubscription(tx, userId);
   await eraseSafety(tx, userId);

@@ -64,6 +64,7 @@ function classifyTexts(
 function toNotice({ sender, row }: AcceptedText): Notice {
   return {
     userId: sender.partnerId,
+    mentionedUserId: row.authorId,
     group: 'messages',
     target: { screen: 'chat', matchId: sender.matchId },
     text: () => ({ title: sender.senderName, body: row.body.replace(PREVIEW, '$1…') }),

@@ -24,15 +24,20 @@ function toNews(step: Step): News[] {
 
 function toPushes(news: News): Notice[] {
   const { event, match, details } = news;
-  return pushedTo(event, news).map((userId) => ({
-    userId,
-    group: pushGroupOf(event),
-    target: { screen: 'match', matchId: match.id },
-    text: (reader) => {
-      const partnerName = shownName(match[`${sidesOf(match, userId).theirs}Name`], reader.locale);
-      return wordMatchPush(event, { ...match, partnerName, details }, reader);
-    },
-  }));
+  return pushedTo(event, news).map((userId) => {
+    const partnerSide = sidesOf(match, userId).theirs;
+    const storedName = match[`${partnerSide}Name`];
+    return {
+      userId,
+      mentionedUserId: storedName === null ? null : match[`${partnerSide}Id`],
+      group: pushGroupOf(event),
+      target: { screen: 'match', matchId: match.id },
+      text: (reader) => {
+        const partnerName = shownName(storedName, reader.locale);
+        return wordMatchPush(event, { ...match, partnerName, details }, reader);
+      },
+    };
+  });
 }
 
 export async function announce(ctx: Context, tx: Db, steps: readonly Step[]): Promise<void> {

@@ -42,14 +42,16 @@ export async function announceStages(
       push.to === 'payer'
         ? [facts.payerId, facts.payeeId, facts.priceCents]
         : [facts.payeeId, facts.payerId, netCents(facts)];
+    const partnerName = names.get(partnerId) ?? null;
     return {
       userId,
+      mentionedUserId: partnerName === null ? null : partnerId,
       group: 'money',
       target:
         push.opens === 'match' ? { screen: 'match', matchId: facts.matchId } : { screen: 'wallet' },
       text: ({ locale }) =>
         push[locale]({
-          name: shownName(names.get(partnerId) ?? null, locale),
+          name: shownName(partnerName, locale),
           amount: formatPrice(cents, locale),
         }),
     };

@@ -17,6 +17,7 @@ export async function announce(
   await notify(ctx, tx, [
     {
       userId,
+      mentionedUserId: null,
       group: 'reminders',
       target: { screen: 'settings' },
       text: ({ locale }) => wordDecision(decision, locale),

@@ -64,6 +64,7 @@ async function write(ctx: Context, tx: Db, reading: Reading): Promise<string | u
     await notify(ctx, tx, [
       {
         userId,
+        mentionedUserId: null,
         group: 'money',
         target: { screen: 'settings' },
         text: (reader) => renewalFailed(graceEnd, reader),
