@@ -1,4 +1,5 @@
 /** Calls to the payment provider, and the sweep that leaves none unresolved. */
+import { forgetPaymentMethod } from '../services/money/cards';
 import { moveMoney, nextMoneyDue, sweepMoney } from '../services/money/move';
 import { rereadMoney } from '../services/money/webhooks';
 import type { Work } from './work';
@@ -7,7 +8,7 @@ export const moneyWork: Work = {
   tasks: {
     moveMoney: (ctx, { matchId }: { matchId: string }) => moveMoney(ctx, matchId),
     rereadMoney,
-    forgetPaymentMethod: (ctx, { id }: { id: string }) => ctx.ports.payments.forget(id),
+    forgetPaymentMethod,
   },
   duties: { money: { nextDue: nextMoneyDue, run: sweepMoney } },
 };

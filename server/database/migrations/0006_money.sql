@@ -17,6 +17,7 @@ create table payout_accounts (
   -- The name and address that a transfer must carry. The IBAN is with the provider alone.
   holder jsonb not null
 );
+create index on payout_accounts (provider_account_id);
 
 create table payout_links (
   user_id uuid primary key references users,

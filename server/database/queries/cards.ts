@@ -29,3 +29,11 @@ export async function countHeldMatches(db: Db, userId: string): Promise<number> 
     select count(*) from payments where payer_id = ${userId} and charge_stage = 'held'`);
   return count;
 }
+
+/** `id` is the provider's id of a card or a bank account. */
+export async function isPaymentMethodStored(db: Db, id: string): Promise<boolean> {
+  const { isStored } = await db.one<{ isStored: boolean }>(sql`
+    select exists (select from cards where id = ${id})
+        or exists (select from payout_accounts where provider_account_id = ${id}) as is_stored`);
+  return isStored;
+}

@@ -9,6 +9,7 @@ export interface NewOperation extends Pick<Operation, 'id' | 'kind' | 'holdId'> 
   matchId: string;
 }
 
+/** An operation whose id exists becomes pending again, and keeps its count of tries. */
 export async function insertOperations(
   tx: Db,
   operations: NewOperation[],
@@ -18,7 +19,9 @@ export async function insertOperations(
   await tx.run(sql`
     insert into money_operations (id, match_id, kind, hold_id, status, created_at)
     select *, 'pending', ${now} from json_to_recordset(${JSON.stringify(operations)})
-      as operation (id uuid, "matchId" uuid, kind text, "holdId" uuid)`);
+      as operation (id uuid, "matchId" uuid, kind text, "holdId" uuid)
+    on conflict (id) do update
+      set status = 'pending', dismissed = false, created_at = excluded.created_at`);
 }
 
 export async function setOperationStatus(

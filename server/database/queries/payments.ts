@@ -14,6 +14,7 @@ export function readMoneyFacts(db: Db, matchIds: readonly string[]): Promise<Mon
            m.money_goal as goal, m.funding, m.price_cents, m.commission_cents,
            p.charge_stage, p.payout_stage, p.refund_stage,
            p.payout_held is true as payout_held, p.declined is true as declined,
+           extract(epoch from p.due_at) * 1000 as due_at,
            case when account.user_id is not null then 'ready'
                 when payee.deleted_at is null then 'no_account' else 'deleted' end as payee,
            array(

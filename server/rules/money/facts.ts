@@ -66,6 +66,8 @@ export interface MoneyFacts extends Stages {
   payee: 'ready' | 'no_account' | 'deleted';
   payoutHeld: boolean;
   declined: boolean;
+  /** When the sweep next polls the provider for this match. */
+  dueAt: number | null;
   /** Each list is oldest first. */
   holds: Hold[];
   operations: Operation[];

@@ -71,6 +71,20 @@ export function nextStep(facts: MoneyFacts, now: number): Step | null {
   return current && needsRenewal(facts, now) ? { kind: 'renew', hold: current } : null;
 }
 
+/**
+ * The id that `step` must reuse, if any. A rejected transfer leaves no record at the provider, so an
+ * earlier request for it can still arrive and succeed. Only a retry with the same id excludes that.
+ */
+export function findOperationId(facts: MoneyFacts, { kind, hold }: Step): string | undefined {
+  if (kind === 'hold') return hold.id;
+  return facts.operations.find(
+    (operation) =>
+      operation.kind === kind &&
+      operation.status === 'rejected' &&
+      (kind === 'payout' || operation.holdId === hold.id),
+  )?.id;
+}
+
 /** Waiting as long again as has been waited already doubles each pause. */
 function afterPause(since: number, now: number): number {
   return now + Math.min(Math.max(now - since, PAUSE.min), PAUSE.max);

@@ -11,7 +11,9 @@ export type Finding = { id: string; hold: HoldState } | { id: string; transfer: 
 
 async function placeHold(ctx: Context, facts: MoneyFacts, id: string): Promise<HoldState> {
   const { matchId, payerId, priceCents, holds } = facts;
-  const hold = holds.find((each) => each.id === id);
+  // Once the match needs no hold, the order names no card, so no funds are reserved. It is still
+  // placed, and then released, so that a delayed request with the same `id` cannot succeed.
+  const hold = facts.goal === 'return' ? undefined : holds.find((each) => each.id === id);
   const order: HoldOrder = {
     id,
     matchId,

@@ -1,7 +1,12 @@
 /** The saved card. */
 import type { SavedCard } from '@tamis/shared/api/money';
 import type { Db } from '../../database/connection';
-import { countHeldMatches, deleteCards, findSavedCard } from '../../database/queries/cards';
+import {
+  countHeldMatches,
+  deleteCards,
+  findSavedCard,
+  isPaymentMethodStored,
+} from '../../database/queries/cards';
 import { lockUsers } from '../../database/queries/pairs';
 import { enqueue } from '../../database/queries/queue';
 import type { Context } from '../context';
@@ -19,6 +24,11 @@ export function forgetAtProvider(tx: Db, ids: string[]): Promise<void> {
     tx,
     ids.map((id) => ({ task: 'forgetPaymentMethod', payload: { id } })),
   );
+}
+
+/** Does nothing if the player has saved the same card or bank account again since its removal. */
+export async function forgetPaymentMethod(ctx: Context, { id }: { id: string }): Promise<void> {
+  if (!(await isPaymentMethodStored(ctx.db, id))) await ctx.ports.payments.forget(id);
 }
 
 /** Holds stay in place. When one is next renewed, the player is asked for a card. */

@@ -11,6 +11,7 @@ import { fundingOf } from '../../rules/money/standing';
 import type { Context } from '../context';
 import { recordFunding, withMatch } from '../matches/life';
 import type { Finding } from './calls';
+import { forgetAtProvider } from './cards';
 import { updateBooks } from './plan';
 
 async function recordHold(
@@ -34,7 +35,9 @@ async function recordHold(
   const byPayer = hold.source !== 'renewal';
   if (status === 'held' && seen.status === 'held') {
     const { card, expiresAt } = seen;
-    if (card && byPayer) await saveCard(tx, facts.payerId, card);
+    const isCardRemoved = hold.source === 'saved' && hold.cardId === null;
+    if (card && isCardRemoved) await forgetAtProvider(tx, [card.id]);
+    else if (card && byPayer) await saveCard(tx, facts.payerId, card);
     await setHoldTerm(tx, id, {
       cardId: card?.id ?? hold.cardId,
       heldAt: ctx.clock.now(),
@@ -56,11 +59,12 @@ async function recordTransfer(
   if (operation) await setOperationStatus(tx, id, transferStatusAfter(operation.status, seen));
 }
 
-/** Gives true when this starts another operation. */
+/** Records `outcome`, and returns true if that starts another operation. */
 export function conclude(
   ctx: Context,
   matchId: string,
-  outcome?: Finding | Error,
+  outcome: Finding | Error | undefined,
+  options: { afterPoll: boolean },
 ): Promise<boolean> {
   return withMatch(ctx, matchId, null, async (tx) => {
     if (outcome instanceof Error) await noteError(tx, matchId, outcome.message);
@@ -75,6 +79,6 @@ export function conclude(
       const funding = fundingOf(facts, ctx.clock.now().getTime());
       if (funding !== facts.funding) await recordFunding(ctx, tx, matchId, funding);
     }
-    return (await updateBooks(ctx, tx, [matchId])).length > 0;
+    return (await updateBooks(ctx, tx, [matchId], options)).length > 0;
   });
 }

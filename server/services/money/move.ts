@@ -29,7 +29,7 @@ export async function moveMoney(ctx: Context, matchId: string): Promise<void> {
     ctx.log.warn({ err: error, matchId }, 'payment provider gave no answer');
     return error;
   });
-  if (await conclude(ctx, matchId, outcome)) await moveMoney(ctx, matchId);
+  if (await conclude(ctx, matchId, outcome, { afterPoll: true })) await moveMoney(ctx, matchId);
 }
 
 export function nextMoneyDue(ctx: Context): Promise<Date | null> {

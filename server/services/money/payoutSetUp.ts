@@ -57,7 +57,10 @@ function enablePayouts(
   const { userId } = link;
   return ctx.db.transaction(async (tx) => {
     await lockUsers(tx, [userId]);
-    if (!(await findPayoutLink(tx, hashSecret(token), ctx.clock.now()))) return { status: 'gone' };
+    if (!(await findPayoutLink(tx, hashSecret(token), ctx.clock.now()))) {
+      await forgetAtProvider(tx, [account.providerAccountId]);
+      return { status: 'gone' };
+    }
     const matchIds = await lockUnpaidMatches(tx, userId);
     const replaced = await deletePayoutAccount(tx, userId);
 

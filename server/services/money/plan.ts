@@ -8,7 +8,7 @@ import { readMoneyFacts, saveStandings } from '../../database/queries/payments';
 import { enqueue } from '../../database/queries/queue';
 import type { MoneyFacts } from '../../rules/money/facts';
 import { transfersDue } from '../../rules/money/ledger';
-import { nextLook, nextStep, type Step } from '../../rules/money/nextStep';
+import { findOperationId, nextLook, nextStep, type Step } from '../../rules/money/nextStep';
 import { attentionOf, fundingOf, stagesOf } from '../../rules/money/standing';
 import type { Context } from '../context';
 import { announceStages } from './news';
@@ -23,7 +23,7 @@ async function commitSteps(
   for (const { facts, step } of plans) {
     if (!step) continue;
     const { matchId } = facts;
-    const id = step.kind === 'hold' ? step.hold.id : randomUUID();
+    const id = findOperationId(facts, step) ?? randomUUID();
     if (step.kind === 'renew') {
       renewals.push({ id, matchId, source: 'renewal', cardId: step.hold.cardId });
       operations.push({ id, matchId, kind: 'hold', holdId: id });
@@ -38,13 +38,15 @@ async function commitSteps(
 }
 
 /**
- * Brings the ledger, the Wallets and the next operation of these locked matches into line with the
- * facts. Gives those that have work to do at once; the sweep does it if the caller does not.
+ * Updates the ledger, the Wallet stages and the next operation of the locked `matchIds` from their
+ * facts. Returns the ids that have immediate work, which the sweep does if the caller does not.
+ * A scheduled poll of the provider is postponed only `afterPoll`.
  */
 export async function updateBooks(
   ctx: Context,
   tx: Db,
   matchIds: readonly string[],
+  { afterPoll = false } = {},
 ): Promise<string[]> {
   const all = matchIds.length > 0 ? await readMoneyFacts(tx, matchIds) : [];
   if (all.length === 0) return [];
@@ -65,7 +67,8 @@ export async function updateBooks(
   );
   const standings = plans.map(({ facts, hasWork, stages }) => {
     const due = nextLook(facts, time, hasWork);
-    const dueAt = due === null ? null : new Date(due);
+    const latestDue = afterPoll ? Infinity : (facts.dueAt ?? Infinity);
+    const dueAt = due === null ? null : new Date(Math.min(due, latestDue));
     return { matchId: facts.matchId, ...stages, attention: attentionOf(facts, time), dueAt };
   });
 

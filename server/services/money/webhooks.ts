@@ -42,5 +42,6 @@ async function lookUp(
 
 export async function rereadMoney(ctx: Context, mention: Mention): Promise<void> {
   const [matchId, finding] = (await lookUp(ctx, mention)) ?? [];
-  if (matchId && (await conclude(ctx, matchId, finding))) await moveMoney(ctx, matchId);
+  if (matchId && (await conclude(ctx, matchId, finding, { afterPoll: false })))
+    await moveMoney(ctx, matchId);
 }

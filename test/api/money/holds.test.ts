@@ -42,6 +42,12 @@ async function play({ challenger, slicer, match, path }) {
   await world.advance();
 }
 
+/** The first answer is `pending` if the webhook for the previous page started the new hold. */
+async function chooseCard(authorize, card) {
+  await authorize({ card });
+  return authorize();
+}
+
 describe('authorizing', () => {
   test('the card page serves the first match, and the saved card the next', async () => {
     const first = await draft();
@@ -87,7 +93,7 @@ describe('authorizing', () => {
     const { challenger, path, authorize, payments } = await draft(await accepted());
     expect(await challenger.post(`${path}/authorize/check`)).toEqual({ status: 'none' });
     const page = await authorize({ card: 'new' });
-    expect(await authorize({ card: 'saved' })).toEqual({ status: 'authorized' });
+    expect(await chooseCard(authorize, 'saved')).toEqual({ status: 'authorized' });
     await postForm(page.url, { card: CARDS.holds });
     expect(await payments()).toEqual(['cancelled', 'requires_capture']);
   });
@@ -112,7 +118,7 @@ describe('authorizing', () => {
   test('a match takes ten tries an hour', async () => {
     const { authorize } = await draft();
     for (let tries = 0; tries < 10; tries++)
-      expect((await authorize({ card: 'new' })).url).toBeDefined();
+      expect((await chooseCard(authorize, 'new')).url).toBeDefined();
     expect((await authorize({ card: 'new' })).code).toBe('too_many_card_tries');
   });
 
