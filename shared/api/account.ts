@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { STORE_PLATFORMS } from '../constants/plans';
 import type { Endpoints, Wire } from './endpoint';
-import { cents, instant } from './fields';
+import { cents, instant, partner } from './fields';
 import { matchmakingExport } from './players';
 import { me } from './profile';
 import { safetyExport } from './safety';
@@ -49,5 +49,6 @@ export const accountApi = {
   'DELETE /me': {
     summary: 'Erases the person, and keeps matches and money records without them',
     access: 'account',
+    response: partner,
   },
 } as const satisfies Endpoints;

@@ -184,7 +184,7 @@ test('a held payout and store billing are warned of, and block nothing', async (
     heldPayoutCents: 850,
     renewingStore: 'ios',
   });
-  expect((await slicer.try.delete('/me')).status).toBe(204);
+  expect(await slicer.delete('/me')).toMatchObject({ id: slicer.id, deleted: true });
 });
 
 test('the suspended, and those not yet onboarded, can export and delete', async () => {
@@ -193,7 +193,7 @@ test('the suspended, and those not yet onboarded, can export and delete', async 
   for (const user of [suspended, await signIn(world)]) {
     expect((await user.get('/me/export')).profile.email).toBe(user.email);
     expect(await user.get('/me/deletion')).toEqual(NOTHING_IN_THE_WAY);
-    expect((await user.try.delete('/me')).status).toBe(204);
+    expect(await user.delete('/me')).toMatchObject({ id: user.id, deleted: true });
   }
 });
 
