@@ -23,7 +23,7 @@ export function readCursor<Key extends z.ZodType>(
   cursor: string | undefined,
   key: Key,
 ): z.output<Key> | undefined {
-  if (cursor === undefined) return undefined;
+  if (!cursor) return undefined;
   try {
     return key.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {

@@ -66,7 +66,10 @@ export const cents = z.int32().nonnegative();
 export const sport = z.enum(SPORTS);
 export const role = z.enum(['challenger', 'slicer', 'equal']);
 export const duration = z.literal(MATCH_DURATIONS);
-export const cursor = storable.max(300).optional();
+export const cursor = z
+  .string()
+  .refine((value) => value.length <= 300, refusing('invalid_cursor'))
+  .optional();
 
 export const point = z.object({
   lat: z.number().min(-90).max(90),

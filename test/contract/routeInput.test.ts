@@ -8,12 +8,14 @@ import { useAuditedServer } from './support/auditedServer';
 import { applyMutation, assertForMutations, listRouteFields } from './support/fieldMutations';
 import { createSubscriber, useContractWorld } from './support/fixture';
 import { getFuzzOptions } from './support/fuzzOptions';
-import { encodeRequest } from './support/http';
+import { encodeRequest, sendRequest } from './support/http';
 import { sendAndCheckInvariants } from './support/invariants';
 import { REQUEST_CORRUPTIONS } from './support/requestCorruptions';
 
 const world = useContractWorld();
 const server = useAuditedServer(world);
+
+const paginatedRules = ROUTE_RULES.filter(({ route }) => contract[route].query?.shape.cursor);
 
 function modifiesCaller({ route, access }) {
   return ['account', 'member', 'player'].includes(access) && !route.startsWith('GET');
@@ -104,7 +106,6 @@ describe('a cursor with one mutated key is accepted, or rejected as invalid_curs
     'GET /admin/reports': [UUID],
     'GET /admin/actions': [INTEGER],
   };
-  const paginatedRules = ROUTE_RULES.filter(({ route }) => contract[route].query?.shape.cursor);
 
   test.each(paginatedRules)('$route', async (rule) => {
     const layout = CURSOR_LAYOUTS[rule.route];
@@ -129,6 +130,12 @@ describe('a cursor with one mutated key is accepted, or rejected as invalid_curs
       expect(outcome).toBeOneOf(['ok', '400 invalid_cursor']);
     });
   });
+});
+
+test.each(paginatedRules)('$route accepts an empty cursor as the first page', async (rule) => {
+  const { caller, request } = await buildValidCall(rule);
+  const query = { ...request.query, cursor: '' };
+  expect((await sendRequest(server, rule.route, { ...request, query }, caller)).outcome).toBe('ok');
 });
 
 test('no job that the accepted requests enqueued has failed', async () => {

@@ -13,7 +13,11 @@ const ATTEMPT_COUNTER_TABLES = {
   too_many_receipts: 'receipt_tries',
 };
 
+/** Node's HTTP parser sends this with no body, when the URL and headers exceed 16 kB. */
+const HEADERS_TOO_LARGE = 431;
+
 function expectErrorBody(route, { status, body }) {
+  if (status === HEADERS_TOO_LARGE) return;
   if (typeof body === 'string') {
     expect(contract[route].document, `status ${status} without JSON`).toBe('text/html');
     expect(body).toContain('<html');
