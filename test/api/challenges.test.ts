@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY, MINUTE } from '@tamis/shared/constants/durations';
 import { later } from '@tamis/shared/utils/time';
 import sql, { raw } from 'sql-template-tag';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { fileWorld } from '../support/fileWorld';
 import { challenge, challengeBody, matchIn, pair, refusalOf } from '../support/matches';
 import { pay, switchBooks } from '../support/money';
@@ -193,6 +193,23 @@ describe('answering', () => {
       '409 challenge_expired',
     );
     expect((await switchBooks(world, id)).payments).toMatchObject([{ status: 'cancelled' }]);
+  });
+
+  test('the hold of an expired challenge is released with one request', async () => {
+    const startAt = world.in({ hours: 3 });
+    const match = await matchIn(world, 'proposed', await pair(world), { startAt });
+    const paymentSwitch = world.standIns.money.switch;
+    let releaseCount = 0;
+    paymentSwitch.intercept = (request, _response, next) => {
+      if (request.path === `/payments/${match.paymentIntentId}/cancel`) releaseCount += 1;
+      next();
+    };
+    onTestFinished(() => {
+      paymentSwitch.intercept = undefined;
+    });
+
+    await world.advance({ days: 3 });
+    expect(releaseCount).toBe(1);
   });
 });
 

@@ -123,6 +123,19 @@ describe('a quote', () => {
   });
 });
 
+test('slots saved on both sides of midnight give one shared time of 60 minutes', async () => {
+  const { challenger, slicer } = await pair(world);
+  const slots = [
+    { weekday: 6, startMinute: 23 * 60 + 30, endMinute: 24 * 60 },
+    { weekday: 0, startMinute: 0, endMinute: 30 },
+  ];
+  await challenger.put('/me/slots', { slots });
+  await slicer.put('/me/slots', { slots });
+
+  const { items } = await challenger.get(`/players/${slicer.id}/times`);
+  expect(items[0]).toEqual({ startAt: '2027-03-06T22:30:00.000Z', durationMin: 60 });
+});
+
 test('shared times leave out an accepted match of either player, but not a mere challenge', async () => {
   const me = await world.player();
   const { challenger, slicer } = await pair(world);
