@@ -1,8 +1,8 @@
 /** Brings a database to the current schema. Any number of processes may do so at once. */
-import { fileURLToPath } from 'node:url';
 import { Logger as QueueLogger, runMigrations } from 'graphile-worker';
 import { runner } from 'node-pg-migrate';
 import type { PoolClient } from 'pg';
+import { resolveServerPath } from '../paths';
 import type { Database } from './connection';
 import { QUEUE_NAMES } from './queries/queue';
 
@@ -34,7 +34,7 @@ export async function migrate(db: Database, purpose: Purpose): Promise<void> {
       await runMigrations({ pgPool: db.pool, schema, logger: new QueueLogger(() => quiet) });
     await runner({
       dbClient: client,
-      dir: fileURLToPath(new URL('migrations', import.meta.url)),
+      dir: resolveServerPath('database/migrations'),
       migrationsTable: 'migrations',
       direction: 'up',
       singleTransaction: true,

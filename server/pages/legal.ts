@@ -4,6 +4,7 @@ import type { LegalPage } from '@tamis/shared/constants/legalPages';
 import type { Locale } from '@tamis/shared/constants/locales';
 import escapeHtml from 'escape-html';
 import { marked } from 'marked';
+import { resolveServerPath } from '../paths';
 import type { Config } from '../services/context';
 import { renderPage } from './layout';
 
@@ -12,10 +13,7 @@ export async function legalPage(
   page: LegalPage,
   locale: Locale,
 ): Promise<string> {
-  const source = await readFile(
-    new URL(`../../legal/${page}.${locale}.md`, import.meta.url),
-    'utf8',
-  );
+  const source = await readFile(resolveServerPath(`../legal/${page}.${locale}.md`), 'utf8');
   const [heading = '', ...lines] = source.split('\n');
   const markup = marked
     .parse(lines.join('\n'), { async: false })

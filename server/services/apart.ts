@@ -1,8 +1,8 @@
 /** Runs a script in a process of its own, so that the memory it needs is never the server's. */
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { dirname } from 'node:path';
 import type { Readable } from 'node:stream';
-import { fileURLToPath } from 'node:url';
 
 export interface Apart {
   output: Readable;
@@ -10,9 +10,9 @@ export interface Apart {
   succeeded: Promise<boolean>;
 }
 
-export function runApart(script: URL, args: readonly string[], timeout: number): Apart {
-  const child = spawn(process.execPath, ['--import', 'tsx', fileURLToPath(script), ...args], {
-    cwd: new URL('.', script),
+export function runApart(scriptPath: string, args: readonly string[], timeout: number): Apart {
+  const child = spawn(process.execPath, ['--import', 'tsx', scriptPath, ...args], {
+    cwd: dirname(scriptPath),
     stdio: ['ignore', 'pipe', 'inherit'],
     timeout,
   });

@@ -58,6 +58,17 @@ test('64 megapixels are taken', async () => {
   expect(await colourAt(avatar, 511, 511)).toEqual([1, 0, 0]);
 });
 
+test('a large progressive JPEG, which a child process decodes, is stored', async () => {
+  const avatar = await saved(plain(2000, 2000).jpeg({ progressive: true }).toBuffer());
+  expect(await colourAt(avatar, 511, 511)).toEqual([1, 0, 0]);
+});
+
+test('a truncated large PNG, which a child process decodes, is rejected as unreadable', async () => {
+  const png = await plain(2000, 2000).png().toBuffer();
+  const { body } = await upload(await world.player(), png.subarray(0, png.length / 2));
+  expect(body.code).toBe('photo_unreadable');
+});
+
 test('a replaced or removed photo is no longer served', async () => {
   const player = await world.player();
   const bytes = await plain(40, 40).jpeg().toBuffer();

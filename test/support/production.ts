@@ -4,6 +4,8 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { ROOT } from '../../dev/expo';
 import { listen } from '../../dev/standIns/standIn';
+// Writes the bundle that `npm start` runs.
+import '../../server/build';
 
 export async function freePort() {
   const probe = createServer();
@@ -39,7 +41,7 @@ export function startProduction(settings) {
   const libpq = Object.entries(process.env).filter(([name]) =>
     /^(PG|PATH$|HOME$|USER$)/.test(name),
   );
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/index.ts'], {
+  const child = spawn(process.execPath, ['server/dist/index.js'], {
     cwd: ROOT,
     env: { ...Object.fromEntries(libpq), ...settings },
   });

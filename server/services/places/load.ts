@@ -8,9 +8,10 @@ import {
   insertRows,
   type GazetteerRows,
 } from '../../database/queries/gazetteer';
+import { resolveServerPath } from '../../paths';
 import { runApart } from '../apart';
 
-const PRINTER = new URL('gazetteer/print.ts', import.meta.url);
+const PRINTER = resolveServerPath('services/places/gazetteer/print.ts');
 
 /** Unlike readline, this reads no further ahead than its consumer. */
 async function* linesOf(output: Readable): AsyncGenerator<string> {

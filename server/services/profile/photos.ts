@@ -1,34 +1,41 @@
 /** Saves, serves and removes profile photos. */
-import { text } from 'node:stream/consumers';
+import { buffer } from 'node:stream/consumers';
 import type { HeldMe } from '@tamis/shared/api/profile';
 import { SECOND } from '@tamis/shared/constants/durations';
 import pLimit from 'p-limit';
 import type { Db } from '../../database/connection';
 import { lockUsers } from '../../database/queries/pairs';
 import { deletePhoto, findPhoto, writePhoto } from '../../database/queries/photos';
+import { resolveServerPath } from '../../paths';
+import { isCheapToDecode } from '../../rules/imageCost';
 import { Refusal } from '../../rules/refusal';
 import { runApart } from '../apart';
 import type { Context } from '../context';
+import { readImageHeader, renderAvatar } from './avatar';
 import { announceEdit, editProfile } from './me';
-import type { SquarePhoto } from './squarePhoto';
 
-const DECODER = new URL('squarePhoto.ts', import.meta.url);
-const MAX_WAITING = 30;
-const inTurn = pLimit(2);
+const AVATAR_SCRIPT = resolveServerPath('services/profile/printAvatar.ts');
+const AVATAR_SCRIPT_TIMEOUT = 30 * SECOND;
+const MAX_QUEUE_LENGTH = 30;
 
-/** Decoded apart from the server: a progressive JPEG of 64 megapixels unpacks to 400 MB. */
-async function toAvatar(path: string): Promise<Buffer> {
-  const { output, succeeded } = runApart(DECODER, [path], 30 * SECOND);
-  const [printed, finished] = await Promise.all([text(output), succeeded]);
-  if (!finished) throw new Refusal('photo_not_processed');
-  const outcome = JSON.parse(printed) as SquarePhoto;
-  if ('code' in outcome) throw new Refusal(outcome.code, outcome.values);
-  return Buffer.from(outcome.jpegBase64, 'base64');
+/** Isolates an expensive decode: a progressive JPEG of 64 megapixels needs 400 MB. */
+async function renderAvatarInChildProcess(path: string): Promise<Buffer | undefined> {
+  const { output, succeeded } = runApart(AVATAR_SCRIPT, [path], AVATAR_SCRIPT_TIMEOUT);
+  const [jpeg, hasSucceeded] = await Promise.all([buffer(output), succeeded]);
+  if (!hasSucceeded) throw new Refusal('photo_not_processed');
+  return jpeg.length > 0 ? jpeg : undefined;
 }
 
+// Separate queues, so that expensive images never delay ordinary ones.
+const inProcessRenderer = { limit: pLimit(2), render: renderAvatar };
+const childProcessRenderer = { limit: pLimit(1), render: renderAvatarInChildProcess };
+
 export async function replacePhoto(ctx: Context, userId: string, path: string): Promise<HeldMe> {
-  if (inTurn.pendingCount >= MAX_WAITING) throw new Refusal('photos_busy');
-  const jpeg = await inTurn(toAvatar, path);
+  const header = await readImageHeader(path);
+  const { limit, render } = isCheapToDecode(header) ? inProcessRenderer : childProcessRenderer;
+  if (limit.pendingCount >= MAX_QUEUE_LENGTH) throw new Refusal('photos_busy');
+  const jpeg = await limit(render, path);
+  if (!jpeg) throw new Refusal('photo_unreadable');
   return editProfile(ctx, userId, (tx) => writePhoto(tx, userId, jpeg));
 }
 
