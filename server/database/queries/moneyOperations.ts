@@ -33,9 +33,11 @@ export async function setOperationStatus(
 }
 
 /** Counted before the call, so that a try cut short by a crash counts too. False once resolved. */
-export async function countTry(db: Db, id: string): Promise<boolean> {
+export async function countTry(db: Db, matchId: string, id: string): Promise<boolean> {
+  // Without `match_id`, the planner scans the whole partial index of pending operations.
   const counted = await db.run(sql`
-    update money_operations set tries = tries + 1 where id = ${id} and status = 'pending'`);
+    update money_operations set tries = tries + 1
+    where match_id = ${matchId} and id = ${id} and status = 'pending'`);
   return counted > 0;
 }
 

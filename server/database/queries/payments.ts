@@ -49,6 +49,8 @@ export interface Standing extends Stages {
 
 /** A Wallet line is dated when it first appears; a charge, again when it is taken. */
 export async function saveStandings(tx: Db, standings: Standing[], now: Date): Promise<void> {
+  // The planner assumes 100 rows from json_to_recordset; the redundant `any` gives it the real count.
+  const matchIds = standings.map(({ matchId }) => matchId);
   await tx.run(sql`
     insert into payments as old (
       match_id, payer_id, payee_id, price_cents, commission_cents, due_at, charge_stage, charge_at,
@@ -61,7 +63,7 @@ export async function saveStandings(tx: Db, standings: Standing[], now: Date): P
     from json_to_recordset(${JSON.stringify(standings)}) as standing (
       "matchId" uuid, "dueAt" timestamptz, "chargeStage" text, "payoutStage" text,
       "refundStage" text, attention text)
-    join matches m on m.id = "matchId"
+    join matches m on m.id = "matchId" and m.id = any(${matchIds})
     cross join (values (${now}::timestamptz)) clock (at)
     on conflict (match_id) do update set
       commission_cents = excluded.commission_cents,

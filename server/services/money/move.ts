@@ -16,7 +16,8 @@ async function askProvider(ctx: Context, matchId: string): Promise<Finding | und
   const [facts] = await readMoneyFacts(ctx.db, [matchId]);
   if (!facts) return undefined;
   const operation = unresolved(facts);
-  if (operation && (await countTry(ctx.db, operation.id))) return carryOut(ctx, facts, operation);
+  if (operation && (await countTry(ctx.db, matchId, operation.id)))
+    return carryOut(ctx, facts, operation);
 
   const waiting = facts.holds.find(({ status }) => status === 'waiting');
   const hold = waiting && (await ctx.ports.payments.readHold(waiting.id));
