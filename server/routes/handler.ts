@@ -1,4 +1,5 @@
 /** The type that the contract gives to each route's handler. */
+import type { Readable } from 'node:stream';
 import type { Endpoint, Endpoints, Held } from '@tamis/shared/api/endpoint';
 import type { Locale } from '@tamis/shared/constants/locales';
 import type { Request } from 'express';
@@ -28,8 +29,9 @@ export type Document =
   | { content: string | Buffer; status?: number; headers?: Record<string, string> }
   | { redirect: string };
 
+/** A large JSON response may be returned already serialized, as a `Readable`. */
 type Answer<E> = E extends { response: infer Schema }
-  ? Held<Schema> | Promise<Held<Schema>>
+  ? Held<Schema> | Promise<Held<Schema> | Readable>
   : E extends { document: string }
     ? Document | Promise<Document>
     : Promise<void>;

@@ -1,4 +1,5 @@
 /** Turns the contract into Express routes: identify, read, validate, call the handler, answer. */
+import { pipeline, Readable } from 'node:stream';
 import { contract, type Route } from '@tamis/shared/api';
 import type { Endpoint, Method } from '@tamis/shared/api/endpoint';
 import { Router, type RequestHandler, type Response } from 'express';
@@ -19,6 +20,14 @@ function sendDocument(response: Response, mediaType: string, document: Document)
       .send(document.content);
 }
 
+/** A failure destroys the connection, so a client never mistakes a partial body for a whole one. */
+function sendJsonStream(ctx: Context, response: Response, json: Readable): void {
+  pipeline(json, response.type('json'), (error) => {
+    const hasClientDisconnected = error?.code === 'ERR_STREAM_PREMATURE_CLOSE';
+    if (error && !hasClientDisconnected) ctx.log.error({ err: error }, 'response stream failed');
+  });
+}
+
 function serve(ctx: Context, route: Route): RequestHandler {
   const endpoint: Endpoint = contract[route];
   const handle = handlers[route] as (call: object) => unknown;
@@ -34,7 +43,8 @@ function serve(ctx: Context, route: Route): RequestHandler {
     const answer = await handle({ ctx, locale, ...identity, params, query, body, request });
 
     response.set('Cache-Control', 'no-store');
-    if (endpoint.response) response.json(answer);
+    if (answer instanceof Readable) sendJsonStream(ctx, response, answer);
+    else if (endpoint.response) response.json(answer);
     else if (endpoint.document) sendDocument(response, endpoint.document, answer as Document);
     else response.status(204).end();
   };

@@ -1,12 +1,21 @@
 /** A statement as CSV, in the dialect that a spreadsheet in the reader's language opens. */
 import type { Held } from '@tamis/shared/api/endpoint';
 import type { transaction } from '@tamis/shared/api/money';
-import type { Reader } from '@tamis/shared/constants/locales';
+import type { Locale } from '@tamis/shared/constants/locales';
 import { sportName } from '@tamis/shared/utils/sports';
 import { stringify } from 'csv-stringify/sync';
-import { DateTime } from 'luxon';
 
 type Line = Held<typeof transaction>;
+
+export interface StatementRow extends Pick<
+  Line,
+  'matchId' | 'type' | 'status' | 'amountCents' | 'sport'
+> {
+  partnerName: string | null;
+  /** Both dates are `YYYY-MM-DD` in the player's time zone. */
+  date: string;
+  matchDate: string;
+}
 
 const DIALECTS = {
   en: {
@@ -58,28 +67,26 @@ const DIALECTS = {
 const AMOUNT_COLUMNS: Line['type'][][] = [['payout', 'refund'], ['charge'], ['commission']];
 
 /** A hold is no payment until it is captured. */
-function counts({ type, status }: Line): boolean {
+function counts({ type, status }: StatementRow): boolean {
   return status === 'succeeded' || (status === 'pending' && type !== 'charge');
 }
 
-export function writeStatement(lines: Line[], { locale, timeZone }: Reader): string {
+export function writeStatement(lines: StatementRow[], locale: Locale): string {
   const { delimiter, decimalMark, columns, types, done, pending } = DIALECTS[locale];
-  const day = (at: Date): string =>
-    DateTime.fromJSDate(at, { zone: timeZone }).toFormat('yyyy-MM-dd');
   const euros = (cents: number): string => (cents / 100).toFixed(2).replace('.', decimalMark);
 
   const rows = lines
     .filter(counts)
     .map((line) => [
-      day(line.at),
+      line.date,
       types[line.type],
       line.status === 'pending' ? pending : done,
       ...AMOUNT_COLUMNS.map((column) =>
         column.includes(line.type) ? euros(line.amountCents) : '',
       ),
       sportName(line.sport, locale),
-      line.partner.displayName,
-      day(line.startAt),
+      line.partnerName,
+      line.matchDate,
       line.matchId,
     ]);
   return stringify([columns, ...rows], {

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import sql from 'sql-template-tag';
 import { sendTextWithRetry } from '../../dev/demo/actor';
-import { eraseMessages, exportMessages, readTranscript } from '../../server/services/chat/records';
+import { eraseMessages, readTranscript } from '../../server/services/chat/records';
 import { openChat } from '../../server/services/chat/threads';
 import { fileWorld } from '../support/fileWorld';
 import { challenge } from '../support/matches';
@@ -225,7 +225,7 @@ describe('a partner who is gone', () => {
     const { alice, bruno, a, b, matchId } = await chatting(world);
     await a.say(matchId, 'My number is 06 12');
     await b.say(matchId, 'Thanks');
-    expect(await exportMessages(world.db, alice.id)).toMatchObject([
+    expect((await alice.get('/me/export')).messages).toMatchObject([
       { matchId, body: 'My number is 06 12' },
     ]);
 

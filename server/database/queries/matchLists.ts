@@ -2,6 +2,7 @@
 import type { MatchSection } from '@tamis/shared/api/matches';
 import sql, { type Sql } from 'sql-template-tag';
 import type { MatchRecord } from '../../rules/match/record';
+import type { BatchRequest } from '../batches';
 import type { Db } from '../connection';
 import { IS_LIVE, liveMatchesOf, SELECT_RECORDS } from './matches';
 
@@ -90,11 +91,20 @@ export function listRecords(db: Db, request: ListRequest): Promise<(MatchRecord 
     order by position`);
 }
 
-export function listAllRecords(db: Db, userId: string): Promise<MatchRecord[]> {
+/** Every match that is visible to the user, including their drafts, oldest first. */
+export function listAllRecords(
+  db: Db,
+  userId: string,
+  { after, limit }: BatchRequest<MatchRecord>,
+): Promise<MatchRecord[]> {
   return db.many(sql`
     ${SELECT_RECORDS}
-    where (m.challenger_id = ${userId} or m.slicer_id = ${userId})
-      and (m.sent_at is not null or m.proposer_id = ${userId})
+    where m.id = any(array(
+      select id from matches
+      where (challenger_id = ${userId} or slicer_id = ${userId})
+        and (sent_at is not null or proposer_id = ${userId})
+        and (created_at, id) > (${after?.createdAt ?? '-infinity'}, ${after?.id ?? ANY_ID})
+      order by created_at, id limit ${limit}))
     order by m.created_at, m.id`);
 }
 

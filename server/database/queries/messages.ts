@@ -1,6 +1,7 @@
 /** The messages of threads. */
 import sql from 'sql-template-tag';
 import type { EventDetails, MatchEvent } from '../../texts/matches';
+import type { BatchRequest } from '../batches';
 import type { Db } from '../connection';
 
 interface Entry {
@@ -65,15 +66,26 @@ export function findMessages(db: Db, threadId: string, stretch: Stretch): Promis
 
 export interface WrittenText {
   matchId: string;
+  threadId: string;
+  seq: number;
   body: string;
   sentAt: Date;
 }
 
-export function findTextsBy(db: Db, userId: string): Promise<WrittenText[]> {
+/** Oldest first. */
+export function findTextsBy(
+  db: Db,
+  userId: string,
+  { after, limit }: BatchRequest<WrittenText>,
+): Promise<WrittenText[]> {
+  const minSentAt = after?.sentAt ?? '-infinity';
   return db.many(sql`
-    select coalesce(t.match_id, t.id) as match_id, m.body, m.sent_at
-    from messages m join threads t on t.id = m.thread_id
-    where m.author_id = ${userId} and m.event is null order by m.sent_at, t.id, m.seq`);
+    select (select coalesce(match_id, id) from threads where id = thread_id) as match_id,
+           thread_id, seq, body, sent_at
+    from messages
+    where author_id = ${userId} and event is null and sent_at >= ${minSentAt}
+      and (sent_at, thread_id, seq) > (${minSentAt}, ${after?.threadId}, ${after?.seq})
+    order by sent_at, thread_id, seq limit ${limit}`);
 }
 
 export async function blankTextsBy(tx: Db, userId: string): Promise<void> {

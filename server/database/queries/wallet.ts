@@ -3,6 +3,7 @@ import type { Held } from '@tamis/shared/api/endpoint';
 import type { Earnings, transaction, Wallet } from '@tamis/shared/api/money';
 import sql, { type Sql } from 'sql-template-tag';
 import { PAGE_SIZE } from '../../rules/paging';
+import type { StatementRow } from '../../texts/statement';
 import type { Db } from '../connection';
 
 export interface TransactionRow extends Omit<Held<typeof transaction>, 'partner'> {
@@ -46,44 +47,48 @@ export function findWallet(db: Db, userId: string, now: Date): Promise<Wallet> {
     left join payout_links link on link.user_id = ${userId}`);
 }
 
-/** Newest first. */
-function withMatches(db: Db, lines: Sql): Promise<TransactionRow[]> {
-  return db.many(sql`
-    select line.*, m.sport, m.start_at,
-           json_build_object('id', u.id, 'displayName', u.display_name, 'photoId', u.photo_id) as partner
-    from (${lines}) line
+/** The clauses after `from`: each transaction `line`, its match `m` and the partner `u`, newest first. */
+function joinMatchAndPartner(transactions: Sql): Sql {
+  return sql`
+    (${transactions}) line
     join matches m on m.id = line.match_id
     join users u
       on u.id = case when m.slicer_id = line.user_id then m.challenger_id else m.slicer_id end
-    order by line.at desc, line.id collate "C" desc`);
+    order by line.at desc, line.id collate "C" desc`;
 }
 
 export function pageOfTransactions(
   db: Db,
   userId: string,
   before: [at: Date, id: string] | undefined,
+  limit = PAGE_SIZE + 1,
 ): Promise<TransactionRow[]> {
   const [at, id] = before ?? ['infinity', ''];
-  return withMatches(
-    db,
-    sql`select * from transactions
-        where user_id = ${userId} and at <= ${at} and (at < ${at} or id collate "C" < ${id})
-        order by at desc, id collate "C" desc limit ${PAGE_SIZE + 1}`,
-  );
+  const page = sql`
+    select * from transactions
+    where user_id = ${userId} and at <= ${at} and (at < ${at} or id collate "C" < ${id})
+    order by at desc, id collate "C" desc limit ${limit}`;
+  return db.many(sql`
+    select line.*, m.sport, m.start_at,
+           json_build_object('id', u.id, 'displayName', u.display_name, 'photoId', u.photo_id) as partner
+    from ${joinMatchAndPartner(page)}`);
 }
 
-/** From `from` up to, but without, `to`; all of them if no span is given. */
-export function transactionsWithin(
+/** `from` is inclusive and `to` is exclusive. `partnerName` is null for a deleted partner. */
+export function listStatementRows(
   db: Db,
   userId: string,
-  span?: { from: Date; to: Date },
-): Promise<TransactionRow[]> {
-  return withMatches(
-    db,
-    sql`select * from transactions
-        where user_id = ${userId}
-          and at >= ${span?.from ?? '-infinity'} and at < ${span?.to ?? 'infinity'}`,
-  );
+  { from, to, timeZone }: { from: Date; to: Date; timeZone: string },
+): Promise<StatementRow[]> {
+  const transactions = sql`
+    select * from transactions where user_id = ${userId} and at >= ${from} and at < ${to}`;
+  // PostgreSQL converts time zones far faster than Intl does.
+  return db.many(sql`
+    select line.match_id, line.type, line.status, line.amount_cents, m.sport,
+           u.display_name as partner_name,
+           to_char(line.at at time zone ${timeZone}, 'YYYY-MM-DD') as date,
+           to_char(m.start_at at time zone ${timeZone}, 'YYYY-MM-DD') as match_date
+    from ${joinMatchAndPartner(transactions)}`);
 }
 
 /** The zone in which a player's months and years begin, and when their first line is dated. */

@@ -1,6 +1,8 @@
 /** All that is kept about a user, gathered from each subject. */
+import type { Readable } from 'node:stream';
 import type { dataExport } from '@tamis/shared/api/account';
 import type { Held } from '@tamis/shared/api/endpoint';
+import type { Batches } from '../../database/batches';
 import { listIdentitiesOf } from '../../database/queries/identities';
 import { readPlayerRecords } from '../../database/queries/playerRecords';
 import { listSessionsOf } from '../../database/queries/sessions';
@@ -14,11 +16,19 @@ import { readMe } from '../profile/me';
 import { readSwitches } from '../push';
 import { exportSafety } from '../safety/account';
 import { exportSubscription } from '../subscription/account';
+import { createJsonStream } from './jsonStream';
 
-/** The parts are read in turn, so that an export never takes the whole pool. */
-export async function exportData(ctx: Context, userId: string): Promise<Held<typeof dataExport>> {
+type BatchedField = 'matches' | 'messages';
+type LazyExport = Omit<Held<typeof dataExport>, BatchedField> &
+  Record<BatchedField, Batches<object>>;
+
+/**
+ * Returns the export as a JSON stream. Queries run one at a time, and the lists that grow with the
+ * user's history are read in batches, so an export uses one connection and bounded memory.
+ */
+export async function exportData(ctx: Context, userId: string): Promise<Readable> {
   const { db, clock } = ctx;
-  return {
+  const data: LazyExport = {
     exportedAt: clock.now(),
     profile: await readMe(ctx, userId),
     levelChanges: await exportLevelChanges(db, userId),
@@ -33,4 +43,5 @@ export async function exportData(ctx: Context, userId: string): Promise<Held<typ
     safety: await exportSafety(db, userId),
     matchmaking: await exportMatchmaking(db, userId),
   };
+  return createJsonStream(data);
 }

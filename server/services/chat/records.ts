@@ -1,14 +1,12 @@
 /** Messages for those who are not chatting: the operator, the export and the deletion. */
 import type { Reader } from '@tamis/shared/constants/locales';
+import { readInBatches, type Batches } from '../../database/batches';
 import type { Db } from '../../database/connection';
 import { findSides } from '../../database/queries/inbox';
-import { findMessages } from '../../database/queries/messages';
+import { findMessages, findTextsBy, type WrittenText } from '../../database/queries/messages';
 import { wordMessage, type Message } from './wording';
 
-export {
-  blankTextsBy as eraseMessages,
-  findTextsBy as exportMessages,
-} from '../../database/queries/messages';
+export { blankTextsBy as eraseMessages } from '../../database/queries/messages';
 
 const TRANSCRIPT_LENGTH = 500;
 
@@ -29,4 +27,11 @@ export async function isInThread(
 ): Promise<boolean> {
   const sides = await findSides(db, matchId);
   return sides.some((side) => side.userId === userId && side.partnerId === otherId);
+}
+
+export function exportMessages(db: Db, userId: string): Batches<object> {
+  return readInBatches<WrittenText, object>(
+    (request) => findTextsBy(db, userId, request),
+    ({ matchId, body, sentAt }) => ({ matchId, body, sentAt }),
+  );
 }

@@ -1,6 +1,7 @@
 /** Matches as the operator, an export and the deletion of an account need them. */
 import type { MatchState } from '@tamis/shared/api/matches';
 import { levelAt } from '@tamis/shared/utils/sports';
+import { readInBatches, type Batches } from '../../database/batches';
 import type { Db } from '../../database/connection';
 import { readTimeline, type TimelineEntry } from '../../database/queries/matchEvents';
 import { listAllRecords } from '../../database/queries/matchLists';
@@ -35,27 +36,32 @@ export function readCase(ctx: Context, matchId: string): Promise<MatchCase> {
   });
 }
 
-export async function exportMatches(db: Db, userId: string): Promise<object[]> {
-  return (await listAllRecords(db, userId)).map((match) => {
-    const { mine, theirs } = sidesOf(match, userId);
-    return {
-      id: match.id,
-      sport: match.sport,
-      partner: match[`${theirs}Name`],
-      role: roleOf(match, userId),
-      level: levelAt(match.sport, match[`${mine}Level`]).label,
-      sentByMe: match.proposerId === userId,
-      createdAt: match.createdAt,
-      startAt: match.startAt,
-      durationMin: match.durationMin,
-      venueNote: match.venueNote,
-      priceCents: match.priceCents,
-      commissionCents: match.commissionCents,
-      state: match.state,
-      cause: causeOf(match),
-      result: match[`${mine}Result`],
-      statement: match[`${mine}Statement`],
-      levelAnswer: match[`${mine}LevelAnswer`],
-    };
-  });
+function toExportedMatch(match: MatchRecord, userId: string): object {
+  const { mine, theirs } = sidesOf(match, userId);
+  return {
+    id: match.id,
+    sport: match.sport,
+    partner: match[`${theirs}Name`],
+    role: roleOf(match, userId),
+    level: levelAt(match.sport, match[`${mine}Level`]).label,
+    sentByMe: match.proposerId === userId,
+    createdAt: match.createdAt,
+    startAt: match.startAt,
+    durationMin: match.durationMin,
+    venueNote: match.venueNote,
+    priceCents: match.priceCents,
+    commissionCents: match.commissionCents,
+    state: match.state,
+    cause: causeOf(match),
+    result: match[`${mine}Result`],
+    statement: match[`${mine}Statement`],
+    levelAnswer: match[`${mine}LevelAnswer`],
+  };
+}
+
+export function exportMatches(db: Db, userId: string): Batches<object> {
+  return readInBatches<MatchRecord, object>(
+    (request) => listAllRecords(db, userId, request),
+    (match) => toExportedMatch(match, userId),
+  );
 }

@@ -1,4 +1,5 @@
 /** Money's part in deleting and exporting an account. */
+import { readInBatches } from '../../database/batches';
 import type { Db } from '../../database/connection';
 import { deleteCards } from '../../database/queries/cards';
 import {
@@ -7,7 +8,7 @@ import {
   findPayoutAccount,
 } from '../../database/queries/payoutAccounts';
 import { lockUnpaidMatches } from '../../database/queries/payments';
-import { transactionsWithin } from '../../database/queries/wallet';
+import { pageOfTransactions, type TransactionRow } from '../../database/queries/wallet';
 import type { Context } from '../context';
 import { forgetAtProvider, readSavedCard } from './cards';
 import { queueMoney } from './plan';
@@ -26,14 +27,17 @@ export async function erasePayer(tx: Db, userId: string): Promise<void> {
 }
 
 export async function exportMoney(ctx: Context, userId: string): Promise<Record<string, unknown>> {
-  const [{ card }, account, lines] = await Promise.all([
+  const [{ card }, account] = await Promise.all([
     readSavedCard(ctx, userId),
     findPayoutAccount(ctx.db, userId),
-    transactionsWithin(ctx.db, userId),
   ]);
   return {
     card,
     payoutAccount: account ? { ...account.holder, ibanLast4: account.last4 } : null,
-    transactions: lines.map(({ partner, ...line }) => line),
+    transactions: readInBatches<TransactionRow, object>(
+      ({ after, limit }) =>
+        pageOfTransactions(ctx.db, userId, after && [after.at, after.id], limit),
+      ({ partner, ...transaction }) => transaction,
+    ),
   };
 }

@@ -7,16 +7,16 @@ import { z } from 'zod';
 import {
   findBookkeeping,
   findWallet,
+  listStatementRows,
   pageOfTransactions,
   sumEarningsByMonth,
-  transactionsWithin,
   type TransactionRow,
 } from '../../database/queries/wallet';
 import { readCursor, toPage } from '../../rules/paging';
 import { writeStatement } from '../../texts/statement';
 import type { Caller } from '../callers';
 import type { Context } from '../context';
-import { toPartner } from '../portraits';
+import { shownName, toPartner } from '../portraits';
 
 const CHART_MONTHS = 6;
 const transactionKey = z.tuple([instant, storable]);
@@ -65,10 +65,11 @@ export async function readStatement(
 ): Promise<{ content: string; headers: Record<string, string> }> {
   const { timeZone } = await findBookkeeping(ctx.db, caller.id);
   const start = DateTime.fromObject({ year }, { zone: timeZone });
-  const span = { from: start.toJSDate(), to: start.plus({ years: 1 }).toJSDate() };
-  const lines = withPartners(ctx, caller, await transactionsWithin(ctx.db, caller.id, span));
+  const period = { from: start.toJSDate(), to: start.plus({ years: 1 }).toJSDate(), timeZone };
+  const rows = await listStatementRows(ctx.db, caller.id, period);
+  for (const row of rows) row.partnerName = shownName(row.partnerName, caller.locale);
   return {
-    content: writeStatement(lines, { locale: caller.locale, timeZone }),
+    content: writeStatement(rows, caller.locale),
     headers: { 'Content-Disposition': `attachment; filename="tamis-${year}.csv"` },
   };
 }
