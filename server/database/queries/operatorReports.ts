@@ -58,7 +58,9 @@ export async function latestChatIds(db: Db, authorId: string, readerId: string):
   const chats = await db.many<{ id: string }>(sql`
     select coalesce(t.match_id, t.id) as id
     from thread_members m join threads t on t.id = m.thread_id
-    where m.user_id = ${authorId} and m.partner_id = ${readerId} and m.sent > 0
+    where m.user_id = ${authorId} and m.partner_id = ${readerId}
+      and exists (select from messages
+                  where thread_id = m.thread_id and author_id = m.user_id and event is null)
     order by m.last_at desc limit ${LATEST_CHATS}`);
   return chats.map(({ id }) => id);
 }
