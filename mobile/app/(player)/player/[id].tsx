@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../../src/api/hooks';
+import { ChallengeNotice } from '../../../src/components/players/ChallengeNotice';
 import { PlayerActions } from '../../../src/components/players/PlayerActions';
 import { PlayerBand } from '../../../src/components/players/PlayerBand';
 import { PlayerLevel } from '../../../src/components/players/PlayerLevel';
@@ -35,6 +36,7 @@ export default function PlayerScreen(): ReactNode {
           <>
             {isMine && <Notice icon="eye" text={t('own')} />}
             <PlayerBand player={player} />
+            {!isMine && <ChallengeNotice player={player} />}
             <SectionHeading icon="podium" title={t('levels.title')} />
             {[...player.levels]
               .sort((a, b) => Number(b.sport === sport) - Number(a.sport === sport))

@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
 import { useReader } from '../../hooks/useReader';
-import { Notice } from '../ui';
+import { Notice, Text } from '../ui';
 
 export function Terms({
   quote: { myRole, priceCents, commissionCents },
@@ -31,5 +31,11 @@ export function Terms({
     t('court'),
     freeUntil && (late ? t('late') : t('freeUntil', { time: formatDayAndTime(freeUntil, reader) })),
   ];
-  return <Notice tone={late ? 'warning' : 'brand'} text={sentences.filter(Boolean).join(' ')} />;
+  const text = sentences.filter(Boolean).join(' ');
+  if (late) return <Notice tone="warning" text={text} />;
+  return (
+    <Text variant="caption" color="second" center>
+      {text}
+    </Text>
+  );
 }

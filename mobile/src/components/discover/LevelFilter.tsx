@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useLocale } from '../../hooks/useReader';
+import { Keypad } from '../profile/Keypad';
 import { Button, Chip, ChipWrap, Row, Sheet, Text } from '../ui';
 import { tapLevel, type LevelRange } from './filters';
 
@@ -65,18 +66,17 @@ export function LevelFilter({ visible, mine, range, onChange, onClose }: Props):
           ))}
       </ChipWrap>
       <Text color="muted">{t('filters.levelHelp', { level: levelName(mine.label, locale) })}</Text>
-      <ChipWrap>
-        {ladder.map((label, index) => (
-          <Chip
-            key={label}
-            role="checkbox"
-            label={levelName(label, locale)}
-            icon={index === me ? 'person' : undefined}
-            selected={from <= index && index <= to}
-            onPress={() => onChange(tapLevel(range, index))}
-          />
-        ))}
-      </ChipWrap>
+      <Keypad
+        multiple
+        label={t('filters.level')}
+        columns={5}
+        keys={ladder.map((label, index) => ({
+          value: index,
+          label: levelName(label, locale),
+          selected: from <= index && index <= to,
+        }))}
+        onPress={(index) => onChange(tapLevel(range, index))}
+      />
     </Sheet>
   );
 }

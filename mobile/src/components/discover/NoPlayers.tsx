@@ -22,26 +22,27 @@ export function NoPlayers({ sport, children }: Props): ReactNode {
 
   return (
     <>
-      <EmptyState icon="people-outline" title={t('empty.title')} />
+      <EmptyState compact icon="people-outline" title={t('empty.title')}>
+        <Row wrap style={styles.actions}>
+          <Button
+            small
+            variant="soft"
+            icon="location-outline"
+            label={t('empty.editArea')}
+            onPress={() => router.navigate('/settings/area')}
+            style={styles.action}
+          />
+          <Button
+            small
+            variant="soft"
+            icon="calendar-outline"
+            label={t('empty.addSlots')}
+            onPress={() => router.navigate('/settings/availability')}
+            style={styles.action}
+          />
+        </Row>
+      </EmptyState>
       <MorePlayers sport={sport} alone />
-      <Row wrap style={styles.actions}>
-        <Button
-          small
-          variant="soft"
-          icon="location-outline"
-          label={t('empty.editArea')}
-          onPress={() => router.navigate('/settings/area')}
-          style={styles.action}
-        />
-        <Button
-          small
-          variant="soft"
-          icon="calendar-outline"
-          label={t('empty.addSlots')}
-          onPress={() => router.navigate('/settings/availability')}
-          style={styles.action}
-        />
-      </Row>
     </>
   );
 }

@@ -56,6 +56,6 @@ export function Proposals({ sport }: { sport: Sport }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  list: { marginTop: space.sm },
-  content: { gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.md },
+  list: { marginTop: space.ms },
+  content: { gap: space.ms, paddingHorizontal: space.md, paddingBottom: space.md },
 });

@@ -1,11 +1,11 @@
-/** The foot of a profile: chat, challenge, or why one cannot. */
+/** The footer of a profile, with the chat and challenge buttons. */
 import type { Player } from '@tamis/shared/api/players';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useApiMutation } from '../../api/hooks';
-import { Button, ErrorNotice, Notice, Row } from '../ui';
+import { Button, ErrorNotice, Row } from '../ui';
 
 interface Props {
   player: Player;
@@ -26,19 +26,6 @@ export function PlayerActions({ player, sport }: Props): ReactNode {
 
   return (
     <>
-      {player.paused && (
-        <Notice
-          tone="warning"
-          icon="pause-circle"
-          text={t('paused', { name: player.displayName })}
-        />
-      )}
-      {!player.paused && !quote && (
-        <Notice
-          text={t('noSharedSport')}
-          action={{ label: t('addSport'), onPress: () => router.navigate('/settings/levels') }}
-        />
-      )}
       <ErrorNotice error={chat.error} />
       <Row wrap>
         <Button

@@ -50,7 +50,7 @@ const useStyles = themedStyles((colors) => ({
     minHeight: TOUCH - space.xs,
     justifyContent: 'center',
     margin: 3,
-    paddingHorizontal: 2,
+    paddingHorizontal: 3,
     borderRadius: radius.md,
     borderWidth: 1,
     borderColor: colors.line,

@@ -62,7 +62,7 @@ export function ConnectionStrip(): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   strip: { paddingHorizontal: space.md, paddingVertical: 6 },
-  offline: { backgroundColor: colors.dangerFill },
+  offline: { rowGap: 0, backgroundColor: colors.dangerFill },
   trouble: { backgroundColor: colors.warningFill },
   words: { flexShrink: 1 },
 }));

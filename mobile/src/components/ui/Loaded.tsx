@@ -26,6 +26,7 @@ export function Unloaded({ query: { error, refetch } }: { query: Query<unknown> 
   return (
     <EmptyState
       icon="alert-circle-outline"
+      tone="warning"
       title={t('errors.loadFailed')}
       help={error.message}
       action={{ label: t('retry'), onPress: refetch }}

@@ -45,8 +45,18 @@ const useStyles = themedStyles((colors) => ({
     borderTopRightRadius: radius.xl,
     backgroundColor: colors.card,
   },
-  head: { paddingTop: space.sm, paddingLeft: space.lg, paddingRight: space.sm },
+  head: { paddingTop: space.sm, paddingLeft: space.md, paddingRight: space.xs },
   title: { flex: 1, paddingVertical: space.sm },
-  part: { gap: space.ms, paddingHorizontal: space.lg, paddingVertical: space.sm },
-  footer: { paddingHorizontal: space.lg, paddingTop: space.sm },
+  part: {
+    gap: space.ms,
+    paddingHorizontal: space.md,
+    paddingTop: space.sm,
+    paddingBottom: space.ms,
+  },
+  footer: {
+    paddingHorizontal: space.md,
+    paddingTop: space.ms,
+    borderTopWidth: 1,
+    borderTopColor: colors.faintLine,
+  },
 }));

@@ -1,35 +1,50 @@
 import { PALETTES } from '@tamis/shared/constants/palette';
 import { gradients, tones } from '../theme';
 
-function luminance(hex) {
-  const [red, green, blue] = hex
+const MIN_CONTRAST_RATIO = 4.5;
+
+/** The relative luminance that WCAG defines. */
+function getLuminance(hexColor) {
+  const [red, green, blue] = hexColor
     .match(/\w\w/g)
     .map((byte) => parseInt(byte, 16) / 255)
-    .map((v) => (v <= 0.04045 ? v / 12.92 : ((v + 0.055) / 1.055) ** 2.4));
+    .map((channel) => (channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4));
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
-function contrast(...colours) {
-  const levels = colours.map((colour) => luminance(colour) + 0.05);
-  return Math.max(...levels) / Math.min(...levels);
+function getContrastRatio(foreground, background) {
+  const luminances = [foreground, background].map((color) => getLuminance(color) + 0.05);
+  return Math.max(...luminances) / Math.min(...luminances);
 }
 
-const each = (inks, fills) => inks.flatMap((ink) => fills.map((fill) => [ink, fill]));
+const createPairs = (foregrounds, backgrounds) =>
+  foregrounds.flatMap((foreground) => backgrounds.map((background) => [foreground, background]));
 
-const PAIRS = [
-  ...each(
+/** A background is a palette key or a gradient stop. */
+const COLOR_PAIRS = [
+  ...createPairs(
     ['text', 'second', 'muted', 'brand', 'danger', 'warning', 'success', 'sky', 'violet'],
     ['page', 'chatPage', 'card', 'field', 'soft'],
   ),
   ...Object.values(tones).map(({ ink, fill }) => [ink, fill]),
-  ...each(['second'], ['successFill', 'warningFill', 'dangerFill', 'skyFill', 'violetFill']),
-  ...each(['onBrand'], ['brand', 'danger']),
-  ...each(['onBar', 'onBarIdle', 'mint'], ['bar', ...gradients.tabBar]),
-  ...each(['white', 'onBar', 'mint', 'ball'], ['barFill', ...gradients.hero]),
+  // Notices and chat bubbles.
+  ...createPairs(
+    ['text', 'second'],
+    ['softStrong', 'successFill', 'warningFill', 'dangerFill', 'skyFill', 'violetFill'],
+  ),
+  // Buttons, counts and map pins.
+  ...createPairs(['onBrand'], ['brand', 'danger', 'sky']),
+  ['bar', 'mint'],
+  ...createPairs(['onBar', 'onBarIdle', 'mint'], ['bar', ...gradients.tabBar]),
+  ...createPairs(['white', 'onBar', 'mint', 'ball'], ['barFill', ...gradients.hero]),
+  // The name and the tagline are on the dark half of the gradient.
+  ...createPairs(['white', 'mint'], gradients.welcome.slice(0, 2)),
 ];
 
 test.each(Object.entries(PALETTES))('text keeps a contrast of 4.5 in %s mode', (_, colors) => {
-  expect(
-    PAIRS.filter(([ink, fill]) => !(contrast(colors[ink], colors[fill] ?? fill) >= 4.5)),
-  ).toEqual([]);
+  const readablePairs = COLOR_PAIRS.filter(
+    ([foreground, background]) =>
+      getContrastRatio(colors[foreground], colors[background] ?? background) >= MIN_CONTRAST_RATIO,
+  );
+  expect(readablePairs).toEqual(COLOR_PAIRS);
 });
