@@ -4,21 +4,22 @@ import { sportName } from '@tamis/shared/utils/sports';
 import { tidyLine } from '@tamis/shared/utils/text';
 import { formatDayAndTime, formatTime } from '@tamis/shared/utils/time';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { space, themedStyles } from '../../constants/theme';
 import { useMe } from '../../contexts/MeContext';
 import { useMessenger } from '../../contexts/MessengerContext';
 import { useDayName } from '../../hooks/useDayName';
 import { useReader } from '../../hooks/useReader';
-import { useStore } from '../../hooks/useStore';
 import { Avatar, Column, Count, Row, Text, Touchable } from '../ui';
 
 function usePreview({ threadId, lastMessage }: Chat): { words: string; failed: boolean } {
   const { t } = useTranslation('chat');
   const mine = lastMessage?.senderId === useMe().id;
-  const waiting = useStore(useMessenger().outbox.messages).filter((m) => m.threadId === threadId);
-  const unsent = waiting.at(-1);
+  const { messages } = useMessenger().outbox;
+  const unsent = useSyncExternalStore(messages.subscribe, () =>
+    messages.get().findLast((message) => message.threadId === threadId),
+  );
   const body = tidyLine(unsent?.body ?? lastMessage?.body ?? '');
   const failed = unsent?.failure !== undefined;
 
@@ -36,7 +37,7 @@ function When({ message, fresh }: { message: Message; fresh: boolean }): ReactNo
   );
 }
 
-export function InboxRow({ chat }: { chat: Chat }): ReactNode {
+export const InboxRow = memo(function InboxRow({ chat }: { chat: Chat }): ReactNode {
   const { t } = useTranslation('chat');
   const styles = useStyles();
   const reader = useReader();
@@ -79,7 +80,7 @@ export function InboxRow({ chat }: { chat: Chat }): ReactNode {
       </Column>
     </Touchable>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   row: {

@@ -5,7 +5,7 @@ import type { Me } from '@tamis/shared/api/profile';
 import { LADDERS, type Sport } from '@tamis/shared/constants/sports';
 import { formatPrice } from '@tamis/shared/utils/money';
 import { levelName, type Level } from '@tamis/shared/utils/sports';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { radius, themedStyles } from '../../constants/theme';
@@ -53,7 +53,7 @@ function Side({
   );
 }
 
-export function QuoteCard({
+export const QuoteCard = memo(function QuoteCard({
   player,
   sport,
   quote,
@@ -104,7 +104,7 @@ export function QuoteCard({
       </Row>
     </Card>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   weakerFirst: { flexDirection: 'row-reverse' },

@@ -23,10 +23,18 @@ interface Props {
   onAccepted: () => void;
 }
 
+/** A separate component, so that a clock tick does not re-render the whole card. */
+function MatchDay({ startAt }: Pick<Match, 'startAt'>): ReactNode {
+  return (
+    <Text variant="name" style={styles.day}>
+      {useDayName(startAt)}
+    </Text>
+  );
+}
+
 export const MatchCard = memo(function MatchCard({ match, onAccepted }: Props): ReactNode {
   const { t } = useTranslation('matches');
   const reader = useReader();
-  const day = useDayName(match.startAt);
   const story = useStory(match);
   const phase = phaseOf(match);
   const line =
@@ -46,9 +54,7 @@ export const MatchCard = memo(function MatchCard({ match, onAccepted }: Props): 
       <Touchable onPress={open} style={styles.summary}>
         <Row align="flex-start">
           <Row grow wrap gap="none" align="baseline">
-            <Text variant="name" style={styles.day}>
-              {day}
-            </Text>
+            <MatchDay startAt={match.startAt} />
             <Text color="muted">{formatHours(match, reader)}</Text>
           </Row>
           <MatchStatusPill match={match} />

@@ -4,7 +4,7 @@ import { formatAmount } from '@tamis/shared/utils/money';
 import { sportName } from '@tamis/shared/utils/sports';
 import { formatDate, formatDay } from '@tamis/shared/utils/time';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '../../constants/theme';
@@ -47,7 +47,7 @@ interface Props {
   previous: Transaction | undefined;
 }
 
-export function TransactionRow({ line, previous }: Props): ReactNode {
+export const TransactionRow = memo(function TransactionRow({ line, previous }: Props): ReactNode {
   const { t } = useTranslation('wallet');
   const reader = useReader();
   if (line.type === 'commission') return <CommissionRow line={line} />;
@@ -94,7 +94,7 @@ export function TransactionRow({ line, previous }: Props): ReactNode {
       </Card>
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({
   day: { marginLeft: space.xs },
