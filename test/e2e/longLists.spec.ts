@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { HOUR } from '@tamis/shared/constants/durations';
 import sql from 'sql-template-tag';
 import { insertMatches } from '../../bench/population/matches';
 import { button, expect, shown, tab, test } from './support/fixtures';
 
 const ROW_COUNT = 2000;
 const MAX_MOUNTED_ROWS = 120;
+const MAX_PERSISTED_LENGTH = 200_000;
 
 async function insertCopiesOfPlayer(world, { id }) {
   await world.db.run(sql`
@@ -23,24 +25,31 @@ async function createPlayerWithMatches(world, { matchCount, messageCount = 0 }) 
   const player = await world.player();
   const bruno = await world.player({ displayName: 'Bruno' });
   const zoe = await world.player({ displayName: 'Zoe' });
+  // `startsInHours` counts from the system clock. The matches are past on the world's clock too.
+  const latestHour = Math.min(0, (world.clock.now() - Date.now()) / HOUR);
   const matches = Array.from({ length: matchCount }, (_, index) => ({
     id: randomUUID(),
     challengerId: player.id,
     slicerId: index === matchCount - 1 ? zoe.id : bruno.id,
     state: 'completed',
-    startsInHours: -2 * (index + 1) + (world.clock.now() - Date.now()) / 3_600_000,
+    startsInHours: latestHour - 2 * (index + 1),
     messageCount,
   }));
   await world.db.transaction((tx) => insertMatches(tx, matches));
   return { player, matches };
 }
 
-/** Scrolls the list that holds `row` until it renders `endText`. Returns the peak mounted count. */
-function scrollToEnd(row, endText) {
-  return row.evaluate(async (element, text) => {
-    let list = element;
-    while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
+function findList(rows) {
+  return rows.first().evaluateHandle((row) => {
+    let ancestor = row;
+    while (getComputedStyle(ancestor).overflowY !== 'auto') ancestor = ancestor.parentElement;
+    return ancestor;
+  });
+}
 
+/** Scrolls until the list renders `endText`. Resolves with the peak number of mounted rows. */
+function scrollToEnd(listHandle, endText) {
+  return listHandle.evaluate(async (list, text) => {
     let peakMountedCount = 0;
     while (!list.textContent.includes(text)) {
       list.scrollTop = list.scrollHeight;
@@ -51,41 +60,36 @@ function scrollToEnd(row, endText) {
   }, endText);
 }
 
-async function expectVirtualized(row, endText) {
-  const peakMountedCount = await scrollToEnd(row.first(), endText);
+async function expectBoundedList(rows, endText) {
+  const peakMountedCount = await scrollToEnd(await findList(rows), endText);
   expect(peakMountedCount).toBeGreaterThan(10);
   expect(peakMountedCount).toBeLessThanOrEqual(MAX_MOUNTED_ROWS);
+
+  const persistedCache = await rows.page().evaluate(() => localStorage['tamis.cache']);
+  expect(persistedCache.length).toBeLessThanOrEqual(MAX_PERSISTED_LENGTH);
 }
 
-test.describe('2,000 rows scroll with a bounded number mounted', () => {
+test.describe('2,000 rows scroll with a bounded number mounted and persisted', () => {
   test('in Discover', async ({ world, phone }) => {
     const player = await world.player();
     await insertCopiesOfPlayer(world, player);
     const page = await phone(player);
 
-    await expectVirtualized(button(page, /Bruno/), 'everyone within 10');
+    await expectBoundedList(button(page, /Bruno/), 'everyone within 10');
   });
 
-  test('in Matches', async ({ world, phone }) => {
+  test('in Matches, Chats and Wallet', async ({ world, phone }) => {
+    test.slow();
     const { player } = await createPlayerWithMatches(world, { matchCount: ROW_COUNT });
-    const page = await phone(player, { path: '/matches' });
-    await tab(page, 'Past').click();
+    const matches = await phone(player, { path: '/matches' });
+    const chats = await phone(player, { path: '/chats' });
+    const wallet = await phone(player, { path: '/wallet' });
+    await tab(matches, 'Past').click();
 
-    await expectVirtualized(button(page, /Bruno/), 'Zoe');
-  });
-
-  test('in Chats', async ({ world, phone }) => {
-    const { player } = await createPlayerWithMatches(world, { matchCount: ROW_COUNT });
-    const page = await phone(player, { path: '/chats' });
-
-    await expectVirtualized(button(page, /Bruno/), 'Zoe');
-  });
-
-  test('in Wallet', async ({ world, phone }) => {
-    const { player } = await createPlayerWithMatches(world, { matchCount: ROW_COUNT });
-    const page = await phone(player, { path: '/wallet' });
-
-    await expectVirtualized(button(page, /Bruno/), 'Zoe');
+    // In parallel, because a list is idle between its render batches.
+    await Promise.all(
+      [matches, chats, wallet].map((page) => expectBoundedList(button(page, /Bruno/), 'Zoe')),
+    );
   });
 
   test('in a chat', async ({ world, phone }) => {
@@ -93,6 +97,23 @@ test.describe('2,000 rows scroll with a bounded number mounted', () => {
     const { player, matches } = await createPlayerWithMatches(world, history);
     const page = await phone(player, { path: `/chat/${matches[0].id}` });
 
-    await expectVirtualized(shown(page, `#${ROW_COUNT}`), 'Meet at a club');
+    await expectBoundedList(shown(page, `#${ROW_COUNT}`), 'Meet at a club');
   });
+});
+
+test('back at the top of Chats, the later pages are dropped and can load again', async ({
+  world,
+  phone,
+}) => {
+  const { player } = await createPlayerWithMatches(world, { matchCount: 100 });
+  const page = await phone(player, { path: '/chats' });
+  const list = await findList(button(page, /Bruno/));
+  const getHeight = () => list.evaluate((element) => element.scrollHeight);
+  await scrollToEnd(list, 'Zoe');
+  const fullHeight = await getHeight();
+
+  await list.evaluate((element) => (element.scrollTop = 0));
+
+  await expect.poll(getHeight).toBeLessThan(fullHeight / 2);
+  await scrollToEnd(list, 'Zoe');
 });

@@ -1,9 +1,10 @@
 /** The server's answers, kept in memory and on the device so that lists show at once and offline. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Route } from '@tamis/shared/api';
 import { DAY, SECOND } from '@tamis/shared/constants/durations';
 import type { Topic } from '@tamis/shared/constants/topics';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type InfiniteData } from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import { appVersion } from '../config/build';
 import type { ApiError } from './errors';
@@ -40,6 +41,15 @@ export function refreshTopics(cache: QueryClient, topics: readonly Topic[]): Pro
     predicate: ({ queryKey: [route] }) =>
       topics.some((topic) => ROUTES_BY_TOPIC[topic].test(String(route))),
   });
+}
+
+/** Drops the pages of `route` after the first `pageCount`, which a refetch would all request. */
+export function trimPages(cache: QueryClient, route: Route, pageCount: number): void {
+  cache.setQueriesData<InfiniteData<unknown>>({ queryKey: [route] }, (data) =>
+    data && data.pages.length > pageCount
+      ? { pages: data.pages.slice(0, pageCount), pageParams: data.pageParams.slice(0, pageCount) }
+      : undefined,
+  );
 }
 
 export function storedCache(): Omit<PersistQueryClientOptions, 'queryClient'> {

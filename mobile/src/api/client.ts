@@ -2,7 +2,7 @@
 import type { Contract, Route, RouteInput, RouteOutput } from '@tamis/shared/api';
 import type { Tokens } from '@tamis/shared/api/signIn';
 import { SECOND } from '@tamis/shared/constants/durations';
-import axios, { isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import axios, { isAxiosError, isCancel, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { currentLocale } from '../i18n';
 import { createStore, type Store } from '../utils/store';
 import { toApiError } from './errors';
@@ -20,7 +20,7 @@ export type Output<R extends Route> = Contract[R] extends { document: string }
 
 export interface Client {
   /** Rejects with an `ApiError`. */
-  call: <R extends Route>(route: R, input: Input<R>) => Promise<Output<R>>;
+  call: <R extends Route>(route: R, input: Input<R>, signal?: AbortSignal) => Promise<Output<R>>;
   /** Replaces an access token that the server turned down, unless that is already done. */
   refresh: (refusedToken: string) => Promise<void>;
   /** Whether the last call got an answer of any kind. */
@@ -62,7 +62,7 @@ export function createClient(baseURL: string, session: Session): Client {
       observe(response);
       return response.data;
     } catch (error) {
-      if (isAxiosError(error)) observe(error.response);
+      if (!isCancel(error) && isAxiosError(error)) observe(error.response);
       throw toApiError(error);
     }
   }
@@ -85,8 +85,12 @@ export function createClient(baseURL: string, session: Session): Client {
     await (refreshing ??= rotate(tokens).finally(() => (refreshing = undefined)));
   }
 
-  async function call<R extends Route>(route: R, input: Input<R>): Promise<Output<R>> {
-    const request = toRequest(route, input);
+  async function call<R extends Route>(
+    route: R,
+    input: Input<R>,
+    signal?: AbortSignal,
+  ): Promise<Output<R>> {
+    const request = { ...toRequest(route, input), signal };
     const token = session.tokens.get()?.accessToken;
     try {
       return await send(request, token);

@@ -47,8 +47,9 @@ export function usePagedQuery<R extends Read>(
   const { client } = useRuntime();
   return useInfiniteQuery({
     queryKey: [route, input, 'pages'],
-    queryFn: ({ pageParam: cursor }) =>
-      client.call(route, { ...input, query: { ...input.query, cursor } }) as Promise<
+    // A refetch requests every loaded page in turn. `signal` stops one that is superseded.
+    queryFn: ({ pageParam: cursor, signal }) =>
+      client.call(route, { ...input, query: { ...input.query, cursor } }, signal) as Promise<
         Page<ItemOf<R>>
       >,
     initialPageParam: undefined as string | undefined,

@@ -1,15 +1,21 @@
 /** The inbox. */
+import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { trimPages } from '../../../src/api/cache';
 import { InboxRow } from '../../../src/components/chat/InboxRow';
 import { EmptyState, PagedList, Screen } from '../../../src/components/ui';
 import { useInbox } from '../../../src/hooks/useChat';
 
 export { ErrorBoundary } from '../../../src/components/shell/ErrorBoundary';
 
+/** Every message refetches the loaded pages, so the list drops the others when back at its top. */
+const RETAINED_PAGE_COUNT = 2;
+
 export default function ChatsScreen(): ReactNode {
   const { t } = useTranslation('chat');
+  const cache = useQueryClient();
   return (
     <Screen fixed title={t('inbox.title')}>
       <PagedList
@@ -17,6 +23,7 @@ export default function ChatsScreen(): ReactNode {
         query={useInbox()}
         keyOf={(chat) => chat.threadId}
         renderItem={(chat) => <InboxRow chat={chat} />}
+        onStartReached={() => trimPages(cache, 'GET /chats', RETAINED_PAGE_COUNT)}
         empty={
           <EmptyState
             icon="chatbubbles-outline"

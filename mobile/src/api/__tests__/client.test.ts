@@ -38,6 +38,7 @@ async function signedIn({ refresh = [{ data: FRESH }], accepts = 'fresh' } = {})
   const client = createClient('http://localhost', session);
 
   return {
+    client,
     session,
     wipe,
     delays,
@@ -108,4 +109,14 @@ test('a slow call times out after 15 seconds', async () => {
   const app = await signedIn({ accepts: 'expired' });
   app.delays.push(14_999, 15_000);
   expect(await outcomes(app.readMe(), app.readMe())).toEqual(['lea', 'timeout']);
+});
+
+test('an aborted request does not mark the server unreachable', async () => {
+  const { client } = await signedIn();
+  const controller = new AbortController();
+  controller.abort();
+
+  await expect(client.call('GET /me', {}, controller.signal)).rejects.toThrow();
+
+  expect(client.reachable.get()).toBe(true);
 });

@@ -21,6 +21,8 @@ interface Props<Item> {
   flat?: boolean;
   /** What a pull reads again, if more than the list. */
   onRefresh?: () => Promise<unknown>;
+  /** Called when the list is scrolled to its first row. */
+  onStartReached?: () => void;
 }
 
 export function PagedList<Item>({
@@ -32,6 +34,7 @@ export function PagedList<Item>({
   footer,
   flat,
   onRefresh = query.refetch,
+  onStartReached,
 }: Props<Item>): ReactNode {
   const { data, hasNextPage, isFetching, isFetchingNextPage, isFetchNextPageError } = query;
   // An item that moved between two reads can come on two pages.
@@ -65,6 +68,7 @@ export function PagedList<Item>({
           {data && !hasNextPage && footer}
         </Column>
       }
+      onStartReached={onStartReached}
       onEndReached={() => {
         if (hasNextPage && !isFetchNextPageError)
           void query.fetchNextPage({ cancelRefetch: isFetching && !isFetchingNextPage });
