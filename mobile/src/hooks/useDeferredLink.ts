@@ -11,7 +11,7 @@ export function useDeferredLink(playerScreens: 'open' | 'closed' | 'unknown'): v
 
   useEffect(() => {
     if (playerScreens === 'open') {
-      if (deferredLink.current) openLink(deferredLink.current);
+      if (deferredLink.current) openLink(deferredLink.current, { withAnchor: true });
       deferredLink.current = null;
       launchLink.current = null;
       return;

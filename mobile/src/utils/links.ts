@@ -34,9 +34,9 @@ export function createTargetLink(target: PushTarget): string {
 }
 
 /** Pushes a detail screen over the tabs. Any other link selects a tab. */
-export function openLink(url: string): void {
+export function openLink(url: string, options?: { withAnchor: boolean }): void {
   const pathname = getPathname(url);
-  if (DETAIL_PATHNAME.test(pathname)) return router.navigate(pathname, { withAnchor: true });
+  if (DETAIL_PATHNAME.test(pathname)) return router.navigate(pathname, options);
   if (router.canDismiss()) router.dismissAll();
   router.navigate({ pathname, params: parse(url).queryParams ?? {} });
 }
