@@ -8,5 +8,14 @@ module.exports = {
     rootDir: __dirname,
     testMatch: ['**/__tests__/**/*.test.ts?(x)'],
     setupFiles: ['<rootDir>/__tests__/support/setup.ts'],
+    transform: {
+      '/mobile/src/routes\\.ts$': [
+        'babel-jest',
+        {
+          caller: { name: 'metro', bundler: 'jest', platform },
+          plugins: [require.resolve('./__tests__/support/requireContextPlugin.cjs')],
+        },
+      ],
+    },
   })),
 };
