@@ -63,7 +63,7 @@ export async function runRecovery(simulation) {
 
   for (let dayIndex = 0; dayIndex < MAX_MATCH_DAYS; dayIndex++) {
     await advanceOneDay(simulation);
-    await runOnMatches(simulation, isDisputed, MATCH_COMMANDS.resolveDispute);
+    await runOnMatches(simulation, isDisputed, MATCH_COMMANDS.resolveWithPayout);
   }
   await resolveBlockedPayments(simulation);
   await checkConvergence(simulation);

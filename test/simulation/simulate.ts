@@ -13,6 +13,7 @@ import { runRecovery } from './recovery';
 import { pickAction, runStep } from './steps';
 import { describeFailure, normalizeIds } from './trace';
 import { addPlayer, LEVELS } from './workload/accounts';
+import { selectProfile } from './workload/profiles';
 import { createClock } from './workload/time';
 
 const INSTRUMENTATION_URL = new URL('environment/instrumentation.sql', import.meta.url);
@@ -28,6 +29,7 @@ async function startSimulation({ seed, databaseUrl, plantedFault }) {
     /** The connection of the switch and the invariants. No fault is injected into it. */
     db: connect(databaseUrl, (error) => errors.push(error)),
     random: createRandom(seed),
+    profile: selectProfile(seed),
     clock: createClock(),
     trace: [],
     stepCount: 0,
@@ -37,6 +39,8 @@ async function startSimulation({ seed, databaseUrl, plantedFault }) {
     matches: new Map(),
     /** By match id, the state in which the match receives no more commands. */
     idleStates: new Map(),
+    /** The deadline rows for which a match has been left idle. */
+    reservedRowNames: new Set(),
     jobs: [],
     workerOptions: createWorkerOptions(),
     /** The next action of each client that is partway through a flow. */

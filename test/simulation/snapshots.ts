@@ -11,7 +11,7 @@ const selectSwitchRecords = (kind) => sql`(
 const SELECT_SNAPSHOTS = sql`
   select m.id, m.created_at, m.challenger_id, m.slicer_id, m.proposer_id, m.challenger_level,
          m.slicer_level, m.start_at, m.duration_min, m.price_cents, m.commission_cents, m.state,
-         m.money_goal, m.funding, m.change_by, m.challenger_result,
+         m.money_goal, m.funding, m.change_by, m.challenger_result, m.slicer_result,
          m.due_at, p.due_at as money_due_at, p.attention,
          thread.last_seq, slicer.subscribed_until as slicer_subscribed_until,
          (select amount_cents from custom_prices

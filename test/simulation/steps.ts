@@ -11,8 +11,9 @@ import {
 import { checkSnapshots } from './invariants';
 import { consumeChanges, readSnapshots } from './snapshots';
 import { replaceDeletedPlayers, sendAccountCommand } from './workload/accounts';
+import { sendGuidedCommand } from './workload/coverage';
 import { sendChallenge } from './workload/matchCommands';
-import { sendMatchCommand, sumCommandWeights } from './workload/matchSelection';
+import { sumCommandWeights } from './workload/matchSelection';
 import { advanceTime } from './workload/time';
 
 /** Actions that continue existing work. Each weight is proportional to its backlog. */
@@ -54,7 +55,7 @@ const ACTIONS = [
         (sum, match) => sum + sumCommandWeights(simulation, match),
         0,
       ),
-    run: sendMatchCommand,
+    run: sendGuidedCommand,
   },
 ];
 

@@ -70,6 +70,8 @@ export const ACCOUNT_COMMANDS = {
     return sendOperatorRequest(simulation, route, player.id, {}, onSuccess);
   },
 
+  reinstatePlayer,
+
   deleteAccount: (simulation, player) => sendRequest(simulation, player, 'DELETE /me'),
 };
 
@@ -80,6 +82,7 @@ const COMMAND_WEIGHTS = {
   changeLevel: 1,
   blockPlayer: 0.5,
   suspendPlayer: 0.2,
+  reinstatePlayer: 3,
   deleteAccount: 2,
 };
 

@@ -6,9 +6,9 @@ import { ACCOUNT_COMMANDS, pickTwoPlayers } from './accounts';
 import { authorizePayment, pickCardForm } from './payments';
 import { sendOperatorRequest, sendRequest, startClientWork } from './requests';
 
-/** On the hour, so that matches often overlap. The distant ones need their hold renewed. */
-function pickStart({ clock, random }) {
-  const maxHours = random.pickItem([8, 24, 24, 48, 48, 8 * 24, 30 * 24]);
+/** On the hour, so that matches often overlap. */
+function pickStart({ clock, profile, random }) {
+  const maxHours = random.pickItem(profile.maxLeadHours);
   const hour = Math.floor(clock.now() / HOUR) + random.drawInteger(3, maxHours);
   return new Date(hour * HOUR).toISOString();
 }
@@ -44,18 +44,15 @@ function definePlayerCommand(action, buildBody) {
     });
 }
 
-function defineOperatorCommand(action, buildBody) {
+function defineOperatorCommand(action, body) {
   const route = `POST /admin/matches/:id/${action}`;
-  return (simulation, match) =>
-    sendOperatorRequest(simulation, route, match.id, buildBody?.(simulation));
+  return (simulation, match) => sendOperatorRequest(simulation, route, match.id, body);
 }
 
 function buildCancellation({ clock }, match, player) {
   const isLate = match.state === 'accepted' && match.startAt - clock.now() <= 24 * HOUR;
   return { expectedFeeCents: isLate && player.id === match.challengerId ? match.priceCents : 0 };
 }
-
-const pickOutcome = ({ random }) => ({ outcome: random.pickKey({ pay: 2, refund: 1 }) });
 
 export const MATCH_COMMANDS = {
   authorize(simulation, match, player) {
@@ -81,9 +78,8 @@ export const MATCH_COMMANDS = {
   askCallOff: definePlayerCommand('change', () => ({ kind: 'call_off' })),
   acceptChange: definePlayerCommand('change/accept'),
   declineChange: definePlayerCommand('change/decline'),
-  reportResult: definePlayerCommand('result', ({ random }) => ({
-    result: random.pickItem(['played', 'not_played']),
-  })),
+  reportPlayed: definePlayerCommand('result', () => ({ result: 'played' })),
+  reportNotPlayed: definePlayerCommand('result', () => ({ result: 'not_played' })),
   reportNoShow: definePlayerCommand('no-show'),
   giveStatement: definePlayerCommand('statement', () => ({ statement: 'I was on court 3.' })),
   concede: definePlayerCommand('concede'),
@@ -107,12 +103,13 @@ export const MATCH_COMMANDS = {
   },
   suspendPlayer: (simulation, _match, player) => ACCOUNT_COMMANDS.suspendPlayer(simulation, player),
 
-  resolveDispute: defineOperatorCommand('resolve', pickOutcome),
+  resolveWithPayout: defineOperatorCommand('resolve', { outcome: 'pay' }),
+  resolveWithRefund: defineOperatorCommand('resolve', { outcome: 'refund' }),
   refund: defineOperatorCommand('refund'),
   retryPayment: defineOperatorCommand('retry'),
   closeReport: (simulation, match) =>
     sendOperatorRequest(simulation, 'POST /admin/reports/:id/close', match.openReportId, {
       verdict: 'upheld',
-      ...pickOutcome(simulation),
+      outcome: simulation.random.pickItem(['pay', 'refund']),
     }),
 };

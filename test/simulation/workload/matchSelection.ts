@@ -5,9 +5,10 @@ import { MATCH_COMMANDS } from './matchCommands';
 const ARBITRARY_COMMAND_PROBABILITY = 0.05;
 
 /** The probability that nobody acts again in this state. It is highest before a rare deadline. */
-function getIdleProbability({ challengerResult, funding, priceCents, state }) {
+function getIdleProbability({ challengerResult, funding, priceCents, slicerResult, state }) {
   if (state === 'accepted') return ['renewal_refused', 'lapsed'].includes(funding) ? 0.6 : 0.25;
-  if (state === 'awaiting_result') return challengerResult === 'not_played' ? 0.25 : 0.05;
+  if (state === 'awaiting_result')
+    return [challengerResult, slicerResult].includes('not_played') ? 0.15 : 0.03;
   return state === 'disputed' && priceCents === 0 ? 0.3 : 0.02;
 }
 
@@ -15,17 +16,9 @@ function getAuthorizeWeight({ holdStatuses }) {
   return holdStatuses.includes('requested') || holdStatuses.includes('waiting') ? 2 : 20;
 }
 
-function getProposalWeights(match) {
-  const needsHold = match.priceCents > 0 && match.funding !== 'held';
-  const nextStep = needsHold
-    ? { authorize: getAuthorizeWeight(match), accept: 0.5 }
-    : { accept: 20 };
-  return { ...nextStep, decline: 0.4, cancel: 0.4, blockPartner: 0.2, remind: 0.3 };
-}
-
 function getAcceptedWeights(match, now) {
   if (match.changeBy) return { acceptChange: 3, declineChange: 3 };
-  const cancelWeight = match.startAt - now <= 24 * HOUR ? 0.6 : 0.1;
+  const cancelWeight = match.startAt - now <= 24 * HOUR ? 0.5 : 0.2;
   return {
     authorize: match.priceCents > 0 && match.funding !== 'held' ? 1 : 0,
     cancel: cancelWeight,
@@ -36,35 +29,56 @@ function getAcceptedWeights(match, now) {
     remind: 0.2,
     listMatches: 0.2,
     reportNoShow: match.startAt <= now ? 1 : 0,
-    suspendPlayer: 0.03,
+    suspendPlayer: 0.05,
   };
 }
 
-function getStateWeights(match, now) {
+/** The commands that end or change a match before it is played. */
+function getDisruptionWeights(match, now) {
   switch (match.state) {
     case 'draft':
-      return { authorize: getAuthorizeWeight(match), cancel: 0.6, blockPartner: 0.6 };
+      return { cancel: 1, blockPartner: 0.6 };
     case 'proposed':
     case 'equal_level':
-      return getProposalWeights(match);
+      return { decline: 0.4, cancel: 0.4, blockPartner: 0.2, remind: 0.3 };
     case 'accepted':
       return getAcceptedWeights(match, now);
+    default:
+      return {};
+  }
+}
+
+function getProgressWeights(match) {
+  const needsHold = match.priceCents > 0 && match.funding !== 'held';
+  switch (match.state) {
+    case 'draft':
+      return { authorize: getAuthorizeWeight(match) };
+    case 'proposed':
+    case 'equal_level':
+      return needsHold ? { authorize: getAuthorizeWeight(match), accept: 0.5 } : { accept: 20 };
     case 'awaiting_result':
-      return { reportResult: 10, reportNoShow: 2, remind: 0.3, sendMessage: 0.5 };
+      return {
+        reportPlayed: 7,
+        reportNotPlayed: 3,
+        reportNoShow: 1.5,
+        remind: 0.3,
+        sendMessage: 0.5,
+      };
     case 'disputed':
-      return { giveStatement: 5, concede: 3, resolveDispute: 2 };
+      return { giveStatement: 2, concede: 3, resolveWithPayout: 2, resolveWithRefund: 0.5 };
     case 'completed':
-      return { rateLevel: 0.06, refund: 0.03 };
+      return { rateLevel: 0.04, refund: 0.02 };
     default:
       return { refund: match.moneyGoal === 'pay' ? 0.05 : 0 };
   }
 }
 
-function getCommandWeights({ clock, idleStates }, match) {
+function getCommandWeights({ clock, idleStates, profile }, match) {
   if (idleStates.get(match.id) === match.state) return {};
   const isPaying = match.moneyGoal === 'pay' && match.operationStatuses.includes('pending');
   return {
-    ...getStateWeights(match, clock.now()),
+    ...getProgressWeights(match),
+    ...(!profile.playsEveryMatch && getDisruptionWeights(match, clock.now())),
     ...(isPaying && { refund: 0.5 }),
     ...(match.attention && { retryPayment: 0.3 }),
     ...(['payout_refused', 'refund_failed'].includes(match.attention) && { retryPayment: 2 }),
@@ -101,10 +115,11 @@ export function sumCommandWeights(simulation, match) {
 
 export function sendMatchCommand(simulation) {
   const { idleStates, matches, players, random } = simulation;
-  if (random.drawBoolean(ARBITRARY_COMMAND_PROBABILITY)) return sendArbitraryCommand(simulation);
-
   const getWeight = (each) => sumCommandWeights(simulation, each);
   const match = random.pickWeighted([...matches.values()], getWeight);
+  if (!match || random.drawBoolean(ARBITRARY_COMMAND_PROBABILITY))
+    return sendArbitraryCommand(simulation);
+
   const becomesIdle = random.drawBoolean(getIdleProbability(match));
   const name = becomesIdle ? 'sendMessage' : random.pickKey(getCommandWeights(simulation, match));
   if (becomesIdle) idleStates.set(match.id, match.state);
