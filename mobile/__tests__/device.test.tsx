@@ -76,10 +76,20 @@ describe('the payment sheet', () => {
     });
     await launchApp({ url: 'tamis://wallet' });
     await pressButton('Settle now');
+  });
+
+  test('opens no card page once it is closed', async () => {
+    const authorization = server.responses['POST /matches/:id/authorize'];
+    server.responses['POST /matches/:id/authorize'] = () =>
+      new Promise((resolve) => setTimeout(resolve, 1000, authorization));
     await pressButton('Enter card details');
+    await pressButton('Close');
+    await advanceTime(1000);
+    expect(openAuthSessionAsync).not.toHaveBeenCalled();
   });
 
   test('stays mounted under the card page when a live update removes its button', async () => {
+    await pressButton('Enter card details');
     server.responses['GET /wallet'] = wallet;
     act(() => server.socket.onmessage({ data: '{"type":"changed","topic":"wallet"}' }));
     await advanceTime(1000);
@@ -88,6 +98,7 @@ describe('the payment sheet', () => {
   });
 
   test('closes after the card page, on iOS only once its animation has ended', async () => {
+    await pressButton('Enter card details');
     closeCardPage({ type: 'success' });
     await advanceTime(100);
     expect(screen.queryByText('Settle this match') !== null).toBe(Platform.OS === 'ios');

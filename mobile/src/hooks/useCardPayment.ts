@@ -2,7 +2,7 @@
 import type { Authorization } from '@tamis/shared/api/money';
 import { SECOND } from '@tamis/shared/constants/durations';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { refreshTopics } from '../api/cache';
 import type { ApiError } from '../api/errors';
 import { useRuntime } from '../contexts/RuntimeContext';
@@ -33,6 +33,14 @@ export function useCardPayment(matchId: string, options: Options): CardPayment {
   const { client, cache } = useRuntime();
   const [progress, setProgress] = useState<Progress>({ status: 'none' });
   const params = { id: matchId };
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
   async function make(move: Move): Promise<Progress> {
     if (move === 'check') return client.call('POST /matches/:id/authorize/check', { params });
@@ -45,7 +53,10 @@ export function useCardPayment(matchId: string, options: Options): CardPayment {
     const body = { card: move.card, returnUrl: returnUrl() };
     setProgress({ status: 'none' });
     const answer = await client.call('POST /matches/:id/authorize', { params, body });
-    return answer.status === 'requires_action' ? make({ url: answer.url }) : answer;
+    // The sheet can close during the request, and the card page must not open without it.
+    return answer.status === 'requires_action' && isMounted.current
+      ? make({ url: answer.url })
+      : answer;
   }
 
   const { mutate, isPending, variables, error } = useMutation({
