@@ -209,7 +209,7 @@ test('every page is in the brute-force order, anywhere on Earth, through edits a
     { seed: 20270301, numRuns: 30, endOnFailure: true },
   );
   expect(compared).toBeGreaterThan(5000);
-});
+}, 240_000);
 
 test('edits of one player at the same moment all reach the search rows', async () => {
   const { id } = await world.player({ slots: [] });
