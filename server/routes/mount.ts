@@ -4,7 +4,7 @@ import { contract, type Route } from '@tamis/shared/api';
 import type { Endpoint, Method } from '@tamis/shared/api/endpoint';
 import { Router, type RequestHandler, type Response } from 'express';
 import { readBody } from '../middleware/body';
-import { identify, localeOf } from '../middleware/identify';
+import { createAuthenticator, localeOf, type Authenticator } from '../middleware/identify';
 import { parseInput } from '../rules/input';
 import type { Context } from '../services/context';
 import type { Document } from './handler';
@@ -28,13 +28,13 @@ function sendJsonStream(ctx: Context, response: Response, json: Readable): void 
   });
 }
 
-function serve(ctx: Context, route: Route): RequestHandler {
+function serve(ctx: Context, authenticate: Authenticator, route: Route): RequestHandler {
   const endpoint: Endpoint = contract[route];
   const handle = handlers[route] as (call: object) => unknown;
 
   return async (request, response) => {
     const locale = localeOf(request);
-    const identity = await identify(ctx, request, endpoint.access, locale);
+    const identity = await authenticate(request, endpoint.access, locale);
     const params = endpoint.params && parseInput(endpoint.params, request.params, locale);
     const query = endpoint.query && parseInput(endpoint.query, request.query, locale);
     const sent = await readBody(request, response, endpoint);
@@ -51,10 +51,11 @@ function serve(ctx: Context, route: Route): RequestHandler {
 }
 
 export function mountContract(ctx: Context): Router {
+  const authenticate = createAuthenticator(ctx);
   const router = Router();
   for (const route of Object.keys(contract) as Route[]) {
     const [method, path] = route.split(' ') as [Method, string];
-    router[method.toLowerCase() as Lowercase<Method>](path, serve(ctx, route));
+    router[method.toLowerCase() as Lowercase<Method>](path, serve(ctx, authenticate, route));
   }
   return router;
 }

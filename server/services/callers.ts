@@ -3,7 +3,7 @@ import type { Access } from '@tamis/shared/api/endpoint';
 import { HOUR } from '@tamis/shared/constants/durations';
 import type { Locale } from '@tamis/shared/constants/locales';
 import {
-  findCaller,
+  findCallers,
   findOperator,
   markActive,
   type CallerRow,
@@ -22,14 +22,22 @@ export interface Caller extends CallerRow {
 
 export type UserAccess = Exclude<Access, 'public' | 'operator'>;
 
-export async function identifyUser(
+/** One result per element of `tokens`: undefined for an unknown or expired token. */
+export function findTokenOwners(
   ctx: Context,
-  token: string,
+  tokens: readonly string[],
+): Promise<(CallerRow | undefined)[]> {
+  return findCallers(ctx.db, tokens.map(hashSecret), ctx.clock.now());
+}
+
+/** Throws a `Refusal` unless `caller` satisfies `access`. Also records that they are active. */
+export async function authorizeUser(
+  ctx: Context,
+  caller: CallerRow | undefined,
   access: UserAccess,
   locale: Locale,
 ): Promise<Caller> {
   const now = ctx.clock.now();
-  const caller = await findCaller(ctx.db, hashSecret(token), now);
   if (!caller) throw new Refusal('unauthenticated');
   if (access !== 'account') {
     if (caller.suspended) throw new Refusal('account_suspended');
@@ -38,6 +46,16 @@ export async function identifyUser(
   if (now.getTime() - caller.lastActiveAt.getTime() >= HOUR)
     await markActive(ctx.db, caller.id, now);
   return { ...caller, locale };
+}
+
+export async function identifyUser(
+  ctx: Context,
+  token: string,
+  access: UserAccess,
+  locale: Locale,
+): Promise<Caller> {
+  const [caller] = await findTokenOwners(ctx, [token]);
+  return authorizeUser(ctx, caller, access, locale);
 }
 
 export async function identifyOperator(ctx: Context, token: string): Promise<Operator> {

@@ -17,14 +17,25 @@ export interface Operator {
   name: string;
 }
 
-export function findCaller(db: Db, tokenHash: Buffer, now: Date): Promise<CallerRow | undefined> {
-  return db.maybe(sql`
-    select u.id, t.session_id, t.expires_at as token_expires_at, u.time_zone, u.last_active_at,
-           u.onboarded_at is not null as onboarded, u.suspended_at is not null as suspended
-    from access_tokens t
-    join sessions s on s.id = t.session_id
-    join users u on u.id = s.user_id
-    where t.hash = ${tokenHash} and t.expires_at > ${now} and u.deleted_at is null`);
+/** One result per element of `tokenHashes`: undefined for an unknown or expired token. */
+export async function findCallers(
+  db: Db,
+  tokenHashes: readonly Buffer[],
+  now: Date,
+): Promise<(CallerRow | undefined)[]> {
+  // The subquery in `unnest` hides the array's length, so one cached plan serves every batch size.
+  const rows = await db.many<CallerRow & { tokenIndex: number }>(sql`
+    select requested.ordinality - 1 as token_index, caller.*
+    from unnest((select ${tokenHashes}::bytea[])) with ordinality requested (hash), lateral (
+      select u.id, t.session_id, t.expires_at as token_expires_at, u.time_zone, u.last_active_at,
+             u.onboarded_at is not null as onboarded, u.suspended_at is not null as suspended
+      from access_tokens t
+      join sessions s on s.id = t.session_id
+      join users u on u.id = s.user_id
+      where t.hash = requested.hash and t.expires_at > ${now} and u.deleted_at is null
+      limit 1) caller`);
+  const callersByIndex = new Map(rows.map(({ tokenIndex, ...caller }) => [tokenIndex, caller]));
+  return tokenHashes.map((_hash, index) => callersByIndex.get(index));
 }
 
 export async function markActive(db: Db, userId: string, now: Date): Promise<void> {
