@@ -69,7 +69,7 @@ export function LevelFilter({ visible, mine, range, onChange, onClose }: Props):
       <Keypad
         multiple
         label={t('filters.level')}
-        columns={5}
+        columns={6}
         keys={ladder.map((label, index) => ({
           value: index,
           label: levelName(label, locale),

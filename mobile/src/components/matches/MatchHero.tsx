@@ -86,7 +86,8 @@ export function MatchHero({ match }: { match: Match }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  players: { marginTop: space.sm, marginHorizontal: -space.ms },
-  versus: { marginTop: 18 },
+  players: { marginTop: space.sm, marginHorizontal: -space.sm },
+  // The negative margins leave the whole width to the names under the avatars.
+  versus: { marginTop: 18, marginHorizontal: -space.ms },
   name: { alignSelf: 'stretch' },
 });

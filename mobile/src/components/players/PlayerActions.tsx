@@ -31,7 +31,6 @@ export function PlayerActions({ player, sport }: Props): ReactNode {
         <Button
           writes
           variant="soft"
-          icon="chatbubble-outline"
           label={t('chat')}
           busy={chat.isPending}
           onPress={startChat}

@@ -69,7 +69,7 @@ const useStyles = themedStyles((colors) => ({
   band: { borderRadius: radius.xl },
   district: { flexShrink: 1 },
   figures: {
-    marginHorizontal: -space.md,
+    marginHorizontal: -space.sm,
     paddingTop: space.ms,
     borderTopWidth: 1,
     borderTopColor: colors.faintLine,

@@ -55,6 +55,6 @@ export const PlayerCard = memo(function PlayerCard({ player, weekday }: Props): 
 
 const styles = StyleSheet.create({
   card: { padding: space.ms },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   shrink: { flexShrink: 1 },
 });

@@ -15,14 +15,20 @@ interface Props {
 
 export function SectionHeading({ icon, title, right }: Props): ReactNode {
   return (
-    <Row style={styles.row}>
-      <IconTile icon={icon} size={32} square />
-      <Text variant="heading" role="heading" style={styles.title}>
-        {title}
-      </Text>
+    <Row wrap justify="space-between" style={styles.row}>
+      <Row style={styles.heading}>
+        <IconTile icon={icon} size={32} square />
+        <Text variant="heading" role="heading" style={styles.title}>
+          {title}
+        </Text>
+      </Row>
       {right}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ row: { marginTop: space.sm }, title: { flex: 1 } });
+const styles = StyleSheet.create({
+  row: { marginTop: space.sm, rowGap: 0 },
+  heading: { maxWidth: '100%' },
+  title: { flexShrink: 1 },
+});

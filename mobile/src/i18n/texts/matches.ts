@@ -133,7 +133,7 @@ const en = {
     match: { title: 'Cancel this match?', confirm: 'Cancel match', keep: 'Keep the match' },
     free: 'There is no fee, and nobody is charged.',
     late: 'There is no fee, but this close to the start it shows on your profile as a late cancellation.',
-    fee: 'Free cancelling ended 24 h before the start. You will be charged {{fee}}, and it shows on your profile as a late cancellation.',
+    fee: 'Free cancelling ended 24\u00a0h before the start. You will be charged {{fee}}, and it shows on your profile as a late cancellation.',
     pay: 'Cancel and pay {{fee}}',
     instead: 'Rain or a closed court? There is no penalty if {{name}} agrees.',
   },
