@@ -3,14 +3,22 @@ import { expect } from '@playwright/test';
 
 const CONTROL_ROLES = ['button', 'tab', 'radio', 'checkbox', 'switch'];
 
-/** Finishes the running transitions, then waits for fonts and for the next painted frame. */
+/** Finishes the running transitions, then waits for fonts and for two frames without scrolling. */
 export const waitForPaint = (page) =>
   page.evaluate(async () => {
     for (const animation of document.getAnimations())
       if (animation.effect.getTiming().iterations === 1) animation.finish();
     await document.fonts.ready;
-    await new Promise(requestAnimationFrame);
-    await new Promise(requestAnimationFrame);
+
+    let hasScrolled;
+    const onScroll = () => (hasScrolled = true);
+    addEventListener('scroll', onScroll, { capture: true });
+    do {
+      hasScrolled = false;
+      await new Promise(requestAnimationFrame);
+      await new Promise(requestAnimationFrame);
+    } while (hasScrolled);
+    removeEventListener('scroll', onScroll, { capture: true });
   });
 
 /** `onState({page, name, scrollTarget})` runs at each state that a scenario captures. */
@@ -20,7 +28,9 @@ export function createScreenDriver(page, t, onState) {
   page.on('requestfinished', (request) => pendingRequests.delete(request));
   page.on('requestfailed', (request) => pendingRequests.delete(request));
 
-  const dialogs = page.getByRole('dialog');
+  const dialogs = page.locator('[aria-modal=true]');
+  // React Native for Web sets a dialog's role when its transition ends.
+  const transitioningDialogs = page.locator('[aria-modal=true]:not([role])');
   const loadingIndicators = page
     .locator(`[aria-busy=true], [aria-label="${t('loading')}"]`)
     .filter({ visible: true });
@@ -28,7 +38,7 @@ export function createScreenDriver(page, t, onState) {
 
   async function countPendingWork() {
     await waitForPaint(page);
-    return pendingRequests.size + (await loadingIndicators.count());
+    return pendingRequests.size + (await loadingIndicators.or(transitioningDialogs).count());
   }
 
   async function waitUntilIdle() {
@@ -49,7 +59,11 @@ export function createScreenDriver(page, t, onState) {
         .dispatchEvent('click');
     },
 
+    /** The day picker is loaded lazily, with no loading indicator. */
+    waitForDayPicker: () => page.getByRole('radiogroup', { name: t('composer:day') }).waitFor(),
+
     async closeDialog() {
+      await waitUntilIdle();
       await page.keyboard.press('Escape');
       await waitForPaint(page);
       await expect(dialogs).toHaveCount(0);
@@ -72,6 +86,7 @@ export function createScreenDriver(page, t, onState) {
     /** Captures the current screen again, scrolled to `text`. */
     async captureScrolledState(name, text) {
       await findText(text).waitFor();
+      await waitUntilIdle();
       await onState({ page, name, scrollTarget: findText(text) });
     },
 

@@ -1,10 +1,10 @@
 /** Writes every screen state in every variant to screenshots/, with a contact sheet per variant. */
-import { rm } from 'node:fs/promises';
+import { rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect } from '@playwright/test';
 import { ROOT } from '../../dev/expo';
+import { setColorScheme, setFontScale } from './displaySettings';
 import { test } from './fixtures';
-import { setFontScale } from './fontScale';
 import { createContactSheet } from './images';
 import { SCENARIOS } from './scenarios';
 import { waitForPaint } from './screenDriver';
@@ -33,13 +33,13 @@ const CHECKS = {
 
 async function applyVariant(page, { viewport, colorScheme, fontScale = 1 }) {
   await page.setViewportSize(viewport);
-  await page.emulateMedia({ colorScheme });
-  await waitForPaint(page);
+  await setColorScheme(page, colorScheme);
   await setFontScale(page, fontScale);
+  await waitForPaint(page);
 }
 
 for (const [scenarioName, scenario] of Object.entries(SCENARIOS)) {
-  test(scenarioName, async ({ runScenario, language }) => {
+  test(scenarioName, async ({ runScenario, language, page: blankPage }) => {
     const outputDirectory = join(ROOT, 'screenshots', language, scenarioName);
     await rm(outputDirectory, { recursive: true, force: true });
     const screenshots = [];
@@ -58,9 +58,10 @@ for (const [scenarioName, scenario] of Object.entries(SCENARIOS)) {
 
     for (const variantName of Object.keys(VARIANTS)) {
       const contactSheet = await createContactSheet(
+        blankPage,
         screenshots.filter((screenshot) => screenshot.variantName === variantName),
       );
-      await contactSheet.toFile(`${outputDirectory}.${variantName}.png`);
+      await writeFile(`${outputDirectory}.${variantName}.png`, contactSheet);
     }
     expect(violations).toEqual([]);
   });

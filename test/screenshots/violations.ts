@@ -44,7 +44,7 @@ export async function findRawText(page) {
 /** Finds text that a container clips horizontally, and words that wrap in the middle. */
 export const findTextOverflows = (page) =>
   page.evaluate(() => {
-    // A longer word is a player's name, which may be wider than its container.
+    // A longer word is a player's name or email, which may be wider than its container.
     const MAX_UNBROKEN_WORD_LENGTH = 15;
 
     function isClipped(wordBounds, element) {
@@ -62,7 +62,7 @@ export const findTextOverflows = (page) =>
     while (textNodes.nextNode()) {
       const node = textNodes.currentNode;
       if (!node.parentElement.checkVisibility()) continue;
-      for (const { 0: word, index } of node.data.matchAll(/[\p{L}\p{N}€]+/gu)) {
+      for (const { 0: word, index } of node.data.matchAll(/[\p{L}\p{N}€@.]+/gu)) {
         range.setStart(node, index);
         range.setEnd(node, index + word.length);
         const lineCount = new Set([...range.getClientRects()].map(({ top }) => top)).size;

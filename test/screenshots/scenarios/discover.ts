@@ -9,7 +9,9 @@ export async function visitDiscover({ openApp, t, players }) {
   await captureState('sport-sheet', t('discover:header.editSports'));
   await closeDialog();
   await tapControl(matchExactly(t('discover:filters.level')));
+  await tapControl(t('discover:filters.around'));
   await captureState('level-filter', t('discover:filters.around'));
+  await tapControl(t('discover:filters.anyLevel'));
   await closeDialog();
   await tapControl(matchExactly(t('discover:filters.distance')));
   await captureState('distance-filter', t('discover:filters.editRadius'));
@@ -29,10 +31,14 @@ export async function visitDiscover({ openApp, t, players }) {
 }
 
 export async function visitChallenge({ openApp, t, players: { camille, ines, theo } }) {
-  const { captureState, captureScrolledState, tapControl, closeDialog, openRoute } = await openApp(
-    camille,
-    `/player/${ines.id}`,
-  );
+  const {
+    captureState,
+    captureScrolledState,
+    tapControl,
+    closeDialog,
+    openRoute,
+    waitForDayPicker,
+  } = await openApp(camille, `/player/${ines.id}`);
   const safetyMenuLabel = t('safety:menu', { name: ines.displayName });
   await captureState('profile', ines.displayName);
   await captureScrolledState('profile-week', t('players:week.shared'));
@@ -48,10 +54,11 @@ export async function visitChallenge({ openApp, t, players: { camille, ines, the
   await closeDialog();
 
   await tapControl(t('players:challenge'));
+  await waitForDayPicker();
   await captureState('composer', t('composer:bothFree'));
   await tapControl(/\d\d:\d\d/);
   await captureScrolledState('composer-time', t('composer:duration'));
-  await captureScrolledState('composer-terms', t('composer:terms.court'));
+  await captureScrolledState('composer-venue', t('composer:booker'));
   await tapControl(t('composer:send'));
   await captureState('payment-sheet', t('payment:anotherCard'));
   await closeDialog();

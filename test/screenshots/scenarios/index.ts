@@ -3,6 +3,7 @@ import * as account from './account';
 import * as discover from './discover';
 import * as fallbacks from './fallbacks';
 import * as matches from './matches';
+import { visitNotices } from './notices';
 import { visitServerPages } from './serverPages';
 import { visitSignUp } from './signUp';
 
@@ -17,5 +18,6 @@ export const SCENARIOS = {
   challenge: discover.visitChallenge,
   empty: fallbacks.visitEmptyStates,
   errors: fallbacks.visitErrorStates,
+  notices: visitNotices,
   'server-pages': visitServerPages,
 };

@@ -1,10 +1,14 @@
 /** Matches in every state, and their chats. */
 
 export async function visitMatches({ openApp, t, players }) {
-  const { captureState, captureScrolledState, tapControl, closeDialog, openRoute } = await openApp(
-    players.camille,
-    '/matches',
-  );
+  const {
+    captureState,
+    captureScrolledState,
+    tapControl,
+    closeDialog,
+    openRoute,
+    waitForDayPicker,
+  } = await openApp(players.camille, '/matches');
   await captureState('incoming', 'Théo Nguyen');
   await tapControl(t('matches:sections.past'));
   await captureState('past', t('matches:phase.completed'));
@@ -18,6 +22,7 @@ export async function visitMatches({ openApp, t, players }) {
   await captureState('accepted', t('matches:ready.calendar'));
   await captureScrolledState('accepted-bottom', t('matches:setbacks.report.help'));
   await tapControl(t('matches:setbacks.move.title'));
+  await waitForDayPicker();
   await captureState('move-sheet', t('matches:change.bothFree'));
   await closeDialog();
   await tapControl(t('matches:setbacks.callOff.title'));
@@ -61,20 +66,25 @@ export async function visitMatchProblems({ openApp, t, players, matchIds }) {
 }
 
 export async function visitLongNames({ openApp, t, players: { marie, jean }, matchIds }) {
-  const { captureState, captureScrolledState, tapControl, openRoute } = await openApp(marie);
+  const { captureState, captureScrolledState, tapControl, openRoute, waitForDayPicker } =
+    await openApp(marie);
   await captureState('list', jean.displayName);
   await captureScrolledState('list-bottom', t('discover:more.invite'));
+  await tapControl(t('discover:filters.stakes.equal'));
+  await captureState('no-filter-results', t('discover:filters.noMatch'));
   await tapControl(t('discover:views.suggestions'));
-  await captureState('for-you', t('discover:views.suggestions'));
+  await captureState('for-you', t('discover:proposals.eyebrow'));
+  await openRoute(`/challenge/${jean.id}`);
+  await waitForDayPicker();
+  await captureState('composer', t('composer:bothFree'));
   for (const [name, path, expectedText] of [
     ['incoming', '/matches', t('matches:phase.incoming')],
     ['match', `/match/${matchIds.incoming}`, t('matches:versus')],
-    ['inbox', '/chats', jean.displayName],
+    ['inbox', '/chats', /^15:00$/],
     ['chat', `/chat/${matchIds.changeRequested}`, t('chat:today')],
     ['settings', '/settings', marie.email],
     ['area', '/settings/area', t('profile:area.radius')],
     ['profile', `/player/${jean.id}`, t('players:week.shared')],
-    ['composer', `/challenge/${jean.id}`, t('composer:bothFree')],
     ['blocked', '/settings/blocked', t('safety:list.lead')],
   ]) {
     await openRoute(path);
