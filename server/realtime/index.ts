@@ -28,7 +28,8 @@ async function review(ctx: Context, peers: readonly Peer[]): Promise<void> {
   }
 }
 
-function checkPulse(peer: Peer): void {
+/** Terminates the socket instead if it did not answer the previous ping. */
+function sendHeartbeat(peer: Peer): void {
   if (!peer.alive) return peer.socket.terminate();
   peer.alive = false;
   peer.socket.ping();
@@ -54,7 +55,10 @@ export async function startRealtime(ctx: Context, http: Server): Promise<() => P
   function welcome(socket: WebSocket, { caller }: Handshake): void {
     const { id: userId, sessionId, locale } = caller;
     const peer = { socket, userId, sessionId, locale, alive: true, pendingTextCount: 0 };
+    // One timer per socket: pinging thousands of sockets in one tick would stall the event loop.
+    const heartbeatTimer = setInterval(() => sendHeartbeat(peer), HEARTBEAT);
     socket
+      .on('close', () => clearInterval(heartbeatTimer))
       .on('message', (data: Buffer) => receiveFrame(peer, data, writer))
       .on('pong', () => (peer.alive = true))
       .on('error', (error) => ctx.log.debug({ err: error }, 'socket broke the protocol'));
@@ -68,10 +72,8 @@ export async function startRealtime(ctx: Context, http: Server): Promise<() => P
     maxPayload: MAX_FRAME_BYTES,
     verifyClient: verifyToken(ctx),
   }).on('connection', welcome);
-  const heartbeat = setInterval(() => peers.all().forEach(checkPulse), HEARTBEAT);
 
   return async () => {
-    clearInterval(heartbeat);
     const closed = new Promise((resolve) => server.close(resolve));
     server.clients.forEach((socket) => socket.close(GOING_AWAY));
     const overdue = setTimeout(() => server.clients.forEach((s) => s.terminate()), TIME_TO_LEAVE);
