@@ -18,6 +18,8 @@ function startRunner(ctx: Context, queue: QueueName): Promise<Runner> {
     schema: queue,
     concurrency: CONCURRENCY[queue],
     noHandleSignals: true,
+    // A plan cached while the queue is empty scans the whole table for each job of a later backlog.
+    noPreparedStatements: true,
     parsedCronItems: [],
     taskList: Object.fromEntries(
       queueTasks.map(([name, task]) => [name, (payload: unknown) => task(ctx, payload as never)]),
