@@ -2,8 +2,8 @@
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@tamis/shared/constants/durations';
-import { QUEUE_NAMES, releaseStaleJobLocks } from '../database/queries/queue';
 import type { Context } from '../services/context';
+import { QUEUE_NAMES, recoverAbandonedJobs } from '../services/jobQueues';
 import { duties } from './index';
 import type { Duty } from './work';
 import { runWorkers } from './workers';
@@ -49,7 +49,7 @@ export function startJobs(ctx: Context): () => Promise<void> {
     })),
     ...QUEUE_NAMES.map((queue) => ({
       name: `${queue} stale locks`,
-      runIteration: () => releaseStaleJobLocks(ctx.db, queue).then(() => POLL_INTERVAL),
+      runIteration: () => recoverAbandonedJobs(ctx, queue).then(() => POLL_INTERVAL),
     })),
   ];
   // A derived signal per loop keeps each one under Node's listener limit.

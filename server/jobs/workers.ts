@@ -1,8 +1,8 @@
 /** The workers of one queue. Jobs run at least once: a crash can hide that one has completed. */
 import { once } from 'node:events';
 import { Logger as QueueLogger, run, type Runner } from 'graphile-worker';
-import { QUEUE_BY_TASK, type QueueName } from '../database/queries/queue';
 import type { Context } from '../services/context';
+import { QUEUE_BY_TASK, type QueueName } from '../services/jobQueues';
 import { tasks } from './index';
 
 const CONCURRENCY: Record<QueueName, number> = {
