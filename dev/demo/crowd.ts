@@ -2,21 +2,23 @@
 import { DAY } from '@tamis/shared/constants/durations';
 import { LADDERS, type Sport } from '@tamis/shared/constants/sports';
 import { later } from '@tamis/shared/utils/time';
-import { uniformInt } from 'pure-rand/distribution/uniformInt';
-import { mersenne } from 'pure-rand/generator/mersenne';
 import sql from 'sql-template-tag';
 import type { Db } from '../../server/database/connection';
 import { HABITS } from './habits';
 import { insertPlayer, type PlayerSketch } from './insertPlayer';
+import type { Gender } from './portraits/draw';
+import { insertPortraits, type PlayerPortrait } from './portraits/insert';
+import { createRandom } from './random';
 
 const SIZE = 360;
+const PORTRAIT_PERCENT = 85;
 
-const FIRST_NAMES =
-  `Adèle Alexandre Amine Anaïs Antoine Arthur Awa Baptiste Charlotte Chloé Clément Damien Élise
-  Emma Étienne Fatou Gabriel Jeanne Julien Juliette Laure Louis Lucas Maëlle Manon Marc Margaux Mathilde Maxime
-  Mehdi Nadia Nicolas Olivier Pauline Quentin Raphaël Romain Sarah Sofia Thomas Valentin Yanis Yasmine Zoé`.split(
-    /\s+/,
-  );
+const FIRST_NAMES: Record<Gender, string[]> = {
+  female: `Adèle Anaïs Awa Charlotte Chloé Élise Emma Fatou Jeanne Juliette Laure Maëlle Manon
+    Margaux Mathilde Nadia Pauline Sarah Sofia Yasmine Zoé`.split(/\s+/),
+  male: `Alexandre Amine Antoine Arthur Baptiste Clément Damien Étienne Gabriel Julien Louis Lucas
+    Marc Maxime Mehdi Nicolas Olivier Quentin Raphaël Romain Thomas Valentin Yanis`.split(/\s+/),
+};
 const LAST_NAMES =
   `Bernard Blanc Bonnet Chevalier Cohen Dubois Dumont Durand Faure Ferreira Fontaine Garnier
   Gauthier Girard Guérin Haddad Lambert Laurent Leroy Marchand Mercier Morel Perrin Petit Renard Robin Rossi
@@ -63,45 +65,58 @@ const POPULAR_SPORTS: Sport[] = [
   'table_tennis',
 ];
 
-const random = mersenne(15);
-const between = (min: number, max: number): number => uniformInt(random, min, max);
-const oneOf = <Item>(items: readonly Item[]): Item => items[between(0, items.length - 1)] as Item;
-const someOf = <Item>(items: readonly Item[], draws: number): Item[] => [
-  ...new Set(Array.from({ length: draws }, () => oneOf(items))),
-];
+const { pickInteger, pickItem, pickItems } = createRandom(15);
 
 /** Most players stand in the lower middle of a ladder. */
 function likelyLevel(sport: Sport): string | undefined {
   const reach = Math.floor(LADDERS[sport].length * 0.4);
-  return LADDERS[sport][between(0, reach) + between(0, reach)];
+  return LADDERS[sport][pickInteger(0, reach) + pickInteger(0, reach)];
 }
 
-function inventPlayer(number: number, now: Date): PlayerSketch {
-  const [districtLabel, lat, lng] = oneOf(DISTRICTS);
-  const sports = someOf(POPULAR_SPORTS, between(1, 3));
+function pickUniqueName(gender: Gender, usedNames: ReadonlySet<string>): string {
+  const name = `${pickItem(FIRST_NAMES[gender])} ${pickItem(LAST_NAMES)}`;
+  return usedNames.has(name) ? pickUniqueName(gender, usedNames) : name;
+}
+
+function generatePlayer(number: number, displayName: string, now: Date): PlayerSketch {
+  const [districtLabel, lat, lng] = pickItem(DISTRICTS);
+  const sports = pickItems(POPULAR_SPORTS, pickInteger(1, 3));
   return {
     email: `player${number}@tamis.test`,
-    displayName: `${oneOf(FIRST_NAMES)} ${oneOf(LAST_NAMES)}`,
+    displayName,
     locale: 'fr',
-    home: { districtLabel, lat: lat + between(-6, 6) / 1000, lng: lng + between(-9, 9) / 1000 },
-    radiusKm: oneOf([5, 10, 10, 15, 20, 30]),
+    home: {
+      districtLabel,
+      lat: lat + pickInteger(-6, 6) / 1000,
+      lng: lng + pickInteger(-9, 9) / 1000,
+    },
+    radiusKm: pickItem([5, 10, 10, 15, 20, 30]),
     levels: Object.fromEntries(sports.map((sport) => [sport, likelyLevel(sport)])),
-    slots: someOf(Object.values(HABITS), between(2, 4)).flat(),
-    ...(between(1, 40) === 1 && {
+    slots: pickItems(Object.values(HABITS), pickInteger(2, 4)).flat(),
+    ...(pickInteger(1, 40) === 1 && {
       subscribedUntil: later(now, 180 * DAY),
-      prices: { [oneOf(sports)]: between(12, 24) * 100 },
+      prices: { [pickItem(sports)]: pickInteger(12, 24) * 100 },
     }),
   };
 }
 
 export async function insertCrowd(tx: Db, now: Date): Promise<void> {
   const ids: string[] = [];
+  const usedNames = new Set<string>();
+  const portraits: PlayerPortrait[] = [];
   for (let number = 1; number <= SIZE; number++) {
-    ids.push(await insertPlayer(tx, inventPlayer(number, now), later(now, -between(0, 12) * DAY)));
+    const gender = pickItem<Gender>(['female', 'male']);
+    const player = generatePlayer(number, pickUniqueName(gender, usedNames), now);
+    const id = await insertPlayer(tx, player, later(now, -pickInteger(0, 12) * DAY));
+    ids.push(id);
+    usedNames.add(player.displayName);
+    if (pickInteger(1, 100) <= PORTRAIT_PERCENT)
+      portraits.push({ id, portrait: { gender, seed: pickInteger(0, 1e9) } });
   }
+  await insertPortraits(tx, portraits);
   await tx.run(sql`
     insert into player_records (user_id, sport, played, late_cancels, level_as_stated, level_stronger)
     select user_id, sport, played, played / 17, played * 2 / 3, played / 9
-    from unnest(${ids}::uuid[], ${ids.map(() => between(0, 24))}::int[]) as record (user_id, played)
+    from unnest(${ids}::uuid[], ${ids.map(() => pickInteger(0, 24))}::int[]) as record (user_id, played)
     join sport_levels using (user_id)`);
 }

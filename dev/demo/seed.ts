@@ -12,6 +12,7 @@ import { actAs, type Actor } from './actor';
 import { insertCrowd } from './crowd';
 import { insertPlayer } from './insertPlayer';
 import { LOGINS, OPERATOR_TOKEN, type Login } from './logins';
+import { insertPortraits, type PlayerPortrait } from './portraits/insert';
 import { STORY, STORY_DAYS, type Stage } from './story';
 
 interface Progress {
@@ -22,8 +23,12 @@ interface Progress {
 
 async function begin(tx: Db): Promise<Progress> {
   const today = new Date();
-  for (const login of Object.values(LOGINS))
-    await insertPlayer(tx, login, later(today, -STORY_DAYS * DAY));
+  const portraits: PlayerPortrait[] = [];
+  for (const login of Object.values(LOGINS)) {
+    const id = await insertPlayer(tx, login, later(today, -STORY_DAYS * DAY));
+    portraits.push({ id, portrait: login.portrait });
+  }
+  await insertPortraits(tx, portraits);
   await tx.run(sql`
     insert into operators (name, token_hash, created_at)
     values ('Demo operator', ${hashSecret(OPERATOR_TOKEN)}, ${today})`);

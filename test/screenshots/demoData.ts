@@ -5,6 +5,7 @@ import { actAs } from '../../dev/demo/actor';
 import { insertCrowd } from '../../dev/demo/crowd';
 import { HABITS } from '../../dev/demo/habits';
 import { LOGINS } from '../../dev/demo/logins';
+import { insertPortraits } from '../../dev/demo/portraits/insert';
 import { setStage } from '../../dev/demo/seed';
 import { STORY, STORY_DAYS } from '../../dev/demo/story';
 import { challenge } from '../support/matches';
@@ -80,6 +81,7 @@ export async function startDemoServer() {
   const world = await startWorld({ frozenAt: later(TODAY, -STORY_DAYS * DAY) });
   const players = {};
   for (const [name, login] of Object.entries(LOGINS)) players[name] = await world.player(login);
+  await insertPortraits(world.db, Object.values(players));
   const seedContext = await setStage(world, TODAY);
   for (const runSeedStep of STORY) await runSeedStep(seedContext);
 
