@@ -14,6 +14,11 @@ import {
   resolveLeetSpeakTransformer,
 } from 'obscenity';
 
+/** French abbreviations, spellings and slurs that `naughty-words` lacks. None is a known name. */
+const EXTRA_FRENCH_TERMS =
+  `fdp, ntm, ftg, ta mere, ta race, niquer, niktamere, nik ta mere, sale pd,
+  gros pd, enkule, conasse, petasse, poufiasse, salopard, tafiole, tarlouze, couille,
+  bougnoule, youpin, chinetoque, negresse`.split(/,\s+/);
 /** Caught by the lists, and also borne by real people. */
 const REAL_NAME =
   /^(abo|abeed|bander|bich|bitte|bourree?|cock|dick|dyke|fack|fagg|felch|fock|gerber?|hooker|kike|negro|peter|raper|semen|tanche)s?$/;
@@ -30,7 +35,9 @@ const MATCHERS = [
   new RegExpMatcher({ ...englishDataset.build(), ...englishRecommendedTransformers }),
   new RegExpMatcher({
     blacklistedTerms: assignIncrementingIds(
-      frenchTerms.map((term) => parseRawPattern(unaccented(term).replace(/[ -]/g, '[ ]'))),
+      [...frenchTerms, ...EXTRA_FRENCH_TERMS].map((term) =>
+        parseRawPattern(unaccented(term).replace(/[ -]/g, '[ ]')),
+      ),
     ),
     blacklistMatcherTransformers: [
       resolveConfusablesTransformer(),

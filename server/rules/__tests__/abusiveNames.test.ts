@@ -20,3 +20,17 @@ test('insults are caught in both languages, also in disguise', () => {
     nique ta mère, NiqueTaMere, merde, pédé, Ta gueule`);
   expect(names.filter((name) => !isAbusiveName(name))).toEqual([]);
 });
+
+test('French abbreviations and slang are rejected', () => {
+  const names = list(`
+    fdp, FDP, F.D.P, Gros fdp, fdp75, NTM, ntm_93, TaMère, NikTaMere, niktamere, sale pd, enkulé,
+    Pétasse, tarlouze, bougnoule`);
+  expect(names.filter((name) => !isAbusiveName(name))).toEqual([]);
+});
+
+test('initials and names that resemble French slang are accepted', () => {
+  const names = list(`
+    P.D. James, T.G., Nik, Nikita, Dominique, Véronique, Tamer, Tamara, Tracey, Montmartre,
+    Saint-Martin, Conard, Bâtard, Couillard, Rita Mereau`);
+  expect(names.filter(isAbusiveName)).toEqual([]);
+});
