@@ -13,6 +13,7 @@ export default defineConfig(
   js.configs.recommended,
   ts.configs.recommended,
   { files: ['**/*.{js,cjs}'], languageOptions: { globals: globals.node } },
+  { files: ['**/*.cjs'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
     files: ['{mobile,server,shared,dev,bench}/**/*.{ts,tsx}'],
     ignores: TESTS,
