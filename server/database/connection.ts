@@ -2,6 +2,7 @@
 import { SECOND } from '@tamis/shared/constants/durations';
 import pg from 'pg';
 import type { Sql } from 'sql-template-tag';
+import { IdempotentReleasePool } from './pool';
 
 /** Runs statements, on the pool or inside a transaction. */
 export interface Db {
@@ -78,7 +79,7 @@ export function connect(
   onLostConnection: (error: Error) => void,
   poolSize = DEFAULT_POOL_SIZE,
 ): Database {
-  const pool = new pg.Pool({
+  const pool = new IdempotentReleasePool({
     connectionString: url,
     types,
     max: poolSize,

@@ -1,6 +1,9 @@
 /** The job queues recover from dead workers and from database errors without a restart. */
+import { setImmediate } from 'node:timers/promises';
 import sql from 'sql-template-tag';
-import { expect, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { connect } from '../../server/database/connection';
+import { runWorkers } from '../../server/jobs/workers';
 import { notify } from '../../server/services/push';
 import { fileWorld } from '../support/fileWorld';
 import { expireJobLocks } from '../support/jobs';
@@ -59,4 +62,27 @@ test('workers continue after losing the connection that records a job’s comple
   await enqueuePush(world.db);
 
   await expect.poll(countPushes, POLL_OPTIONS).toBe(1);
+});
+
+test('losing the connection during LISTEN while workers stop rejects no promise', async () => {
+  const onUnhandledRejection = vi.fn();
+  process.on('unhandledRejection', onUnhandledRejection);
+  onTestFinished(() => process.off('unhandledRejection', onUnhandledRejection));
+  const db = connect(world.databaseUrl, () => undefined);
+  const listenStarted = new Promise((resolve) => {
+    db.pool.on('connect', (client) => {
+      const runQuery = client.query.bind(client);
+      client.query = (query, ...args) => {
+        if (!String(query).startsWith('LISTEN')) return runQuery(query, ...args);
+        resolve();
+        return runQuery('select pg_sleep(0.1); select pg_terminate_backend(pg_backend_pid())');
+      };
+    });
+  });
+
+  await runWorkers({ ...world.ctx, db }, 'queue_accounts', listenStarted);
+  await db.pool.end();
+  await setImmediate();
+
+  expect(onUnhandledRejection).not.toHaveBeenCalled();
 });
