@@ -63,6 +63,24 @@ test('acceptance 11: an unanswered challenge expires, and its hold is released',
   expect((await switchBooks(world, id)).payments).toMatchObject([{ status: 'cancelled' }]);
 });
 
+test('the error of a rejected Accept stays visible after the card leaves Incoming', async ({
+  world,
+  phone,
+}) => {
+  const players = await pair(world);
+  const { id } = await matchIn(world, 'proposed', players);
+  const bruno = await phone(players.slicer, MATCHES);
+  await bruno.route('**/accept', async (route) => {
+    await players.challenger.post(`/matches/${id}/cancel`, { expectedFeeCents: 0 });
+    await route.continue();
+  });
+
+  await button(bruno, 'Accept').click();
+
+  await expect(shown(bruno, 'No challenges to answer')).toBeVisible();
+  await expect(bruno.getByRole('alert')).toContainText(/This match has been cancelled\..*Alice/);
+});
+
 test('a Challenger pays to accept, gets ready, plays, and plays again', async ({
   world,
   phone,

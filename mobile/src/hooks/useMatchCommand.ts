@@ -2,9 +2,11 @@
 import type { Page } from '@tamis/shared/api/fields';
 import type { Match, matchesApi } from '@tamis/shared/api/matches';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import { use } from 'react';
 import type { Input } from '../api/client';
 import type { ApiError } from '../api/errors';
 import { useApiMutation } from '../api/hooks';
+import { MatchErrorContext } from '../contexts/MatchErrorContext';
 import { useRuntime } from '../contexts/RuntimeContext';
 import { feelFailure, feelSuccess } from '../utils/haptics';
 
@@ -36,22 +38,27 @@ function remember(cache: QueryClient, match: Match): void {
 
 export function useMatchCommand<R extends CommandRoute>(
   route: R,
-  { id }: Match,
+  match: Match,
   onDone?: () => void,
 ): MatchCommand<R> {
   const { cache } = useRuntime();
+  const setMatchError = use(MatchErrorContext);
   const { mutate, variables, isPending, error, reset } = useApiMutation(route, {
     changes: ['matches', 'wallet', 'chats'],
-    onSuccess(match) {
+    onMutate: () => setMatchError(undefined),
+    onSuccess(updatedMatch) {
       feelSuccess();
       onDone?.();
-      remember(cache, match as Match);
+      remember(cache, updatedMatch as Match);
     },
-    onError: feelFailure,
+    onError(error) {
+      feelFailure();
+      setMatchError({ match, error });
+    },
   });
 
   return {
-    send: (...[body]) => mutate({ params: { id }, body } as Input<R>),
+    send: (...[body]) => mutate({ params: { id: match.id }, body } as Input<R>),
     busy: isPending,
     failure: { error, onRetry: () => variables && mutate(variables) },
     reset,
