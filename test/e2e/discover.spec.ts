@@ -38,6 +38,15 @@ test('acceptance 12: an empty radius shows the empty state, which is no dead end
   await expect(shown(page, 'That’s everyone within 20 km')).toBeVisible();
 });
 
+test('the join alert warns when push permission is denied', async ({ world, phone }) => {
+  const page = await phone(await world.player());
+  await page.evaluate(() => localStorage.setItem('tamis.dev.pushPermission', 'refused'));
+
+  await page.getByRole('switch', { name: 'Tell me when someone joins' }).click();
+
+  await expect(button(page, /^Notifications are off/)).toBeVisible();
+});
+
 test('the list pages, filters, and remembers the sport', async ({ world, phone }) => {
   const player = newTown(world);
   const me = await player({ levels: { tennis: '15/5', padel: '4' } });

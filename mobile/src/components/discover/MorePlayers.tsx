@@ -2,12 +2,14 @@
 import type { Sport } from '@tamis/shared/constants/sports';
 import { sportName } from '@tamis/shared/utils/sports';
 import { useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation, useApiQuery } from '../../api/hooks';
 import { useMe } from '../../contexts/MeContext';
 import { useServices } from '../../contexts/RuntimeContext';
 import { useOffline } from '../../hooks/useOffline';
+import { usePushPermission } from '../../hooks/usePush';
 import { useLocale } from '../../hooks/useReader';
 import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
 import { ErrorNotice, LinkRow, Notice, RowGroup, SwitchRow } from '../ui';
@@ -47,6 +49,25 @@ function WiderRadii({ sport, alone }: { sport: Sport; alone?: boolean }): ReactN
   );
 }
 
+/** Warns that the join alert cannot be delivered: no push permission, or its group is muted. */
+function MutedAlertRow(): ReactNode {
+  const { t } = useTranslation('discover');
+  const permission = usePushPermission().data;
+  const switches = useApiQuery('GET /me/notifications', {}).data;
+  const isMuted = permission === 'refused' || switches?.suggestions === false;
+  if (!isMuted) return null;
+
+  return (
+    <LinkRow
+      icon="notifications-off"
+      tone="warning"
+      title={t('more.muted')}
+      help={t('more.mutedHelp')}
+      onPress={() => router.navigate('/settings/notifications')}
+    />
+  );
+}
+
 function JoinAlertRow({ sport }: { sport: Sport }): ReactNode {
   const { t } = useTranslation('discover');
   const cache = useQueryClient();
@@ -69,6 +90,7 @@ function JoinAlertRow({ sport }: { sport: Sport }): ReactNode {
         disabled={offline || toggle.isPending}
         onChange={() => toggle.mutate({ params: { sport } })}
       />
+      {isOn && <MutedAlertRow />}
       <ErrorNotice error={toggle.error} />
     </>
   );

@@ -48,6 +48,8 @@ const en = {
     capped: 'Over {{players}} more players',
     alert: 'Tell me when someone joins',
     alertHelp: 'You get one notification',
+    muted: 'Notifications are off',
+    mutedHelp: 'Turn them on to get this alert',
     invite: 'Invite a partner',
     inviteHelp: 'Share Tamis with your club or your friends',
     invitation:
@@ -124,6 +126,8 @@ const fr: typeof en = {
     capped: 'Plus de {{players}} autres joueurs',
     alert: 'Me prévenir si quelqu’un arrive',
     alertHelp: 'Une seule notification',
+    muted: 'Notifications désactivées',
+    mutedHelp: 'Activez-les pour recevoir cette alerte',
     invite: 'Inviter un partenaire',
     inviteHelp: 'Partagez Tamis avec votre club ou vos amis',
     invitation:
