@@ -82,6 +82,9 @@ describe('a typed place', () => {
     ['toulou', 'Toulouse'],
     ['Paris, Texas', 'Paris'],
     ['12 rue Victor Hugo, Nantes', 'Nantes'],
+    ['rue oberkampf paris', 'Paris'],
+    ['3 bis av jean jaures aix en provence', 'Aix-en-Provence'],
+    ['montmartre', 'Montmartin'],
   ])('%s is only a guess at %s', async (typed, districtLabel) => {
     expect(await resolve(typed)).toMatchObject({ districtLabel, ambiguous: true });
   });

@@ -10,10 +10,13 @@ export interface Namesake {
   reading: number;
   fit: Fit;
   weight: number;
+  population: number;
 }
 
 /** A place this many times larger than its namesakes wins without a question. */
 const CLEAR_LEAD = 10;
+/** Below this population a spelling correction needs confirmation: most words resemble a village. */
+const MIN_AUTOCORRECT_POPULATION = 20_000;
 /** A town's radius grows about as this power of its population. */
 const SPREAD = 0.3;
 
@@ -39,8 +42,9 @@ export function rankNamesakes<Place extends Namesake>(
     best.fit === 'whole' ? other.fit === 'whole' : isFirm(other) === isFirm(best),
   );
   const close = rival !== undefined && best.weight < CLEAR_LEAD * rival.weight;
+  const isWeakCorrection = best.fit === 'misspelt' && best.population < MIN_AUTOCORRECT_POPULATION;
   const doubtful = best.fit === 'letters' || readings[best.reading]?.doubtful === true;
-  return { ranked, ambiguous: close || doubtful };
+  return { ranked, ambiguous: close || doubtful || isWeakCorrection };
 }
 
 /** The nearest centre is often the next village's, while one stands in the outskirts of a city. */

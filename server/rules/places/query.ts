@@ -17,6 +17,9 @@ const NO_PART_OF_A_NAME = /\bcedex\b(?: *\d{1,2}\b)?|\b(?:[a-z]{1,2}-)?\d{4}\b|\
 const LINKING_WORDS = new Set('a au d dans de des du en et in l la le les the'.split(' '));
 const MAX_REGION_WORDS = 8;
 const MAX_PARTS = 4;
+const STREET_TYPE =
+  /^(\d+ (bis |ter )?)?(rue|av|avenue|bd|boulevard|place|quai|allee|impasse|chemin|route|cours) /;
+const MAX_TOWN_WORDS = 4;
 
 function keysOfParts(text: string): string[] {
   return text
@@ -41,6 +44,15 @@ function readName(parts: string[]): Reading[] {
   ].filter(({ key }) => key !== '');
 }
 
+/** Returns the keys that may be the town of an address. The town follows the street. */
+function listTownKeys(parts: string[]): string[] {
+  if (parts.length > 1) return parts.toReversed();
+  const [address = ''] = parts;
+  if (!STREET_TYPE.test(address)) return [];
+  const lastWords = address.replace(STREET_TYPE, '').split(' ').slice(1).slice(-MAX_TOWN_WORDS);
+  return lastWords.map((_, index) => lastWords.slice(index).join(' '));
+}
+
 function departmentOf(postcode: string): string {
   return placeKey(postcode.slice(0, postcode >= '97' ? 3 : 2));
 }
@@ -50,9 +62,8 @@ export function readPlaceQuery(typed: string): Reading[] {
   const found = POSTCODE.exec(text);
   if (!found) {
     const parts = keysOfParts(text);
-    // In an address the town follows the street, so the later parts are tried first.
-    const lone = parts.length > 1 ? parts.toReversed() : [];
-    return [...readName(parts), ...lone.map((key) => ({ key, within: [], doubtful: true }))];
+    const towns = listTownKeys(parts).map((key) => ({ key, within: [], doubtful: true }));
+    return [...readName(parts), ...towns];
   }
 
   const postcode = found.slice(1).join('');
