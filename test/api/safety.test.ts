@@ -193,6 +193,50 @@ describe('cancel and report', () => {
     expect(JSON.stringify(seen)).not.toMatch(/report|block|unsafe/i);
   });
 
+  test('a plain late cancellation holds the payout if the Slicer was already reported', async () => {
+    const { challenger, slicer, id } = await lateMatch();
+    await challenger.post(`/players/${slicer.id}/report`, { reason: 'harassment', block: true });
+
+    await challenger.post(`/matches/${id}/cancel`, { expectedFeeCents: 1000 });
+    await world.advance();
+
+    expect((await switchBooks(world, id)).payouts).toEqual([]);
+    expect(await challenger.get(`/matches/${id}/held-fee`)).toEqual({ held: true });
+  });
+
+  async function closeReports(player, verdict) {
+    const operator = await world.operator();
+    for (const { id, holdsPayout } of await reportsOn(player)) {
+      const outcome = holdsPayout ? 'refund' : undefined;
+      await operator.post(`/admin/reports/${id}/close`, { verdict, outcome, note: 'Reviewed.' });
+    }
+  }
+
+  const getLateCancelCount = async (player) =>
+    (await player.get(`/players/${player.id}`)).trust.lateCancels;
+
+  test.each([
+    ['upheld', 0],
+    ['dismissed', 1],
+  ])('a report that is %s leaves %i late cancellations', async (verdict, expectedCount) => {
+    const { challenger, slicer, path } = await lateMatch();
+    await slicer.post(path, { reason: 'unsafe' });
+
+    await closeReports(challenger, verdict);
+
+    expect(await getLateCancelCount(slicer)).toBe(expectedCount);
+  });
+
+  test('two upheld reports on one match remove one late cancellation', async () => {
+    const { challenger, slicer, id, path } = await lateMatch();
+    await challenger.post(`/players/${slicer.id}/report`, { reason: 'harassment', matchId: id });
+    await challenger.post(path, { reason: 'unsafe', expectedFeeCents: 1000 });
+
+    await closeReports(slicer, 'upheld');
+
+    expect(await getLateCancelCount(challenger)).toBe(0);
+  });
+
   test('a late Slicer pays nothing, and the hold is released', async () => {
     const { challenger, slicer, id, path } = await lateMatch();
     await slicer.post(path, { reason: 'harassment' });

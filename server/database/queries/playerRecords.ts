@@ -39,3 +39,22 @@ export async function addMarks(tx: Db, marks: readonly Mark[]): Promise<void> {
       level_as_stated = record.level_as_stated + excluded.level_as_stated,
       level_stronger = record.level_stronger + excluded.level_stronger`);
 }
+
+/**
+ * Decrements the reporter's late cancellations if they cancelled the match of `reportId` late.
+ * Does nothing if another of their reports on that match was already upheld.
+ */
+export async function excuseLateCancellation(tx: Db, reportId: string): Promise<void> {
+  await tx.run(sql`
+    update player_records record set late_cancels = late_cancels - 1
+    from reports report join matches m on m.id = report.match_id
+    where report.id = ${reportId}
+      and (record.user_id, record.sport) = (report.reporter_id, m.sport)
+      and report.reporter_id = case
+        when m.reason = 'cancelled_late' then m.reason_by
+        when m.reason in ('cancelled_with_fee', 'fee_refunded') then m.challenger_id end
+      and not exists (
+        select from reports other
+        where (other.match_id, other.reporter_id) = (report.match_id, report.reporter_id)
+          and other.verdict = 'upheld' and other.id <> report.id)`);
+}

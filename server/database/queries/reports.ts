@@ -33,6 +33,17 @@ export async function isAlreadyFiled(
   return (await db.run(same)) > 0;
 }
 
+/** Returns the most urgent open report by `reporterId` about `reportedId`. */
+export function findOpenReport(
+  db: Db,
+  { reporterId, reportedId }: Pick<NewReport, 'reporterId' | 'reportedId'>,
+): Promise<Pick<NewReport, 'reason' | 'note'> | undefined> {
+  return db.maybe(sql`
+    select reason, note from reports
+    where reporter_id = ${reporterId} and reported_id = ${reportedId} and closed_at is null
+    order by priority, seq desc limit 1`);
+}
+
 export async function holdsFee(db: Db, reporterId: string, matchId: string): Promise<boolean> {
   const holding = sql`
     select from reports

@@ -11,6 +11,7 @@ import { commissionOn } from '../../rules/price';
 import { Refusal } from '../../rules/refusal';
 import type { Context } from '../context';
 import { assertMayPay } from '../money/debts';
+import { holdFeeIfReported } from '../safety/heldFee';
 import { assertNoClash } from './clashes';
 import { withMatch } from './life';
 import { saveSteps } from './save';
@@ -88,8 +89,16 @@ function cancellation(expectedFeeCents: number): Order {
   };
 }
 
-export function cancelMatch(call: MatchCall, expectedFeeCents: number): Promise<MatchView> {
-  return asPlayer(call, () => cancellation(expectedFeeCents));
+export async function cancelMatch(
+  { ctx, caller, params }: MatchCall,
+  expectedFeeCents: number,
+): Promise<MatchView> {
+  const cancelledMatch = await withMatch(ctx, params.id, caller.id, async (tx, match) => {
+    const result = await cancelLocked(ctx, tx, match, caller.id, expectedFeeCents);
+    if (result.moneyGoal === 'pay') await holdFeeIfReported(ctx, tx, result);
+    return result;
+  });
+  return toView(ctx, { userId: caller.id, locale: caller.locale }, cancelledMatch);
 }
 
 export function cancelLocked(

@@ -14,6 +14,7 @@ import {
   type Report,
 } from '../../database/queries/operatorReports';
 import { lockUsers } from '../../database/queries/pairs';
+import { excuseLateCancellation } from '../../database/queries/playerRecords';
 import { signal } from '../../database/queries/signals';
 import { readCursor, toPage } from '../../rules/paging';
 import { Refusal } from '../../rules/refusal';
@@ -86,6 +87,7 @@ export function closeReport(
       throw new Refusal('report_closed_otherwise');
 
     if (changed) {
+      if (verdict === 'upheld') await excuseLateCancellation(tx, reportId);
       if (matchId && outcome) await settleHeldFee(ctx, tx, matchId, outcome);
       const details = { reportId, verdict, ...(outcome && { outcome }) };
       await logAction(ctx, tx, order, {

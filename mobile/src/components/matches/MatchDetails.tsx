@@ -27,6 +27,9 @@ export function MatchDetails({ match, onRequestSent }: Props): ReactNode {
   const story = useStory(match);
   const tone = PHASE_TONES[phaseOf(match)];
   useFreshMatches([match]);
+  const preparations = match.state === 'accepted' && <GetReady match={match} />;
+  // After a block, "Cancel and report" goes above the preparations, where it needs no scrolling.
+  const isPartnerReachable = match.actions.includes('chat');
 
   return (
     <>
@@ -49,8 +52,9 @@ export function MatchDetails({ match, onRequestSent }: Props): ReactNode {
       )}
       <MatchFacts match={match} />
       <HeldFeeNotice match={match} />
-      {match.state === 'accepted' && <GetReady match={match} />}
+      {isPartnerReachable && preparations}
       <Setbacks match={match} onSent={onRequestSent} />
+      {!isPartnerReachable && preparations}
     </>
   );
 }
