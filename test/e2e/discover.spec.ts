@@ -38,6 +38,24 @@ test('acceptance 12: an empty radius shows the empty state, which is no dead end
   await expect(shown(page, 'That’s everyone within 20 km')).toBeVisible();
 });
 
+test('the first player of an area widens the radius, and is alerted of a player 19 km away', async ({
+  world,
+  phone,
+}) => {
+  const createPlayer = newTown(world);
+  const me = await createPlayer();
+  const getPushes = await pushInbox(world, me);
+  const page = await phone(me);
+  const alertSwitch = page.getByRole('switch', { name: /someone joins.*within 30\skm/ });
+
+  await button(page, /^Widen to 30\skm/).click();
+  await alertSwitch.click();
+  await expect(alertSwitch).toBeChecked();
+  await createPlayer(tennis('Yann', '30', { km: 19, radiusKm: 30 }));
+
+  await expect.poll(getPushes).toMatchObject([{ body: expect.stringContaining('Yann') }]);
+});
+
 test('the join alert warns when push permission is denied', async ({ world, phone }) => {
   const page = await phone(await world.player());
   await page.evaluate(() => localStorage.setItem('tamis.dev.pushPermission', 'refused'));

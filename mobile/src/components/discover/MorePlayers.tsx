@@ -12,7 +12,8 @@ import { useOffline } from '../../hooks/useOffline';
 import { usePushPermission } from '../../hooks/usePush';
 import { useLocale } from '../../hooks/useReader';
 import { useRefreshOnReturn } from '../../hooks/useRefreshOnReturn';
-import { ErrorNotice, LinkRow, Notice, RowGroup, SwitchRow } from '../ui';
+import { ErrorNotice, LinkRow, RowGroup, SwitchRow } from '../ui';
+import { FirstPlayerNotice } from './FirstPlayerNotice';
 
 function WiderRadii({ sport, alone }: { sport: Sport; alone?: boolean }): ReactNode {
   const { t } = useTranslation('discover');
@@ -25,7 +26,7 @@ function WiderRadii({ sport, alone }: { sport: Sport; alone?: boolean }): ReactN
   const worthwhile = radii.filter(
     ({ morePlayers }, index) => morePlayers > (radii[index - 1]?.morePlayers ?? 0),
   );
-  if (worthwhile.length === 0) return alone && <Notice icon="flag" text={t('empty.first')} />;
+  if (worthwhile.length === 0) return alone && <FirstPlayerNotice />;
   return (
     <>
       <RowGroup>
@@ -70,6 +71,7 @@ function MutedAlertRow(): ReactNode {
 
 function JoinAlertRow({ sport }: { sport: Sport }): ReactNode {
   const { t } = useTranslation('discover');
+  const { radiusKm } = useMe();
   const cache = useQueryClient();
   const offline = useOffline();
   const isOn = useApiQuery('GET /me/join-alerts', {}).data?.sports.includes(sport) ?? false;
@@ -85,7 +87,7 @@ function JoinAlertRow({ sport }: { sport: Sport }): ReactNode {
         icon="notifications"
         tone="violet"
         title={t('more.alert')}
-        help={t('more.alertHelp')}
+        help={t('more.alertHelp', { km: radiusKm })}
         value={isOn}
         disabled={offline || toggle.isPending}
         onChange={() => toggle.mutate({ params: { sport } })}

@@ -37,6 +37,7 @@ const en = {
   empty: {
     title: 'No players nearby — widen radius or add slots',
     first: 'A wider radius finds nobody yet: you are among the first here.',
+    widenAnyway: 'Widen yours now, so that newcomers in nearby towns find you.',
     editArea: 'Change area',
     addSlots: 'Add slots',
   },
@@ -47,7 +48,7 @@ const en = {
     players_other: '{{count}} more players',
     capped: 'Over {{players}} more players',
     alert: 'Tell me when someone joins',
-    alertHelp: 'You get one notification',
+    alertHelp: 'One notification, for a player within {{km}} km',
     muted: 'Notifications are off',
     mutedHelp: 'Turn them on to get this alert',
     invite: 'Invite a partner',
@@ -115,6 +116,7 @@ const fr: typeof en = {
   empty: {
     title: 'Aucun joueur à proximité — élargissez le rayon ou ajoutez des créneaux',
     first: 'Un rayon plus large ne trouve encore personne : vous ouvrez la voie.',
+    widenAnyway: 'Élargissez le vôtre pour que les prochains inscrits des environs vous trouvent.',
     editArea: 'Changer de secteur',
     addSlots: 'Ajouter des créneaux',
   },
@@ -125,7 +127,7 @@ const fr: typeof en = {
     players_other: '{{count}} joueurs de plus',
     capped: 'Plus de {{players}} autres joueurs',
     alert: 'Me prévenir si quelqu’un arrive',
-    alertHelp: 'Une seule notification',
+    alertHelp: 'Une notification, dans un rayon de {{km}} km',
     muted: 'Notifications désactivées',
     mutedHelp: 'Activez-les pour recevoir cette alerte',
     invite: 'Inviter un partenaire',
