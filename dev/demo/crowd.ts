@@ -78,11 +78,17 @@ function pickUniqueName(gender: Gender, usedNames: ReadonlySet<string>): string 
   return usedNames.has(name) ? pickUniqueName(gender, usedNames) : name;
 }
 
-function generatePlayer(number: number, displayName: string, now: Date): PlayerSketch {
+/** "Élise Leroy" gives elise.leroy@tamis.test, so that a developer can sign in as any player. */
+function formatEmail(displayName: string): string {
+  const asciiName = displayName.normalize('NFD').replace(/\p{M}/gu, '');
+  return `${asciiName.toLowerCase().replace(' ', '.')}@tamis.test`;
+}
+
+function generatePlayer(displayName: string, now: Date): PlayerSketch {
   const [districtLabel, lat, lng] = pickItem(DISTRICTS);
   const sports = pickItems(POPULAR_SPORTS, pickInteger(1, 3));
   return {
-    email: `player${number}@tamis.test`,
+    email: formatEmail(displayName),
     displayName,
     locale: 'fr',
     home: {
@@ -104,9 +110,9 @@ export async function insertCrowd(tx: Db, now: Date): Promise<void> {
   const ids: string[] = [];
   const usedNames = new Set<string>();
   const portraits: PlayerPortrait[] = [];
-  for (let number = 1; number <= SIZE; number++) {
+  while (ids.length < SIZE) {
     const gender = pickItem<Gender>(['female', 'male']);
-    const player = generatePlayer(number, pickUniqueName(gender, usedNames), now);
+    const player = generatePlayer(pickUniqueName(gender, usedNames), now);
     const id = await insertPlayer(tx, player, later(now, -pickInteger(0, 12) * DAY));
     ids.push(id);
     usedNames.add(player.displayName);

@@ -5,6 +5,8 @@ import type { Actor } from './actor';
 import { LOGINS, type Login } from './logins';
 
 export const STORY_DAYS = 150;
+/** Matches from this day on leave "level as stated?" unanswered, so that it can be tried. */
+const UNRATED_FROM_DAY = -14;
 
 export interface Stage extends Record<Login, Actor> {
   /** A time in Paris, a number of days from today. */
@@ -39,6 +41,9 @@ function play(
     await stage.waitUntil(day, 21);
     await stage[from].act(match, 'result', { result: says[0] });
     await stage[to].act(match, 'result', { result: says[1] });
+    if (day >= UNRATED_FROM_DAY || says.includes('not_played')) return;
+    for (const login of [from, to])
+      await stage[login].act(match, 'level-answer', { answer: 'as_stated' });
   };
 }
 
@@ -60,8 +65,11 @@ export const STORY: Scene[] = [
     await ines.call('PUT', '/me/prices/tennis', { amountCents: 2500 });
   },
   play('camille', 'ines', -60),
+  play('lea', 'ines', -55),
   play('karim', 'camille', -48),
+  play('theo', 'ines', -44),
   play('camille', 'hugo', -40, { says: ['not_played', 'not_played'] }),
+  play('lea', 'ines', -35),
   play('hugo', 'camille', -30, { sport: 'padel' }),
   async ({ camille, ines, at }) => ines.act(await camille.challenge(ines, at(-26, 12)), 'decline'),
   play('karim', 'camille', -22),

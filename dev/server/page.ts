@@ -67,8 +67,9 @@ export async function devPage({ db, clock }: Context): Promise<string> {
       <h2>Test logins</h2>
       ${table(Object.values(LOGINS).map(({ email, about }) => [email, about]))}
       <p>
-        Any other address makes a new account. The operator’s token is
-        <code>${OPERATOR_TOKEN}</code>.
+        The other demo players sign in by name, without accents, such as
+        <code>elise.leroy@tamis.test</code>. Any other address makes a new account. The operator’s
+        token is <code>${OPERATOR_TOKEN}</code>.
       </p>
       <h2>Clock</h2>
       <p id="clock">
