@@ -38,13 +38,13 @@ export function PlanPicker({ offers, value, onChange }: Props): ReactNode {
             onPress={() => onChange(plan)}
             style={[styles.plan, selected && styles.selected]}
           >
-            <Row gap="ms">
+            <Row gap="ms" wrap justify="flex-end" style={styles.content}>
               <Icon
                 name={selected ? 'checkmark-circle' : 'ellipse-outline'}
                 size={24}
                 color={selected ? 'brand' : 'muted'}
               />
-              <Column gap="none" grow>
+              <Column gap="none" grow style={styles.description}>
                 <Row wrap style={styles.titleRow}>
                   <Text variant="name">{t(`plans.${plan}`)}</Text>
                   {percent > 0 && <Pill tone="success" label={t('discount', { percent })} />}
@@ -77,6 +77,9 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.faintLine,
     backgroundColor: colors.card,
   },
+  content: { rowGap: space.xs },
+  // With large text, the price wraps to a second line.
+  description: { minWidth: '38%' },
   titleRow: { rowGap: 2, marginBottom: 2 },
   selected: { borderColor: colors.brand },
 }));
