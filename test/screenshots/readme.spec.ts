@@ -37,7 +37,7 @@ test('the README image', async ({ runScenario, page: blankPage }) => {
     screenshots.push(await page.screenshot());
   }
   await runScenario(visitReadmeScreens, takeScreenshot, {
-    viewport: { width: 390, height: 792 },
+    viewport: { width: 390, height: 816 },
     deviceScaleFactor: 1.5,
   });
 

@@ -1,5 +1,7 @@
 /** Screens without their data: empty, loading, failed, offline and suspended. */
+import { join } from 'node:path';
 import sql from 'sql-template-tag';
+import { BROWSER_EXPORT } from '../../../dev/expo';
 
 /** No demo player lives within the radius. */
 const REMOTE_HOME = { lat: 44.5181, lng: 3.5005, districtLabel: 'Mende' };
@@ -33,6 +35,10 @@ export async function visitErrorStates({ openApp, t, world, players }) {
   const mockEndpoint = (path, handler) => page.route(world.url + path, handler);
   await tapControl('Camille Martin');
   await page.getByText(t('chat:staySafe')).waitFor();
+  // A phone has the app's code installed, so its chunks must still load offline.
+  await page.route('**/_expo/static/**', (route) =>
+    route.fulfill({ path: join(BROWSER_EXPORT, new URL(route.request().url()).pathname) }),
+  );
   await page.context().setOffline(true);
   await page.getByRole('textbox').fill('On my way!');
   await tapControl(new RegExp(`^${t('chat:send')}$`));

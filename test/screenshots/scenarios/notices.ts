@@ -39,6 +39,8 @@ export async function visitNotices({ openApp, t, world }) {
   await page.goto('/settings/notifications');
   await captureState('push-refused', t('notifications:refused'));
 
+  // Without this, a reload shows the previous response from the persisted cache.
+  await page.addInitScript(() => localStorage.clear());
   const subscription = await player.get('/subscription');
   const mockSubscription = (overrides) =>
     page.route(`${world.url}/subscription`, (route) =>
