@@ -79,12 +79,16 @@ export function findTextsBy(
   { after, limit }: BatchRequest<WrittenText>,
 ): Promise<WrittenText[]> {
   const minSentAt = after?.sentAt ?? '-infinity';
+  const isRemaining = sql`
+    author_id = ${userId} and event is null and sent_at >= ${minSentAt}
+    and (sent_at, thread_id, seq) > (${minSentAt}, ${after?.threadId}, ${after?.seq})`;
+  // The index orders by `sent_at` only. Without the upper bound, each batch sorts every remaining row.
   return db.many(sql`
+    with batch as (select sent_at from messages where ${isRemaining} order by sent_at limit ${limit})
     select (select coalesce(match_id, id) from threads where id = thread_id) as match_id,
            thread_id, seq, body, sent_at
     from messages
-    where author_id = ${userId} and event is null and sent_at >= ${minSentAt}
-      and (sent_at, thread_id, seq) > (${minSentAt}, ${after?.threadId}, ${after?.seq})
+    where ${isRemaining} and sent_at <= (select max(sent_at) from batch)
     order by sent_at, thread_id, seq limit ${limit}`);
 }
 
