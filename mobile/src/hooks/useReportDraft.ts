@@ -4,11 +4,8 @@ import {
   URGENT_REASONS,
   type ReportReason,
 } from '@tamis/shared/constants/reports';
-import { generalProblems } from '@tamis/shared/problems/general';
-import { wordProblem } from '@tamis/shared/problems/problem';
-import { characterCount, tidyText } from '@tamis/shared/utils/text';
 import { useState } from 'react';
-import { useLocale } from './useReader';
+import { useTextLengthError } from './useTextLengthError';
 
 interface Complaint {
   reason: ReportReason;
@@ -27,14 +24,10 @@ export interface ReportDraft extends Omit<Complaint, 'reason'> {
 }
 
 export function useReportDraft(): ReportDraft {
-  const locale = useLocale();
   const [entered, setEntered] = useState<Partial<Complaint> & { submitted?: boolean }>({});
   const { reason, note = '', submitted = false } = entered;
   const block = entered.block ?? (reason !== undefined && URGENT_REASONS.includes(reason));
-  const noteError =
-    characterCount(tidyText(note)) > MAX_REPORT_NOTE_LENGTH
-      ? wordProblem(generalProblems.text_too_long, locale, { max: MAX_REPORT_NOTE_LENGTH })
-      : null;
+  const noteError = useTextLengthError(note, MAX_REPORT_NOTE_LENGTH);
 
   return {
     reason,

@@ -4,8 +4,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../../src/api/hooks';
-import { Composer } from '../../../src/components/composer/Composer';
+import { ChallengeComposer } from '../../../src/components/composer/ChallengeComposer';
 import { EmptyState, Loaded, Screen } from '../../../src/components/ui';
+import { selectQuote } from '../../../src/utils/quote';
 
 export { ErrorBoundary } from '../../../src/components/shell/ErrorBoundary';
 
@@ -18,15 +19,14 @@ export default function ChallengeScreen(): ReactNode {
     durationMin?: string;
   }>();
   const player = useApiQuery('GET /players/:id', { params: { id: link.id } }, { staleTime: 0 });
-  const quotes = player.data?.quotes ?? [];
-  const firstQuote = quotes.find(({ sport }) => sport === link.sport) ?? quotes[0];
+  const firstQuote = player.data && selectQuote(player.data, link.sport);
 
   if (player.data && firstQuote) {
     const startAt = Date.parse(link.startAt ?? '') ? link.startAt : undefined;
     const durationMin =
       MATCH_DURATIONS.find((minutes) => String(minutes) === link.durationMin) ?? MATCH_DURATIONS[0];
     return (
-      <Composer
+      <ChallengeComposer
         player={player.data}
         firstQuote={firstQuote}
         proposed={{ startAt, durationMin }}

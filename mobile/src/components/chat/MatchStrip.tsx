@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api/hooks';
 import { space, themedStyles } from '../../constants/theme';
 import { useReader } from '../../hooks/useReader';
+import { openChallengeComposer } from '../../utils/navigation';
 import { MatchStatusPill } from '../matches/MatchStatusPill';
 import { RemindButton } from '../matches/RemindButton';
 import { Button, Column, Icon, Row, Text, Touchable } from '../ui';
@@ -64,7 +65,7 @@ export function MatchStrip({ chat }: { chat: Chat }): ReactNode {
         writes
         icon="tennisball"
         label={t('challenge')}
-        onPress={() => router.navigate(`/challenge/${chat.partner.id}`)}
+        onPress={() => openChallengeComposer(chat.partner.id)}
       />
     </Row>
   );

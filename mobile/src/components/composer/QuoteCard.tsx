@@ -11,9 +11,8 @@ import { View } from 'react-native';
 import { radius, themedStyles } from '../../constants/theme';
 import { useMe } from '../../contexts/MeContext';
 import { useLocale } from '../../hooks/useReader';
+import { OPPOSITE_ROLES } from '../../utils/quote';
 import { Avatar, Card, Column, Pill, Row, Text } from '../ui';
-
-const OPPOSITE: Record<Role, Role> = { challenger: 'slicer', slicer: 'challenger', equal: 'equal' };
 
 function levelIn({ levels }: Me | Player, sport: Sport): Level | undefined {
   return levels.find((level) => level.sport === sport);
@@ -86,7 +85,7 @@ export const QuoteCard = memo(function QuoteCard({
         <Side
           player={player}
           name={player.displayName}
-          role={OPPOSITE[quote.myRole]}
+          role={OPPOSITE_ROLES[quote.myRole]}
           sport={sport}
         />
       </Row>

@@ -3,7 +3,6 @@ import type { Suggestion } from '@tamis/shared/api/players';
 import { MINUTE } from '@tamis/shared/constants/durations';
 import { formatDay, formatDayAndTime, formatTime, later } from '@tamis/shared/utils/time';
 import { useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,7 +10,7 @@ import { useApiMutation } from '../../api/hooks';
 import { space, themedStyles } from '../../constants/theme';
 import { useOffline } from '../../hooks/useOffline';
 import { useReader } from '../../hooks/useReader';
-import { openProfile } from '../players/PlayerCard';
+import { openCandidateProfile, openChallengeComposer } from '../../utils/navigation';
 import { RankedAvatar } from '../players/RankedAvatar';
 import { StakeLine } from '../players/StakeLine';
 import { SubscriberCorner } from '../players/SubscriberCorner';
@@ -41,16 +40,10 @@ export function ProposalCard({ proposal }: { proposal: Suggestion }): ReactNode 
   const { id, displayName: name, level, myRole } = player;
   const kind = myRole === 'slicer' && player.priceCents === 0 ? 'friendly' : myRole;
 
-  const compose = (): void =>
-    router.navigate({
-      pathname: '/challenge/[id]',
-      params: { id, sport: level.sport, startAt, durationMin },
-    });
-
   return (
     <Card style={styles.card}>
       {player.subscriber && <SubscriberCorner />}
-      <Touchable onPress={() => openProfile(player)}>
+      <Touchable onPress={() => openCandidateProfile(player)}>
         <Row gap="ms">
           <RankedAvatar player={player} />
           <Column gap="xs" grow>
@@ -89,7 +82,7 @@ export function ProposalCard({ proposal }: { proposal: Suggestion }): ReactNode 
             time: formatDayAndTime(startAt, reader),
           })}
           disabled={dismiss.isPending}
-          onPress={compose}
+          onPress={() => openChallengeComposer(id, { sport: level.sport, startAt, durationMin })}
         />
       </Row>
       <ErrorNotice error={dismiss.error} />

@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { space, themedStyles } from '../../constants/theme';
 import { useMatchCommand } from '../../hooks/useMatchCommand';
 import { useReader } from '../../hooks/useReader';
+import { getStakeCents } from '../../utils/quote';
 import { Button, Card, Column, Dialog, Text } from '../ui';
-import { stakeOf } from './phase';
 import { StatementForm } from './StatementForm';
 
 interface Props {
@@ -31,7 +31,7 @@ export function DisputeCard({ match, dispute }: Props): ReactNode {
       `dispute.outcome.${concession === 'played' || concession === 'no_show' ? concession : 'not_played'}`,
     ),
     t(`dispute.outcome.${paid ? myRole : 'unpaid'}`, {
-      amount: formatPrice(stakeOf(match), reader.locale),
+      amount: formatPrice(getStakeCents(match), reader.locale),
     }),
   ];
 

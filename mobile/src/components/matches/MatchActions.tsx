@@ -1,8 +1,8 @@
 /** The main actions of a match, the same on its card and at the foot of its screen. */
 import type { Match, MatchAction } from '@tamis/shared/api/matches';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { openChallengeComposer } from '../../utils/navigation';
 import { Button } from '../ui';
 import type { ActionProps } from './ActionRow';
 import { AnswerActions } from './AnswerActions';
@@ -37,9 +37,7 @@ export function MatchActions({
           variant={props.small ? 'soft' : 'brand'}
           icon="repeat"
           label={t(cause === 'played' ? 'playAgain' : 'challengeAgain')}
-          onPress={() =>
-            router.navigate(`/challenge/${partner.id}?sport=${sport}&durationMin=${durationMin}`)
-          }
+          onPress={() => openChallengeComposer(partner.id, { sport, durationMin })}
         />
       );
     default:

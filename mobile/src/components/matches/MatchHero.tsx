@@ -10,11 +10,10 @@ import { StyleSheet } from 'react-native';
 import { space } from '../../constants/theme';
 import { useMe } from '../../contexts/MeContext';
 import { useLocale, useReader } from '../../hooks/useReader';
+import { OPPOSITE_ROLES } from '../../utils/quote';
 import { Avatar, Column, Hero, Row, Text, Touchable } from '../ui';
 import { MatchStatusPill } from './MatchStatusPill';
 import { formatHours } from './phase';
-
-const OPPOSITE: Record<Role, Role> = { challenger: 'slicer', slicer: 'challenger', equal: 'equal' };
 
 interface SideProps extends Pick<ComponentProps<typeof Avatar>, 'player'> {
   name: string;
@@ -47,7 +46,7 @@ export function MatchHero({ match }: { match: Match }): ReactNode {
       player={partner}
       name={partner.displayName}
       level={match.partnerLevel}
-      role={OPPOSITE[myRole]}
+      role={OPPOSITE_ROLES[myRole]}
     />
   );
 

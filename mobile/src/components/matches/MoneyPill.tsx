@@ -4,13 +4,14 @@ import { formatPrice } from '@tamis/shared/utils/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../hooks/useReader';
+import { getStakeCents } from '../../utils/quote';
 import { StakePill } from '../players/StakePill';
 import { Pill } from '../ui';
-import { moneyPhaseOf, stakeOf } from './phase';
+import { moneyPhaseOf } from './phase';
 
 export function MoneyPill({ match }: { match: Match }): ReactNode {
   const { t } = useTranslation('matches');
-  const amount = formatPrice(stakeOf(match), useLocale());
+  const amount = formatPrice(getStakeCents(match), useLocale());
   const phase = moneyPhaseOf(match);
   const role = match.myRole;
   if (phase === 'free' || phase === 'due' || role === 'equal') return <StakePill quote={match} />;

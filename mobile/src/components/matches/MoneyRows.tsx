@@ -7,8 +7,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
 import { useReader } from '../../hooks/useReader';
+import { getStakeCents } from '../../utils/quote';
 import { InfoRow, LinkRow } from '../ui';
-import { moneyPhaseOf, stakeOf } from './phase';
+import { moneyPhaseOf } from './phase';
 
 const EARNING = { icon: 'wallet', tone: 'ball' } as const;
 const SPENDING = { icon: 'card', tone: 'brand' } as const;
@@ -22,7 +23,7 @@ export function MoneyRow({ match }: { match: Match }): ReactNode {
     return <InfoRow icon="happy" tone="sky" title={t('money.free')} help={t('money.freeHelp')} />;
 
   const amounts = {
-    amount: formatPrice(stakeOf(match), locale),
+    amount: formatPrice(getStakeCents(match), locale),
     price: formatPrice(match.priceCents, locale),
     commission: formatPrice(match.commissionCents, locale),
   };

@@ -3,13 +3,11 @@ import type { Match } from '@tamis/shared/api/matches';
 import { formatDayAndTime } from '@tamis/shared/utils/time';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiQuery } from '../../api/hooks';
 import { useMatchCommand } from '../../hooks/useMatchCommand';
 import { useReader } from '../../hooks/useReader';
+import { SharedTimePicker } from '../composer/SharedTimePicker';
 import { StartPicker } from '../composer/StartPicker';
-import { Button, Chip, ChipStrip, Column, ErrorNotice, Sheet, Text } from '../ui';
-
-const SHARED_TIMES_SHOWN = 8;
+import { Button, ErrorNotice, Sheet, Text } from '../ui';
 
 export interface RequestProps {
   match: Match;
@@ -22,10 +20,6 @@ export function MoveSheet({ match, onClose, onSent }: RequestProps): ReactNode {
   const reader = useReader();
   const [startAt, setStartAt] = useState<string>();
   const ask = useMatchCommand('POST /matches/:id/change', match, onSent);
-  const times = useApiQuery('GET /players/:id/times', { params: { id: match.partner.id } });
-  const shared = (times.data?.items ?? [])
-    .filter((time) => time.durationMin >= match.durationMin)
-    .slice(0, SHARED_TIMES_SHOWN);
 
   return (
     <Sheet
@@ -55,21 +49,12 @@ export function MoveSheet({ match, onClose, onSent }: RequestProps): ReactNode {
           time: formatDayAndTime(match.startAt, reader),
         })}
       </Text>
-      {shared.length > 0 && (
-        <Column gap="none">
-          <Text variant="label">{t('change.bothFree')}</Text>
-          <ChipStrip>
-            {shared.map((time) => (
-              <Chip
-                key={time.startAt}
-                label={formatDayAndTime(time.startAt, reader)}
-                selected={time.startAt === startAt}
-                onPress={() => setStartAt(time.startAt)}
-              />
-            ))}
-          </ChipStrip>
-        </Column>
-      )}
+      <SharedTimePicker
+        playerId={match.partner.id}
+        requiredDurationMin={match.durationMin}
+        value={startAt}
+        onSelect={(time) => setStartAt(time.startAt)}
+      />
       <StartPicker value={startAt} onChange={setStartAt} />
     </Sheet>
   );

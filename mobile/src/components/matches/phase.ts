@@ -49,11 +49,6 @@ export function bookerOf({ courtBookerId, partner }: Match): 'nobody' | 'me' | '
   return courtBookerId === partner.id ? 'partner' : 'me';
 }
 
-/** What the reader pays, or receives net. */
-export function stakeOf({ myRole, priceCents, commissionCents }: Match): number {
-  return myRole === 'slicer' ? priceCents - commissionCents : priceCents;
-}
-
 export function endOf({ startAt, durationMin }: Match): Date {
   return later(startAt, durationMin * MINUTE);
 }

@@ -5,6 +5,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useApiMutation } from '../../api/hooks';
+import { openChallengeComposer } from '../../utils/navigation';
+import { selectQuote } from '../../utils/quote';
 import { Button, ErrorNotice, Row } from '../ui';
 
 interface Props {
@@ -16,7 +18,7 @@ interface Props {
 export function PlayerActions({ player, sport }: Props): ReactNode {
   const { t } = useTranslation('players');
   const chat = useApiMutation('POST /players/:id/chat');
-  const quote = player.quotes.find((each) => each.sport === sport) ?? player.quotes[0];
+  const quote = selectQuote(player, sport);
 
   const startChat = (): void =>
     chat.mutate(
@@ -41,7 +43,7 @@ export function PlayerActions({ player, sport }: Props): ReactNode {
           icon="flash"
           label={t('challenge')}
           disabled={!quote}
-          onPress={() => router.navigate(`/challenge/${player.id}?sport=${quote?.sport}`)}
+          onPress={() => openChallengeComposer(player.id, { sport: quote?.sport })}
           style={styles.action}
         />
       </Row>

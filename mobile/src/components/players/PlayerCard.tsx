@@ -1,11 +1,11 @@
 /** A player in Discover: who, how far, what is at stake and when both are free. */
 import type { Candidate } from '@tamis/shared/api/search';
-import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '../../constants/theme';
 import { useWeekdayNames } from '../../hooks/useWeekdayNames';
+import { openCandidateProfile } from '../../utils/navigation';
 import { summarizeWindows } from '../../utils/sharedSlots';
 import { Card, Column, Icon, Row, Text } from '../ui';
 import { RankedAvatar } from './RankedAvatar';
@@ -18,16 +18,12 @@ interface Props {
   weekday?: number;
 }
 
-export function openProfile({ id, level }: Candidate): void {
-  router.navigate(`/player/${id}?sport=${level.sport}`);
-}
-
 export const PlayerCard = memo(function PlayerCard({ player, weekday }: Props): ReactNode {
   const { t } = useTranslation('players');
   const shared = summarizeWindows(player.sharedSlots, useWeekdayNames().short, weekday);
 
   return (
-    <Card onPress={() => openProfile(player)} style={styles.card}>
+    <Card onPress={() => openCandidateProfile(player)} style={styles.card}>
       {player.subscriber && <SubscriberCorner />}
       <Row gap="ms">
         <RankedAvatar player={player} />

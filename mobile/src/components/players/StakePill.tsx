@@ -4,22 +4,13 @@ import { formatPrice } from '@tamis/shared/utils/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../hooks/useReader';
+import { getStakeCents } from '../../utils/quote';
 import { Pill } from '../ui';
 
-export function StakePill({
-  quote: { myRole, priceCents, commissionCents },
-}: {
-  quote: Omit<Quote, 'steps'>;
-}): ReactNode {
+export function StakePill({ quote }: { quote: Omit<Quote, 'steps'> }): ReactNode {
   const { t } = useTranslation();
-  const locale = useLocale();
-  if (priceCents === 0) return <Pill tone="sky" label={t('stake.free')} />;
-  return myRole === 'slicer' ? (
-    <Pill
-      tone="ball"
-      label={t('stake.earn', { amount: formatPrice(priceCents - commissionCents, locale) })}
-    />
-  ) : (
-    <Pill tone="brand" label={t('stake.pay', { amount: formatPrice(priceCents, locale) })} />
-  );
+  const amount = formatPrice(getStakeCents(quote), useLocale());
+  if (quote.priceCents === 0) return <Pill tone="sky" label={t('stake.free')} />;
+  if (quote.myRole === 'slicer') return <Pill tone="ball" label={t('stake.earn', { amount })} />;
+  return <Pill tone="brand" label={t('stake.pay', { amount })} />;
 }

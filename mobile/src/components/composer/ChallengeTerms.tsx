@@ -9,7 +9,7 @@ import { useNow } from '../../hooks/useNow';
 import { useReader } from '../../hooks/useReader';
 import { Notice, Text } from '../ui';
 
-export function Terms({
+export function ChallengeTerms({
   quote: { myRole, priceCents, commissionCents },
   startAt,
 }: {

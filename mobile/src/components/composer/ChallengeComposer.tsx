@@ -1,14 +1,17 @@
 /** The challenge form: sport, price and roles, time, place, then the card if the sender pays. */
 import type { Player } from '@tamis/shared/api/players';
-import { MATCH_DURATIONS, MAX_VENUE_NOTE_LENGTH } from '@tamis/shared/constants/limits';
-import { generalProblems } from '@tamis/shared/problems/general';
-import { wordProblem } from '@tamis/shared/problems/problem';
+import {
+  MATCH_DURATIONS,
+  MAX_VENUE_NOTE_LENGTH,
+  type MatchDuration,
+} from '@tamis/shared/constants/limits';
 import { sportName } from '@tamis/shared/utils/sports';
-import { characterCount, tidyText } from '@tamis/shared/utils/text';
 import { formatDayAndTime } from '@tamis/shared/utils/time';
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReader } from '../../hooks/useReader';
+import { useTextLengthError } from '../../hooks/useTextLengthError';
+import { selectQuote, type SportQuote } from '../../utils/quote';
 import { StakePill } from '../players/StakePill';
 import {
   Button,
@@ -25,22 +28,22 @@ import {
   SectionHeading,
   Text,
 } from '../ui';
+import { ChallengeTerms } from './ChallengeTerms';
 import { QuoteCard } from './QuoteCard';
-import { SharedTimes } from './SharedTimes';
+import { SharedTimePicker, type SharedTime } from './SharedTimePicker';
 import { StartPicker } from './StartPicker';
-import { Terms } from './Terms';
 import { useChallengeForm, type Choices } from './useChallengeForm';
 
 const BOOKERS = [undefined, 'me', 'partner'] as const;
 
 interface Props {
   player: Player;
-  firstQuote: Player['quotes'][number];
+  firstQuote: SportQuote;
   proposed: Pick<Choices, 'startAt' | 'durationMin'>;
   reloadQuote: () => unknown;
 }
 
-export function Composer({ player, firstQuote, proposed, reloadQuote }: Props): ReactNode {
+export function ChallengeComposer({ player, firstQuote, proposed, reloadQuote }: Props): ReactNode {
   const { t } = useTranslation('composer');
   const reader = useReader();
   const form = useChallengeForm(
@@ -50,9 +53,14 @@ export function Composer({ player, firstQuote, proposed, reloadQuote }: Props): 
   );
   const { choices, choose } = form;
   const chooseStart = useCallback((startAt: string) => choose({ startAt }), [choose]);
-  const quote = player.quotes.find(({ sport }) => sport === choices.sport) ?? firstQuote;
-  const noteTooLong = characterCount(tidyText(choices.venueNote)) > MAX_VENUE_NOTE_LENGTH;
+  const quote = selectQuote(player, choices.sport) ?? firstQuote;
+  const venueNoteError = useTextLengthError(choices.venueNote, MAX_VENUE_NOTE_LENGTH);
   const send = (): void => form.send(quote);
+
+  function chooseSharedTime({ startAt, durationMin: maxDurationMin }: SharedTime): void {
+    const durationMin = Math.min(choices.durationMin, maxDurationMin) as MatchDuration;
+    choose({ startAt, durationMin });
+  }
 
   const footer = (
     <>
@@ -67,7 +75,7 @@ export function Composer({ player, firstQuote, proposed, reloadQuote }: Props): 
         writes
         label={t('send')}
         busy={form.sending}
-        disabled={!choices.startAt || noteTooLong}
+        disabled={!choices.startAt || venueNoteError !== null}
         onPress={send}
       />
     </>
@@ -86,10 +94,15 @@ export function Composer({ player, firstQuote, proposed, reloadQuote }: Props): 
         ))}
       </ChipStrip>
       <QuoteCard player={player} sport={quote.sport} quote={quote} />
-      <Terms quote={quote} startAt={choices.startAt} />
+      <ChallengeTerms quote={quote} startAt={choices.startAt} />
 
       <SectionHeading icon="calendar" title={t('when')} />
-      <SharedTimes playerId={player.id} choices={choices} choose={choose} />
+      <SharedTimePicker
+        playerId={player.id}
+        value={choices.startAt}
+        onSelect={chooseSharedTime}
+        empty={<Text color="muted">{t('noSharedTime')}</Text>}
+      />
       <Card>
         <StartPicker value={choices.startAt} onChange={chooseStart} />
         <Column gap="none">
@@ -115,13 +128,7 @@ export function Composer({ player, firstQuote, proposed, reloadQuote }: Props): 
           value={choices.venueNote}
           onChangeText={(venueNote) => choose({ venueNote })}
           returnKeyType="done"
-          error={
-            noteTooLong
-              ? wordProblem(generalProblems.text_too_long, reader.locale, {
-                  max: MAX_VENUE_NOTE_LENGTH,
-                })
-              : null
-          }
+          error={venueNoteError}
         />
         <Column gap="none">
           <Text variant="label">{t('booker')}</Text>
