@@ -13,12 +13,15 @@ import { feelFailure, feelSuccess } from '../utils/haptics';
 type CommandRoute = Extract<keyof typeof matchesApi, `POST /matches/:id/${string}`>;
 type BodyOf<R extends CommandRoute> = Input<R> extends { body: infer Body } ? [body: Body] : [];
 
-export interface MatchCommand<R extends CommandRoute> {
-  send: (...body: BodyOf<R>) => void;
+export interface CommandState {
   busy: boolean;
-  /** For `ErrorNotice`. */
+  /** The props of an `ErrorNotice`. */
   failure: { error: ApiError | null; onRetry: () => void };
   reset: () => void;
+}
+
+interface MatchCommand<R extends CommandRoute> extends CommandState {
+  send: (...body: BodyOf<R>) => void;
 }
 
 function remember(cache: QueryClient, match: Match): void {

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { radius, space, themedStyles } from '../../constants/theme';
 import { useMatchCommand } from '../../hooks/useMatchCommand';
 import { useReader } from '../../hooks/useReader';
-import { Button, Column, ErrorNotice, Icon, Row, Text } from '../ui';
-import { ActionRow, inRow } from './ActionRow';
+import { Column, Icon, Row, Text } from '../ui';
+import { AcceptDeclineButtons } from './AcceptDeclineButtons';
 
 export function ChangeRequest({ match }: { match: Match }): ReactNode {
   const { t } = useTranslation('matches');
@@ -37,28 +37,19 @@ export function ChangeRequest({ match }: { match: Match }): ReactNode {
           </Text>
         </Column>
       </Row>
-      <ErrorNotice {...(disagree.failure.error ? disagree : agree).failure} />
-      <ActionRow small>
-        <Button
-          {...inRow(true)}
-          writes
-          variant="soft"
-          label={t(asked ? 'change.keep' : 'change.withdraw')}
-          busy={disagree.busy}
-          disabled={agree.busy}
-          onPress={() => disagree.send({ number })}
-        />
-        {asked && (
-          <Button
-            {...inRow(true)}
-            writes
-            label={t('change.agree')}
-            busy={agree.busy}
-            disabled={disagree.busy}
-            onPress={() => agree.send({ number })}
-          />
-        )}
-      </ActionRow>
+      <AcceptDeclineButtons
+        small
+        accept={
+          asked
+            ? { label: t('change.agree'), command: agree, onPress: () => agree.send({ number }) }
+            : undefined
+        }
+        decline={{
+          label: t(asked ? 'change.keep' : 'change.withdraw'),
+          command: disagree,
+          onPress: () => disagree.send({ number }),
+        }}
+      />
     </Column>
   );
 }
