@@ -24,7 +24,7 @@ async function visitReadmeScreens({ openApp, t, players }) {
   await page.goto('/matches');
   await tapControl(t('matches:sections.upcoming'));
   await tapControl('Hugo Lefèvre');
-  await captureState('match', t('matches:ready.calendar'));
+  await captureState('match', t('matches:preparation.calendar'));
 
   await page.emulateMedia({ colorScheme: 'dark' });
   await page.goto('/wallet');

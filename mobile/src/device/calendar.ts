@@ -12,6 +12,10 @@ function requiresPermission(): boolean {
 
 export async function addToCalendar(entry: CalendarEntry): Promise<void> {
   if (requiresPermission() && !(await requestCalendarPermissionsAsync()).granted)
-    throw new ApiError(i18n.t('ready.calendarDenied', { ns: 'matches' }), 'permission_denied', 403);
+    throw new ApiError(
+      i18n.t('preparation.calendarDenied', { ns: 'matches' }),
+      'permission_denied',
+      403,
+    );
   await createEventInCalendarAsync(entry);
 }

@@ -19,16 +19,16 @@ export async function visitMatches({ openApp, t, players }) {
   await tapControl(t('matches:sections.upcoming'));
   await captureState('upcoming', 'Hugo Lefèvre');
   await tapControl('Hugo Lefèvre');
-  await captureState('accepted', t('matches:ready.calendar'));
-  await captureScrolledState('accepted-bottom', t('matches:setbacks.report.help'));
-  await tapControl(t('matches:setbacks.move.title'));
+  await captureState('accepted', t('matches:preparation.calendar'));
+  await captureScrolledState('accepted-bottom', t('matches:planChanges.report.help'));
+  await tapControl(t('matches:planChanges.move.title'));
   await waitForDayPicker();
-  await captureState('move-sheet', t('matches:change.bothFree'));
+  await captureState('move-sheet', t('composer:bothFree'));
   await closeDialog();
-  await tapControl(t('matches:setbacks.callOff.title'));
+  await tapControl(t('matches:planChanges.callOff.title'));
   await captureState('call-off-dialog', t('matches:change.callOffTitle'));
   await closeDialog();
-  await tapControl(t('matches:setbacks.report.title'));
+  await tapControl(t('matches:planChanges.report.title'));
   await captureState('cancel-and-report-sheet', t('safety:reasonLabel'));
   await closeDialog();
   await openRoute('/chats');
@@ -61,7 +61,7 @@ export async function visitMatchProblems({ openApp, t, players, matchIds }) {
   await jean.tapControl(t('matches:result.not_played'));
   await jean.captureState('open-dispute-dialog', t('matches:result.contradict.title'));
   await jean.closeDialog();
-  await jean.tapControl(t('matches:setbacks.noShow.title'));
+  await jean.tapControl(t('matches:planChanges.noShow.title'));
   await jean.captureState('no-show-dialog', t('matches:noShow.title'));
 }
 
@@ -81,7 +81,7 @@ export async function visitLongNames({ openApp, t, players: { marie, jean }, mat
     ['incoming', '/matches', t('matches:phase.incoming')],
     ['match', `/match/${matchIds.incoming}`, t('matches:versus')],
     ['inbox', '/chats', /^15:00$/],
-    ['chat', `/chat/${matchIds.changeRequested}`, t('chat:today')],
+    ['chat', `/chat/${matchIds.changeRequested}`, t('common:days.today')],
     ['settings', '/settings', marie.email],
     ['area', '/settings/area', t('profile:area.radius')],
     ['profile', `/player/${jean.id}`, t('players:week.shared')],

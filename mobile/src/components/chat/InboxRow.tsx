@@ -9,9 +9,9 @@ import { useTranslation } from 'react-i18next';
 import { space, themedStyles } from '../../constants/theme';
 import { useMe } from '../../contexts/MeContext';
 import { useMessenger } from '../../contexts/MessengerContext';
-import { useDayName } from '../../hooks/useDayName';
 import { useReader } from '../../hooks/useReader';
 import { Avatar, Column, Count, Row, Text, Touchable } from '../ui';
+import { useMessageDay } from './useMessageDay';
 
 function usePreview({ threadId, lastMessage }: Chat): { words: string; failed: boolean } {
   const { t } = useTranslation('chat');
@@ -29,7 +29,7 @@ function usePreview({ threadId, lastMessage }: Chat): { words: string; failed: b
 
 function When({ message, fresh }: { message: Message; fresh: boolean }): ReactNode {
   const reader = useReader();
-  const day = useDayName(message.sentAt);
+  const day = useMessageDay(message.sentAt);
   return (
     <Text variant={fresh ? 'tag' : 'caption'} color={fresh ? 'brand' : 'muted'}>
       {day.isToday ? formatTime(message.sentAt, reader) : day.name}

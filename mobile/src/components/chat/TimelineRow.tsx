@@ -8,11 +8,11 @@ import type { Outgoing } from '../../chat/outbox';
 import { radius, space, themedStyles } from '../../constants/theme';
 import { useMe } from '../../contexts/MeContext';
 import { useMessenger } from '../../contexts/MessengerContext';
-import { useDayName } from '../../hooks/useDayName';
 import { useOffline } from '../../hooks/useOffline';
 import { useReader } from '../../hooks/useReader';
 import { Button, Column, Row, Text } from '../ui';
 import { Bubble } from './Bubble';
+import { useMessageDay } from './useMessageDay';
 
 function DaySeparator({ moment }: { moment: string }): ReactNode {
   const styles = useStyles();
@@ -20,7 +20,7 @@ function DaySeparator({ moment }: { moment: string }): ReactNode {
     <Row gap="ms" style={styles.day}>
       <View style={styles.rule} />
       <Text variant="tag" color="muted">
-        {useDayName(moment).name}
+        {useMessageDay(moment).name}
       </Text>
       <View style={styles.rule} />
     </Row>

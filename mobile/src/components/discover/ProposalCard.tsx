@@ -1,7 +1,6 @@
 /** A proposed partner and time, one tap from the composer. */
 import type { Suggestion } from '@tamis/shared/api/players';
-import { MINUTE } from '@tamis/shared/constants/durations';
-import { formatDay, formatDayAndTime, formatTime, later } from '@tamis/shared/utils/time';
+import { formatDay, formatDayAndTime } from '@tamis/shared/utils/time';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { useApiMutation } from '../../api/hooks';
 import { space, themedStyles } from '../../constants/theme';
 import { useOffline } from '../../hooks/useOffline';
 import { useReader } from '../../hooks/useReader';
+import { formatTimeRange } from '../../utils/matchTime';
 import { openCandidateProfile, openChallengeComposer } from '../../utils/navigation';
 import { RankedAvatar } from '../players/RankedAvatar';
 import { StakeLine } from '../players/StakeLine';
@@ -69,7 +69,7 @@ export function ProposalCard({ proposal }: { proposal: Suggestion }): ReactNode 
         <Column accessible gap="none" grow>
           <Text variant="label">{formatDay(startAt, reader)}</Text>
           <Text variant="caption" color="muted">
-            {formatTime(startAt, reader)}–{formatTime(later(startAt, durationMin * MINUTE), reader)}
+            {formatTimeRange(proposal, reader)}
           </Text>
         </Column>
         <Button

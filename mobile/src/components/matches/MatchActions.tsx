@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { openChallengeComposer } from '../../utils/navigation';
 import { Button } from '../ui';
 import type { ActionProps } from './ActionRow';
-import { AnswerActions } from './AnswerActions';
+import { IncomingActions } from './IncomingActions';
 import { ResultActions } from './ResultActions';
 import { UpcomingActions } from './UpcomingActions';
 
@@ -24,7 +24,7 @@ export function MatchActions({
 
   switch (mainActionOf(props.match)) {
     case 'accept':
-      return <AnswerActions {...props} onAccepted={onAccepted} />;
+      return <IncomingActions {...props} onAccepted={onAccepted} />;
     case 'cancel':
       return <UpcomingActions {...props} />;
     case 'result':

@@ -7,16 +7,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space, tones } from '../../constants/theme';
 import { useReader } from '../../hooks/useReader';
+import { formatTimeRange } from '../../utils/matchTime';
 import { Avatar, Button, Card, Column, Icon, Row, Text, Touchable } from '../ui';
 import { ChangeRequest } from './ChangeRequest';
+import { getCourtBooker } from './courtBooker';
 import { LevelQuestion } from './LevelQuestion';
 import { MatchActions } from './MatchActions';
 import { MatchStatusPill } from './MatchStatusPill';
 import { MoneyPill } from './MoneyPill';
 import { PaymentNotice } from './PaymentNotice';
-import { bookerOf, formatHours, PHASE_TONES, phaseOf } from './phase';
-import { useDayName } from './useDayName';
-import { useStory } from './useStory';
+import { PHASE_TONES, phaseOf } from './phase';
+import { useMatchDayLabel } from './useMatchDayLabel';
+import { useStatusText } from './useStatusText';
 
 interface Props {
   match: Match;
@@ -27,7 +29,7 @@ interface Props {
 function MatchDay({ startAt }: Pick<Match, 'startAt'>): ReactNode {
   return (
     <Text variant="name" style={styles.day}>
-      {useDayName(startAt)}
+      {useMatchDayLabel(startAt)}
     </Text>
   );
 }
@@ -35,12 +37,12 @@ function MatchDay({ startAt }: Pick<Match, 'startAt'>): ReactNode {
 export const MatchCard = memo(function MatchCard({ match, onAccepted }: Props): ReactNode {
   const { t } = useTranslation('matches');
   const reader = useReader();
-  const story = useStory(match);
+  const statusText = useStatusText(match);
   const phase = phaseOf(match);
   const line =
     phase === 'accepted'
-      ? t(`court.${bookerOf(match)}`, { name: match.partner.displayName })
-      : story;
+      ? t(`court.${getCourtBooker(match)}`, { name: match.partner.displayName })
+      : statusText;
   const tone = PHASE_TONES[phase];
   const facts = [
     sportName(match.sport, reader.locale),
@@ -55,7 +57,7 @@ export const MatchCard = memo(function MatchCard({ match, onAccepted }: Props): 
         <Row align="flex-start">
           <Row grow wrap gap="none" align="baseline">
             <MatchDay startAt={match.startAt} />
-            <Text color="muted">{formatHours(match, reader)}</Text>
+            <Text color="muted">{formatTimeRange(match, reader)}</Text>
           </Row>
           <MatchStatusPill match={match} />
         </Row>

@@ -7,14 +7,14 @@ import { HeldFeeNotice } from '../safety/HeldFeeNotice';
 import { Card, Notice, Text } from '../ui';
 import { ChangeRequest } from './ChangeRequest';
 import { DisputeCard } from './DisputeCard';
-import { GetReady } from './GetReady';
 import { LevelQuestion } from './LevelQuestion';
 import { MatchFacts } from './MatchFacts';
 import { MatchHero } from './MatchHero';
 import { PaymentNotice } from './PaymentNotice';
 import { PHASE_TONES, phaseOf } from './phase';
-import { Setbacks } from './Setbacks';
-import { useStory } from './useStory';
+import { PlanChangeRows } from './PlanChangeRows';
+import { PreparationRows } from './PreparationRows';
+import { useStatusText } from './useStatusText';
 
 interface Props {
   match: Match;
@@ -24,10 +24,10 @@ interface Props {
 
 export function MatchDetails({ match, onRequestSent }: Props): ReactNode {
   const { t } = useTranslation('matches');
-  const story = useStory(match);
+  const statusText = useStatusText(match);
   const tone = PHASE_TONES[phaseOf(match)];
   useFreshMatches([match]);
-  const preparations = match.state === 'accepted' && <GetReady match={match} />;
+  const preparations = match.state === 'accepted' && <PreparationRows match={match} />;
   // After a block, "Cancel and report" goes above the preparations, where it needs no scrolling.
   const isPartnerReachable = match.actions.includes('chat');
 
@@ -37,7 +37,9 @@ export function MatchDetails({ match, onRequestSent }: Props): ReactNode {
       {match.myLevelAnswer && match.state === 'completed' ? (
         <Notice icon="checkmark-circle" text={t('level.thanks')} />
       ) : (
-        story !== undefined && <Notice tone={tone === 'neutral' ? 'brand' : tone} text={story} />
+        statusText !== undefined && (
+          <Notice tone={tone === 'neutral' ? 'brand' : tone} text={statusText} />
+        )
       )}
       <PaymentNotice match={match} />
       <ChangeRequest key={match.change?.number} match={match} />
@@ -53,7 +55,7 @@ export function MatchDetails({ match, onRequestSent }: Props): ReactNode {
       <MatchFacts match={match} />
       <HeldFeeNotice match={match} />
       {isPartnerReachable && preparations}
-      <Setbacks match={match} onSent={onRequestSent} />
+      <PlanChangeRows match={match} onSent={onRequestSent} />
       {!isPartnerReachable && preparations}
     </>
   );

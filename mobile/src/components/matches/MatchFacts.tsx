@@ -4,14 +4,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMatchCommand } from '../../hooks/useMatchCommand';
 import { Button, ErrorNotice, InfoRow, RowGroup } from '../ui';
+import { getCourtBooker } from './courtBooker';
 import { FreeCancelRow, MoneyRow } from './MoneyRows';
-import { bookerOf } from './phase';
 
 export function MatchFacts({ match }: { match: Match }): ReactNode {
   const { t } = useTranslation('matches');
   const book = useMatchCommand('POST /matches/:id/court', match);
   const { venueNote, freeCancelUntil, partner, actions } = match;
-  const booker = bookerOf(match);
+  const booker = getCourtBooker(match);
 
   return (
     <>

@@ -10,10 +10,10 @@ import { StyleSheet } from 'react-native';
 import { space } from '../../constants/theme';
 import { useMe } from '../../contexts/MeContext';
 import { useLocale, useReader } from '../../hooks/useReader';
+import { formatTimeRange } from '../../utils/matchTime';
 import { OPPOSITE_ROLES } from '../../utils/quote';
 import { Avatar, Column, Hero, Row, Text, Touchable } from '../ui';
 import { MatchStatusPill } from './MatchStatusPill';
-import { formatHours } from './phase';
 
 interface SideProps extends Pick<ComponentProps<typeof Avatar>, 'player'> {
   name: string;
@@ -58,7 +58,7 @@ export function MatchHero({ match }: { match: Match }): ReactNode {
             {formatDay(match.startAt, reader)}
           </Text>
           <Text variant="lead" color="onBar">
-            {formatHours(match, reader)}
+            {formatTimeRange(match, reader)}
           </Text>
         </Column>
         <MatchStatusPill match={match} />

@@ -1,17 +1,11 @@
 /** The Slicer reports that the Challenger never came. */
-import type { Match } from '@tamis/shared/api/matches';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMatchCommand } from '../../hooks/useMatchCommand';
 import { Dialog } from '../ui';
+import type { MatchDialogProps } from './dialogProps';
 
-interface Props {
-  match: Match;
-  onClose: () => void;
-  onSent?: () => void;
-}
-
-export function NoShowDialog({ match, onClose, onSent }: Props): ReactNode {
+export function NoShowDialog({ match, onClose, onSent }: MatchDialogProps): ReactNode {
   const { t } = useTranslation('matches');
   const report = useMatchCommand('POST /matches/:id/no-show', match, onSent);
   return (

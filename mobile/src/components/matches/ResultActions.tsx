@@ -59,7 +59,7 @@ export function ResultActions({ match, small }: ActionProps): ReactNode {
           small
           writes
           variant="link"
-          label={t('setbacks.noShow.title')}
+          label={t('planChanges.noShow.title')}
           onPress={() => setReporting(true)}
         />
       )}

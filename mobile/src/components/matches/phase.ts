@@ -1,8 +1,5 @@
-/** How a match presents itself to the player who reads it. */
+/** Maps the server's state, cause and funding of a match to the phases that the app displays. */
 import type { Match } from '@tamis/shared/api/matches';
-import { MINUTE } from '@tamis/shared/constants/durations';
-import type { Reader } from '@tamis/shared/constants/locales';
-import { formatTime, later } from '@tamis/shared/utils/time';
 import type { Tone } from '../../constants/theme';
 
 export const PHASE_TONES = {
@@ -22,9 +19,8 @@ export const PHASE_TONES = {
   expired: 'neutral',
 } satisfies Record<string, Tone>;
 
-export type Phase = keyof typeof PHASE_TONES;
-export type MoneyPhase =
-  'free' | 'due' | 'frozen' | 'paid' | 'unsettled' | 'uncharged' | 'refunded';
+type Phase = keyof typeof PHASE_TONES;
+type MoneyPhase = 'free' | 'due' | 'frozen' | 'paid' | 'unsettled' | 'uncharged' | 'refunded';
 
 export function phaseOf({ state, cause, proposerId, partner }: Match): Phase {
   if (state === 'proposed' || state === 'equal_level')
@@ -42,18 +38,4 @@ export function moneyPhaseOf({ state, cause, funding, priceCents }: Match): Mone
   if (funding === 'capture_refused') return 'unsettled';
   const unplayed = state === 'declined' || state === 'expired' || state === 'cancelled';
   return unplayed && cause !== 'cancelled_with_fee' ? 'uncharged' : 'due';
-}
-
-export function bookerOf({ courtBookerId, partner }: Match): 'nobody' | 'me' | 'partner' {
-  if (!courtBookerId) return 'nobody';
-  return courtBookerId === partner.id ? 'partner' : 'me';
-}
-
-export function endOf({ startAt, durationMin }: Match): Date {
-  return later(startAt, durationMin * MINUTE);
-}
-
-/** "19:00–20:30" */
-export function formatHours(match: Match, reader: Reader): string {
-  return `${formatTime(match.startAt, reader)}–${formatTime(endOf(match), reader)}`;
 }

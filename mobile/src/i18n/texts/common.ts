@@ -45,6 +45,7 @@ const en = {
   roles: { challenger: 'Challenger', slicer: 'Slicer', equal: 'Same level' },
   stake: { pay: 'You pay {{amount}}', earn: 'You earn {{amount}}', free: 'Free' },
   subscriber: 'Subscriber',
+  days: { yesterday: 'Yesterday', today: 'Today', tomorrow: 'Tomorrow' },
   weekdays: ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'],
 };
 
@@ -93,6 +94,7 @@ const fr: typeof en = {
   roles: { challenger: 'Challenger', slicer: 'Slicer', equal: 'Même niveau' },
   stake: { pay: 'Vous payez {{amount}}', earn: 'Vous recevez {{amount}}', free: 'Gratuit' },
   subscriber: 'Abonné',
+  days: { yesterday: 'Hier', today: 'Aujourd’hui', tomorrow: 'Demain' },
   weekdays: ['Dimanche', 'Lundi', 'Mardi', 'Mercredi', 'Jeudi', 'Vendredi', 'Samedi'],
 };
 

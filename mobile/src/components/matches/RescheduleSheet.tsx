@@ -1,5 +1,4 @@
 /** Proposes another time for an accepted match. */
-import type { Match } from '@tamis/shared/api/matches';
 import { formatDayAndTime } from '@tamis/shared/utils/time';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,18 +7,13 @@ import { useReader } from '../../hooks/useReader';
 import { SharedTimePicker } from '../composer/SharedTimePicker';
 import { StartPicker } from '../composer/StartPicker';
 import { Button, ErrorNotice, Sheet, Text } from '../ui';
+import type { MatchDialogProps } from './dialogProps';
 
-export interface RequestProps {
-  match: Match;
-  onClose: () => void;
-  onSent: () => void;
-}
-
-export function MoveSheet({ match, onClose, onSent }: RequestProps): ReactNode {
-  const { t } = useTranslation('matches');
+export function RescheduleSheet({ match, onClose, onSent }: MatchDialogProps): ReactNode {
+  const { t } = useTranslation(['matches', 'composer']);
   const reader = useReader();
   const [startAt, setStartAt] = useState<string>();
-  const ask = useMatchCommand('POST /matches/:id/change', match, onSent);
+  const changeRequest = useMatchCommand('POST /matches/:id/change', match, onSent);
 
   return (
     <Sheet
@@ -28,17 +22,17 @@ export function MoveSheet({ match, onClose, onSent }: RequestProps): ReactNode {
       onClose={onClose}
       footer={
         <>
-          <ErrorNotice error={ask.failure.error} />
+          <ErrorNotice error={changeRequest.failure.error} />
           <Button
             writes
             label={
               startAt
                 ? t('change.propose', { time: formatDayAndTime(startAt, reader) })
-                : t('change.pickTime')
+                : t('composer:pickTime')
             }
             disabled={!startAt}
-            busy={ask.busy}
-            onPress={() => startAt && ask.send({ kind: 'reschedule', startAt })}
+            busy={changeRequest.busy}
+            onPress={() => startAt && changeRequest.send({ kind: 'reschedule', startAt })}
           />
         </>
       }

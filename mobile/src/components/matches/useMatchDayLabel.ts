@@ -8,8 +8,8 @@ import { findRelativeDay } from '../../utils/relativeDay';
 
 const NEEDS_YEAR_AFTER = 180 * DAY;
 
-export function useDayName(instant: string): string {
-  const { t } = useTranslation('matches');
+export function useMatchDayLabel(instant: string): string {
+  const { t } = useTranslation();
   const reader = useReader();
   const now = useNow();
 

@@ -1,4 +1,4 @@
-/** Hands an accepted match to the phone's calendar, or to a friend. */
+/** The rows that add an accepted match to the calendar and share its details. */
 import type { Match } from '@tamis/shared/api/matches';
 import { sportName } from '@tamis/shared/utils/sports';
 import { formatDay } from '@tamis/shared/utils/time';
@@ -8,15 +8,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../contexts/RuntimeContext';
 import { useReader } from '../../hooks/useReader';
+import { formatTimeRange, getEndTime } from '../../utils/matchTime';
 import { ErrorNotice, LinkRow, RowGroup } from '../ui';
-import { endOf, formatHours } from './phase';
 
-export function GetReady({ match }: { match: Match }): ReactNode {
+export function PreparationRows({ match }: { match: Match }): ReactNode {
   const { t } = useTranslation('matches');
   const reader = useReader();
   const services = useServices();
-  const handOver = useMutation({ mutationFn: (task: () => Promise<void>) => task() });
-  const title = t('ready.event', {
+  const systemSheet = useMutation({ mutationFn: (task: () => Promise<void>) => task() });
+  const title = t('preparation.event', {
     sport: sportName(match.sport, reader.locale),
     name: match.partner.displayName,
   });
@@ -25,35 +25,35 @@ export function GetReady({ match }: { match: Match }): ReactNode {
     return services.addToCalendar({
       title,
       startDate: new Date(match.startAt),
-      endDate: endOf(match),
+      endDate: getEndTime(match),
       location: match.venueNote ?? undefined,
-      notes: `${t('ready.signature')}\n${createURL(`match/${match.id}`)}`,
+      notes: `${t('preparation.signature')}\n${createURL(`match/${match.id}`)}`,
     });
   }
 
-  function share(): Promise<void> {
-    const when = `${formatDay(match.startAt, reader)}, ${formatHours(match, reader)}`;
+  function shareMatch(): Promise<void> {
+    const when = `${formatDay(match.startAt, reader)}, ${formatTimeRange(match, reader)}`;
     return services.shareText(
-      [title, when, match.venueNote, t('ready.signature')].filter(Boolean).join('\n'),
+      [title, when, match.venueNote, t('preparation.signature')].filter(Boolean).join('\n'),
     );
   }
 
   return (
     <>
-      <RowGroup label={t('ready.title')}>
+      <RowGroup label={t('preparation.title')}>
         <LinkRow
           icon="calendar"
-          title={t('ready.calendar')}
-          onPress={() => handOver.mutate(addToCalendar)}
+          title={t('preparation.calendar')}
+          onPress={() => systemSheet.mutate(addToCalendar)}
         />
         <LinkRow
           icon="share-social"
-          title={t('ready.share')}
-          help={t('ready.shareHelp')}
-          onPress={() => handOver.mutate(share)}
+          title={t('preparation.share')}
+          help={t('preparation.shareHelp')}
+          onPress={() => systemSheet.mutate(shareMatch)}
         />
       </RowGroup>
-      <ErrorNotice error={handOver.error} />
+      <ErrorNotice error={systemSheet.error} />
     </>
   );
 }

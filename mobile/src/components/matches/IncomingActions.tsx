@@ -6,7 +6,7 @@ import { useOpenPaymentSheet } from '../payment/PaymentSheetProvider';
 import { AcceptDeclineButtons } from './AcceptDeclineButtons';
 import type { ActionProps } from './ActionRow';
 
-export function AnswerActions({
+export function IncomingActions({
   match,
   small,
   onAccepted,
