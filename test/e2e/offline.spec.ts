@@ -1,4 +1,4 @@
-import { challenge } from '../support/matches';
+import { challenge, pair } from '../support/matches';
 import { chatting } from '../support/socket';
 import { bubbles, write } from './support/chat';
 import { button, expect, shown, tab, test } from './support/fixtures';
@@ -68,4 +68,16 @@ test('offline, lists stay, writes wait, and queued messages leave in order after
   );
   await expect.poll(() => bubbles(page)).toEqual(conversation);
   await expect(shown(page, /^(Offline|Queued|Sending)$/)).toHaveCount(0);
+});
+
+test('offline, a challenge cannot be sent', async ({ world, phone }) => {
+  const { challenger, slicer } = await pair(world);
+  const page = await phone(challenger, { path: `/challenge/${slicer.id}` });
+  await page.getByRole('radio', { name: 'Wed 3 Mar, 18:00' }).click();
+  await expect(page.getByRole('radiogroup', { name: 'Day' })).toBeVisible();
+  await expect(button(page, 'Send challenge')).toBeEnabled();
+
+  await page.context().setOffline(true);
+
+  await expect(button(page, 'Send challenge')).toBeDisabled();
 });
