@@ -15,7 +15,7 @@ async function visitReadmeScreens({ openApp, t, players }) {
   );
   await captureState('discover', 'Inès Benali');
   await tapControl(t('discover:views.suggestions'));
-  await captureState('suggestions', t('discover:proposals.eyebrow'));
+  await captureState('suggestions', t('discover:suggestions.eyebrow'));
   await openRoute(`/challenge/${players.theo.id}`);
   await waitForDayPicker();
   await page.getByRole('radio', { name: '18:00' }).first().click();

@@ -7,6 +7,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient, type InfiniteData } from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import { appVersion } from '../config/build';
+import type { Input, Output } from './client';
 import type { ApiError } from './errors';
 import { serializeCache } from './serializeCache';
 
@@ -41,6 +42,16 @@ export function refreshTopics(cache: QueryClient, topics: readonly Topic[]): Pro
     predicate: ({ queryKey: [route] }) =>
       topics.some((topic) => ROUTES_BY_TOPIC[topic].test(String(route))),
   });
+}
+
+/** Stores `data` as the response of `useApiQuery(route, input)`, checked against the contract. */
+export function setRouteData<R extends Route>(
+  cache: QueryClient,
+  route: R,
+  input: Input<R>,
+  data: Output<R>,
+): void {
+  cache.setQueryData<unknown>([route, input], data);
 }
 
 /** Drops the pages of `route` after the first `pageCount`, which a refetch would all request. */

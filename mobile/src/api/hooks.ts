@@ -59,6 +59,8 @@ export function usePagedQuery<R extends Read>(
   });
 }
 
+export type ApiMutation<R extends Route> = UseMutationResult<Output<R>, ApiError, Input<R>>;
+
 interface WriteOptions<R extends Route> extends Omit<
   UseMutationOptions<Output<R>, ApiError, Input<R>>,
   'mutationFn' | 'onSettled'
@@ -70,7 +72,7 @@ interface WriteOptions<R extends Route> extends Omit<
 export function useApiMutation<R extends Route>(
   route: R,
   { changes = [], ...options }: WriteOptions<R> = {},
-): UseMutationResult<Output<R>, ApiError, Input<R>> {
+): ApiMutation<R> {
   const { client, cache } = useRuntime();
   return useMutation({
     mutationFn: (input) => client.call(route, input),

@@ -2,8 +2,6 @@
 import type { Me } from '@tamis/shared/api/profile';
 import { createContext, use, useState } from 'react';
 
-export const ME_KEY = ['GET /me', {}];
-
 export const MeContext = createContext<Me | undefined>(undefined);
 
 export function useMe(): Me {

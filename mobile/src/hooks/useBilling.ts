@@ -8,7 +8,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { refreshTopics } from '../api/cache';
+import { refreshTopics, setRouteData } from '../api/cache';
 import { ApiError } from '../api/errors';
 import { useMe } from '../contexts/MeContext';
 import { useRuntime, useServices } from '../contexts/RuntimeContext';
@@ -33,7 +33,7 @@ function storeFailed(): never {
 export function useShowSubscription(): (subscription: Subscription) => void {
   const { cache } = useRuntime();
   return (subscription) => {
-    cache.setQueryData(['GET /subscription', {}], subscription);
+    setRouteData(cache, 'GET /subscription', {}, subscription);
     void refreshTopics(cache, ['me']);
   };
 }

@@ -3,6 +3,7 @@ import type { Page } from '@tamis/shared/api/fields';
 import type { Match, matchesApi } from '@tamis/shared/api/matches';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import { use } from 'react';
+import { setRouteData } from '../api/cache';
 import type { Input } from '../api/client';
 import type { ApiError } from '../api/errors';
 import { useApiMutation } from '../api/hooks';
@@ -24,8 +25,8 @@ interface MatchCommand<R extends CommandRoute> extends CommandState {
   send: (...body: BodyOf<R>) => void;
 }
 
-function remember(cache: QueryClient, match: Match): void {
-  cache.setQueryData(['GET /matches/:id', { params: { id: match.id } }], match);
+function updateCachedMatch(cache: QueryClient, match: Match): void {
+  setRouteData(cache, 'GET /matches/:id', { params: { id: match.id } }, match);
   cache.setQueriesData<InfiniteData<Page<Match>>>(
     { queryKey: ['GET /matches', {}, 'pages'] },
     (list) =>
@@ -52,7 +53,7 @@ export function useMatchCommand<R extends CommandRoute>(
     onSuccess(updatedMatch) {
       feelSuccess();
       onDone?.();
-      remember(cache, updatedMatch as Match);
+      updateCachedMatch(cache, updatedMatch as Match);
     },
     onError(error) {
       feelFailure();

@@ -1,6 +1,6 @@
 /** Beginning and ending a sign-in. */
 import type { SignedIn } from '@tamis/shared/api/signIn';
-import { ME_KEY } from '../contexts/MeContext';
+import { setRouteData } from '../api/cache';
 import { useRuntime } from '../contexts/RuntimeContext';
 
 interface SessionActions {
@@ -12,7 +12,7 @@ export function useSession(): SessionActions {
   const { session, client, cache } = useRuntime();
   return {
     async signIn({ user, ...tokens }) {
-      cache.setQueryData(ME_KEY, user);
+      setRouteData(cache, 'GET /me', {}, user);
       await session.save(tokens);
     },
     async signOut() {

@@ -20,7 +20,7 @@ export async function visitDiscover({ openApp, t, players }) {
   await captureState('day-filter', t('discover:filters.anyDay'));
   await closeDialog();
   await tapControl(t('discover:views.suggestions'));
-  await captureState('for-you', t('discover:proposals.eyebrow'));
+  await captureState('for-you', t('discover:suggestions.eyebrow'));
 
   await tapControl(t('discover:views.map'));
   const pin = page.locator('.map-placed button').first();

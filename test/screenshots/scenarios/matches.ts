@@ -73,7 +73,7 @@ export async function visitLongNames({ openApp, t, players: { marie, jean }, mat
   await tapControl(t('discover:filters.stakes.equal'));
   await captureState('no-filter-results', t('discover:filters.noMatch'));
   await tapControl(t('discover:views.suggestions'));
-  await captureState('for-you', t('discover:proposals.eyebrow'));
+  await captureState('for-you', t('discover:suggestions.eyebrow'));
   await openRoute(`/challenge/${jean.id}`);
   await waitForDayPicker();
   await captureState('composer', t('composer:bothFree'));

@@ -9,7 +9,7 @@ import { Column, Segments } from '../ui';
 import { FilterBar } from './FilterBar';
 import type { Filters } from './filters';
 import { FoundPlayers } from './FoundPlayers';
-import { Proposals } from './Proposals';
+import { SuggestionList } from './SuggestionList';
 
 const ICONS = { list: 'list', map: 'map', suggestions: 'sparkles' } as const;
 
@@ -38,7 +38,7 @@ export function DiscoverViews({ mine, view, onChooseView }: Props): ReactNode {
         )}
       </Column>
       {view === 'suggestions' ? (
-        <Proposals sport={mine.sport} />
+        <SuggestionList sport={mine.sport} />
       ) : (
         <FoundPlayers
           sport={mine.sport}

@@ -1,8 +1,8 @@
 /** Shown when no radius finds a player. Offers a wider one, since the join alert uses it too. */
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiMutation } from '../../api/hooks';
 import { useMe } from '../../contexts/MeContext';
+import { useUpdateProfile } from '../../hooks/profile/useUpdateProfile';
 import { ErrorNotice, Notice } from '../ui';
 
 const SUGGESTED_RADIUS_KM = 30;
@@ -10,7 +10,7 @@ const SUGGESTED_RADIUS_KM = 30;
 export function FirstPlayerNotice(): ReactNode {
   const { t } = useTranslation('discover');
   const { radiusKm } = useMe();
-  const updateProfile = useApiMutation('PATCH /me', { changes: ['me'] });
+  const updateProfile = useUpdateProfile();
   if (radiusKm >= SUGGESTED_RADIUS_KM) return <Notice icon="flag" text={t('empty.first')} />;
 
   return (

@@ -42,7 +42,7 @@ export function NoPlayers({ sport, children }: Props): ReactNode {
           />
         </Row>
       </EmptyState>
-      <MorePlayers sport={sport} alone />
+      <MorePlayers sport={sport} isAreaEmpty />
     </>
   );
 }

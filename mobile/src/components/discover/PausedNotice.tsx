@@ -1,13 +1,13 @@
 /** Reminds a paused player that nobody can find them. */
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiMutation } from '../../api/hooks';
 import { useMe } from '../../contexts/MeContext';
+import { useUpdateProfile } from '../../hooks/profile/useUpdateProfile';
 import { ErrorNotice, Notice } from '../ui';
 
 export function PausedNotice(): ReactNode {
   const { t } = useTranslation('discover');
-  const resume = useApiMutation('PATCH /me', { changes: ['me'] });
+  const resume = useUpdateProfile();
   if (!useMe().paused) return null;
   return (
     <>

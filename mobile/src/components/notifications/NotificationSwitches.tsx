@@ -3,6 +3,7 @@ import type { NotificationSwitches as Switches } from '@tamis/shared/api/push';
 import { NOTIFICATION_GROUPS, type NotificationGroup } from '@tamis/shared/constants/notifications';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { setRouteData } from '../../api/cache';
 import { useApiMutation } from '../../api/hooks';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useOffline } from '../../hooks/useOffline';
@@ -23,7 +24,7 @@ export function NotificationSwitches({ saved }: { saved: Switches }): ReactNode 
   const [unsaved, setUnsaved] = useState<Partial<Switches>>({});
   const save = useApiMutation('PATCH /me/notifications', {
     scope: { id: 'notifications' },
-    onSuccess: (switches) => cache.setQueryData(['GET /me/notifications', {}], switches),
+    onSuccess: (switches) => setRouteData(cache, 'GET /me/notifications', {}, switches),
   });
 
   function set(group: NotificationGroup, on: boolean): void {

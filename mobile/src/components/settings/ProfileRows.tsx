@@ -4,9 +4,8 @@ import { WEEKDAYS_FROM_MONDAY } from '@tamis/shared/utils/week';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiMutation } from '../../api/hooks';
-import { ME_KEY, useMe } from '../../contexts/MeContext';
-import { useRuntime } from '../../contexts/RuntimeContext';
+import { useMe } from '../../contexts/MeContext';
+import { useUpdateProfile } from '../../hooks/profile/useUpdateProfile';
 import { useOffline } from '../../hooks/useOffline';
 import { useLocale } from '../../hooks/useReader';
 import { useWeekdayNames } from '../../hooks/useWeekdayNames';
@@ -15,14 +14,10 @@ import { ErrorNotice, LinkRow, RowGroup, SwitchRow } from '../ui';
 export function ProfileRows(): ReactNode {
   const { t } = useTranslation('settings');
   const { levels, home, radiusKm, slots, paused } = useMe();
-  const { cache } = useRuntime();
   const locale = useLocale();
   const offline = useOffline();
   const dayNames = useWeekdayNames();
-  const pausing = useApiMutation('PATCH /me', {
-    changes: ['me'],
-    onSuccess: (me) => cache.setQueryData(ME_KEY, me),
-  });
+  const pausing = useUpdateProfile();
 
   const sports = levels.map(
     ({ sport, label }) => `${sportName(sport, locale)}\u00a0${levelName(label, locale)}`,

@@ -4,10 +4,9 @@ import { profileProblems } from '@tamis/shared/problems/profile';
 import type { ProfileProblem } from '@tamis/shared/utils/profile';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { refreshTopics } from '../../api/cache';
+import { refreshTopics, setRouteData } from '../../api/cache';
 import type { Client } from '../../api/client';
 import { ApiError } from '../../api/errors';
-import { ME_KEY } from '../../contexts/MeContext';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { currentLocale } from '../../i18n';
 
@@ -42,7 +41,7 @@ export function useEditor<Draft extends object>(
   const saving = useMutation({
     mutationFn: () => send(draft, client),
     onSuccess(me) {
-      cache.setQueryData(ME_KEY, me);
+      setRouteData(cache, 'GET /me', {}, me);
       void refreshTopics(cache, ['me']);
     },
   });

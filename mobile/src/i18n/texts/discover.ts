@@ -1,4 +1,4 @@
-/** Words for Discover: its list, filters, map and proposals. */
+/** Words for Discover: its list, filters, map and suggestions. */
 
 const en = {
   views: { list: 'List', map: 'Map', suggestions: 'For you' },
@@ -67,7 +67,7 @@ const en = {
     previous: 'Previous player',
     next: 'Next player',
   },
-  proposals: {
+  suggestions: {
     eyebrow: 'Picked for you',
     line: 'A partner who fits, at a time you both have free.',
     kinds: { challenger: 'Play up', slicer: 'Earn', equal: 'Even match', friendly: 'Friendly' },
@@ -146,7 +146,7 @@ const fr: typeof en = {
     previous: 'Joueur précédent',
     next: 'Joueur suivant',
   },
-  proposals: {
+  suggestions: {
     eyebrow: 'Choisis pour vous',
     line: 'Le bon partenaire, au bon moment.',
     kinds: {

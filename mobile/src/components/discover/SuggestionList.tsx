@@ -1,4 +1,4 @@
-/** "For you": what automatic matchmaking proposes. */
+/** "For you": the suggestions of automatic matchmaking. */
 import type { Sport } from '@tamis/shared/constants/sports';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -11,9 +11,9 @@ import { EmptyState, Hero, Loaded } from '../ui';
 import { usePullToRefresh } from '../ui/usePullToRefresh';
 import { NoPlayers } from './NoPlayers';
 import { PausedNotice } from './PausedNotice';
-import { ProposalCard } from './ProposalCard';
+import { SuggestionCard } from './SuggestionCard';
 
-export function Proposals({ sport }: { sport: Sport }): ReactNode {
+export function SuggestionList({ sport }: { sport: Sport }): ReactNode {
   const { t } = useTranslation('discover');
   const query = useApiQuery('GET /suggestions', { query: { sport } });
   const refreshControl = usePullToRefresh(query.refetch);
@@ -31,17 +31,17 @@ export function Proposals({ sport }: { sport: Sport }): ReactNode {
         {({ items }) =>
           items.length > 0 ? (
             <>
-              <Hero eyebrow={t('proposals.eyebrow')} line={t('proposals.line')} />
-              {items.map((proposal) => (
-                <ProposalCard key={proposal.player.id} proposal={proposal} />
+              <Hero eyebrow={t('suggestions.eyebrow')} line={t('suggestions.line')} />
+              {items.map((suggestion) => (
+                <SuggestionCard key={suggestion.player.id} suggestion={suggestion} />
               ))}
             </>
           ) : (
             <NoPlayers sport={sport}>
               <EmptyState
                 icon="sparkles-outline"
-                title={t('proposals.empty')}
-                help={t('proposals.emptyHelp')}
+                title={t('suggestions.empty')}
+                help={t('suggestions.emptyHelp')}
                 action={{
                   label: t('empty.addSlots'),
                   onPress: () => router.navigate('/settings/availability'),

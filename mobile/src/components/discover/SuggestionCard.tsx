@@ -1,4 +1,4 @@
-/** A proposed partner and time, one tap from the composer. */
+/** A suggested partner and time, one tap from the composer. */
 import type { Suggestion } from '@tamis/shared/api/players';
 import { formatDay, formatDayAndTime } from '@tamis/shared/utils/time';
 import { useQueryClient } from '@tanstack/react-query';
@@ -27,7 +27,7 @@ import {
   Touchable,
 } from '../ui';
 
-export function ProposalCard({ proposal }: { proposal: Suggestion }): ReactNode {
+export function SuggestionCard({ suggestion }: { suggestion: Suggestion }): ReactNode {
   const { t } = useTranslation('discover');
   const styles = useStyles();
   const reader = useReader();
@@ -36,7 +36,7 @@ export function ProposalCard({ proposal }: { proposal: Suggestion }): ReactNode 
   const dismiss = useApiMutation('POST /suggestions/:id/dismiss', {
     onSuccess: () => cache.invalidateQueries({ queryKey: ['GET /suggestions'] }),
   });
-  const { player, startAt, durationMin, reasons } = proposal;
+  const { player, startAt, durationMin, reasons } = suggestion;
   const { id, displayName: name, level, myRole } = player;
   const kind = myRole === 'slicer' && player.priceCents === 0 ? 'friendly' : myRole;
 
@@ -49,7 +49,7 @@ export function ProposalCard({ proposal }: { proposal: Suggestion }): ReactNode 
           <Column gap="xs" grow>
             <View style={styles.titles}>
               <Text variant="eyebrow" color="brand">
-                {t(`proposals.kinds.${kind}`)}
+                {t(`suggestions.kinds.${kind}`)}
               </Text>
               <Text variant="name" numberOfLines={2}>
                 {name}
@@ -69,15 +69,15 @@ export function ProposalCard({ proposal }: { proposal: Suggestion }): ReactNode 
         <Column accessible gap="none" grow>
           <Text variant="label">{formatDay(startAt, reader)}</Text>
           <Text variant="caption" color="muted">
-            {formatTimeRange(proposal, reader)}
+            {formatTimeRange(suggestion, reader)}
           </Text>
         </Column>
         <Button
           small
           writes
           icon="flash"
-          label={t('proposals.challenge')}
-          spokenLabel={t('proposals.challengeAt', {
+          label={t('suggestions.challenge')}
+          spokenLabel={t('suggestions.challengeAt', {
             name,
             time: formatDayAndTime(startAt, reader),
           })}
@@ -90,7 +90,7 @@ export function ProposalCard({ proposal }: { proposal: Suggestion }): ReactNode 
         <IconButton
           icon="close"
           color="muted"
-          label={t('proposals.dismiss', { name })}
+          label={t('suggestions.dismiss', { name })}
           disabled={offline || dismiss.isPending}
           onPress={() => dismiss.mutate({ params: { id } })}
         />
