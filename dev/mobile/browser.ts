@@ -5,7 +5,7 @@ import { enableScreens } from 'react-native-screens';
 import { buildSettings } from '../../mobile/src/config/build';
 import { i18n } from '../../mobile/src/i18n';
 import type { SecretStore, Services, TextFile } from '../../mobile/src/services';
-import { RETURN_PATH } from '../../mobile/src/utils/browserStep';
+import { RETURN_PATH } from '../../mobile/src/utils/browserSession';
 import { createLocalBilling } from './billing';
 import './browser.css';
 import { createBrowserPush } from './push';

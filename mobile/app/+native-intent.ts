@@ -1,5 +1,5 @@
 /** The link that ends a browser step belongs to the screen that began it, and opens no other. */
-import { RETURN_PATH } from '../src/utils/browserStep';
+import { RETURN_PATH } from '../src/utils/browserSession';
 
 export function redirectSystemPath({
   path,

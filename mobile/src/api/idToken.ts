@@ -3,7 +3,8 @@ import type { Provider } from '@tamis/shared/constants/signIn';
 import { wordProblem } from '@tamis/shared/problems/problem';
 import { signInProblems } from '@tamis/shared/problems/signIn';
 import { currentLocale, i18n } from '../i18n';
-import { returnUrl } from '../utils/browserStep';
+import { getReturnUrl } from '../utils/browserSession';
+import { withTimeout } from '../utils/timeout';
 import { TIME_OUT } from './client';
 import { ApiError } from './errors';
 
@@ -12,13 +13,8 @@ function notProven(): ApiError {
   return new ApiError(wordProblem(problem, currentLocale()), 'identity_not_proven', problem.status);
 }
 
-/** expo-auth-session's requests have no time-out of their own. */
-function inTime<Answer>(request: Promise<Answer>): Promise<Answer> {
-  return new Promise((resolve, reject) => {
-    const giveUp = (): void => reject(new ApiError(i18n.t('errors.timeout'), 'timeout', 0));
-    const timer = setTimeout(giveUp, TIME_OUT);
-    request.finally(() => clearTimeout(timer)).then(resolve, reject);
-  });
+function createTimeoutError(): ApiError {
+  return new ApiError(i18n.t('errors.timeout'), 'timeout', 0);
 }
 
 /** Gives nothing when the player backs out. */
@@ -27,7 +23,7 @@ export async function obtainIdToken(
   provider: Provider,
 ): Promise<string | undefined> {
   const { AuthRequest, exchangeCodeAsync } = await import('expo-auth-session');
-  const app = { clientId: 'tamis', redirectUri: returnUrl() };
+  const app = { clientId: 'tamis', redirectUri: getReturnUrl() };
   const endpoints = {
     authorizationEndpoint: `${apiUrl}/auth/oauth/${provider}/authorize`,
     tokenEndpoint: `${apiUrl}/auth/oauth/token`,
@@ -40,7 +36,8 @@ export async function obtainIdToken(
   if (result.type === 'error' || !code) throw notProven();
 
   const extraParams = { code_verifier: request.codeVerifier ?? '' };
-  const { idToken } = await inTime(exchangeCodeAsync({ ...app, code, extraParams }, endpoints));
+  const exchange = exchangeCodeAsync({ ...app, code, extraParams }, endpoints);
+  const { idToken } = await withTimeout(exchange, TIME_OUT, createTimeoutError);
   if (!idToken) throw notProven();
   return idToken;
 }

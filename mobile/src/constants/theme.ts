@@ -35,12 +35,12 @@ export const tones = {
 } as const satisfies Record<string, { ink: ColorName; fill: ColorName }>;
 export type Tone = keyof typeof tones;
 
-function useMode(): keyof typeof PALETTES {
+export function useColorMode(): keyof typeof PALETTES {
   return useColorScheme() === 'dark' ? 'dark' : 'light';
 }
 
 export function useColors(): Palette {
-  return PALETTES[useMode()];
+  return PALETTES[useColorMode()];
 }
 
 /** Builds a sheet once per mode, and gives the hook that picks the current one. */
@@ -52,6 +52,6 @@ export function themedStyles<Sheet extends StyleSheet.NamedStyles<Sheet>>(
     dark: StyleSheet.create(build(PALETTES.dark)),
   };
   return function useStyles() {
-    return sheets[useMode()];
+    return sheets[useColorMode()];
   };
 }

@@ -1,9 +1,9 @@
 /** The map on a phone: Apple's on iOS, Google's on Android. */
 import type { Point } from '@tamis/shared/api/fields';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import MapView, { Circle, Marker, type LatLng, type Region } from 'react-native-maps';
-import { useColors } from '../constants/theme';
+import { useColorMode, useColors } from '../constants/theme';
 import type { Disc, PinMapProps } from '../services/map';
 import { spanOf } from '../utils/mapGeometry';
 
@@ -21,7 +21,7 @@ export function DeviceMap({ area, focus, pins, onScale, onPressAway }: PinMapPro
   const shownFocus = useRef(focus);
   const { brand } = useColors();
   const { width } = useWindowDimensions();
-  const mode = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const mode = useColorMode();
 
   useEffect(() => {
     if (shownFocus.current !== focus) map.current?.animateToRegion(toRegion(focus), 300);

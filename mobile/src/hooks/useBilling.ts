@@ -19,10 +19,16 @@ import { useOffline } from './useOffline';
 type ReceiptSource = (billing: BillingService) => Promise<StoreReceipt | null>;
 
 /** Its data is null when the store gave no receipt. */
-export type Redemption = UseMutationResult<Subscription | null, ApiError, ReceiptSource>;
+type Redemption = UseMutationResult<Subscription | null, ApiError, ReceiptSource>;
 
 export function isRunning(subscription: Subscription | null | undefined): boolean {
   return subscription?.status === 'active' || subscription?.status === 'grace';
+}
+
+/** Returns the store account's receipt if its subscription is active, without any prompt. */
+export async function getActiveReceipt(billing: BillingService): Promise<StoreReceipt | null> {
+  const status = await billing.status();
+  return status.state === 'active' ? status : null;
 }
 
 function storeFailed(): never {
@@ -66,9 +72,6 @@ export function usePurchaseRecovery(): void {
 
   useEffect(() => {
     if (subscriber || offline) return;
-    mutate(async (billing) => {
-      const status = await billing.status();
-      return status.state === 'active' ? status : null;
-    });
+    mutate(getActiveReceipt);
   }, [subscriber, offline, mutate]);
 }

@@ -6,6 +6,7 @@ import {
   requestForegroundPermissionsAsync,
   type LocationObject,
 } from 'expo-location';
+import { withTimeout } from './timeout';
 
 /** Indoors, `getCurrentPositionAsync` may never settle. */
 const POSITION_TIMEOUT = 15 * SECOND;
@@ -14,13 +15,9 @@ const POSITION_TIMEOUT = 15 * SECOND;
 export async function requestPosition(): Promise<LocationObject | undefined> {
   if (!(await requestForegroundPermissionsAsync()).granted) return undefined;
 
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new Error(`No position within ${POSITION_TIMEOUT} ms`)),
-      POSITION_TIMEOUT,
-    );
-    void getCurrentPositionAsync({ accuracy: Accuracy.Low })
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
-  });
+  return withTimeout(
+    getCurrentPositionAsync({ accuracy: Accuracy.Low }),
+    POSITION_TIMEOUT,
+    () => new Error(`No position within ${POSITION_TIMEOUT} ms`),
+  );
 }

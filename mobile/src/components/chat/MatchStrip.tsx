@@ -7,12 +7,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api/hooks';
 import { space, themedStyles } from '../../constants/theme';
+import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
 import { useReader } from '../../hooks/useReader';
 import { openChallengeComposer } from '../../utils/navigation';
 import { MatchStatusPill } from '../matches/MatchStatusPill';
 import { RemindButton } from '../matches/RemindButton';
 import { Button, Column, Icon, Row, Text, Touchable } from '../ui';
-import { useKeyboardShown } from '../ui/useBottomInset';
 
 function AboutMatch({
   id,
@@ -48,7 +48,7 @@ export function MatchStrip({ chat }: { chat: Chat }): ReactNode {
   const { t } = useTranslation('chat');
   const styles = useStyles();
   // On a small phone, the keyboard leaves room for the messages alone.
-  if (useKeyboardShown()) return null;
+  if (useKeyboardVisible()) return null;
   if (chat.match) return <AboutMatch id={chat.matchId} {...chat.match} />;
   if (!chat.open) return null;
 

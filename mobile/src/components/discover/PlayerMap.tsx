@@ -10,6 +10,7 @@ import { useServices } from '../../contexts/RuntimeContext';
 import { useLocale } from '../../hooks/useReader';
 import type { Disc, MapPin } from '../../services/map';
 import { cluster, spanOf, viewOver, type Cluster } from '../../utils/mapGeometry';
+import { uniqueBy } from '../../utils/uniqueBy';
 import { Chip, Column, IconButton, Outdated, Pill, Row } from '../ui';
 import { PausedNotice } from './PausedNotice';
 import { PinCard } from './PinCard';
@@ -37,8 +38,7 @@ export function PlayerMap({ area, query }: Props): ReactNode {
   const [scale, setScale] = useState(spanOf(area).lng / width);
   const [tapped, setTapped] = useState<{ ids: string[]; shownId: string }>();
   const { data, hasNextPage, isFetching, isError, fetchNextPage } = query;
-  // A player who moved between two reads can come on two pages.
-  const players = [...new Map(data?.map((player) => [player.id, player])).values()];
+  const players = uniqueBy(data ?? [], ({ id }) => id);
 
   const wantsMore = hasNextPage && !isFetching && !isError && players.length < FIRST_PLAYERS;
   useEffect(() => {

@@ -5,12 +5,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useApiQuery } from '../../api/hooks';
-import { useCardPayment, type CardChoice } from '../../hooks/useCardPayment';
 import { useLocale } from '../../hooks/useReader';
 import { Button, ChoiceRow, ErrorNotice, Notice, RowGroup, Sheet, Text } from '../ui';
 import { cardName } from './cardName';
 import { HoldSteps } from './HoldSteps';
 import { PaymentSummary } from './PaymentSummary';
+import { useCardAuthorization, type CardChoice } from './useCardAuthorization';
 
 interface Props {
   match: Match;
@@ -29,7 +29,7 @@ export function PaymentSheet({ match, onClose, onAuthorized }: Props): ReactNode
   const saved = useApiQuery('GET /me/card', {});
   const purpose = purposeOf(match);
   const [preferred, prefer] = useState<CardChoice>(purpose === 'settle' ? 'new' : 'saved');
-  const { progress, busy, error, go } = useCardPayment(match.id, {
+  const { progress, busy, error, authorize } = useCardAuthorization(match.id, {
     onAuthorized,
     onDeclined: () => prefer('new'),
   });
@@ -52,7 +52,7 @@ export function PaymentSheet({ match, onClose, onAuthorized }: Props): ReactNode
             label: t('resume'),
             variant: 'soft',
             writes: true,
-            onPress: () => go({ url: progress.url }),
+            onPress: () => authorize({ url: progress.url }),
           }}
         />
       )}
@@ -63,7 +63,7 @@ export function PaymentSheet({ match, onClose, onAuthorized }: Props): ReactNode
           card === 'new' ? t('enterCard') : t(purpose === 'settle' ? 'pay' : 'hold', { amount })
         }
         busy={busy || saved.isLoading}
-        onPress={() => go({ card })}
+        onPress={() => authorize({ card })}
       />
       {card === 'new' && (
         <Text variant="caption" color="muted" center>

@@ -4,9 +4,9 @@ import type { Provider } from '@tamis/shared/constants/signIn';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, useColorScheme, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import googleLogo from '../../../assets/google.png';
-import { radius, space } from '../../constants/theme';
+import { radius, space, useColorMode } from '../../constants/theme';
 import { useOffline } from '../../hooks/useOffline';
 import { Row, Text, Touchable } from '../ui';
 
@@ -33,7 +33,7 @@ interface Props {
 export function ProviderButton({ provider, busy, disabled, onPress }: Props): ReactNode {
   const { t } = useTranslation('signIn');
   const offline = useOffline();
-  const { fill, line, ink } = LOOKS[provider][useColorScheme() === 'dark' ? 'dark' : 'light'];
+  const { fill, line, ink } = LOOKS[provider][useColorMode()];
   const logo =
     provider === 'apple' ? (
       <Ionicons name="logo-apple" size={LOGO_SIZE} color={ink} />

@@ -4,8 +4,9 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { gradients, radius, space, themedStyles } from '../../constants/theme';
+import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
 import { ConnectionStrip } from '../ui/ConnectionStrip';
-import { useBottomInset, useKeyboardShown } from '../ui/useBottomInset';
+import { useBottomInset } from '../ui/useBottomInset';
 
 interface Props {
   /** These two give way to the keyboard, so that the field and its button stay in view. */
@@ -18,7 +19,7 @@ export function WelcomeFrame({ above, below, children }: Props): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const bottom = useBottomInset();
-  const typing = useKeyboardShown();
+  const typing = useKeyboardVisible();
 
   return (
     <LinearGradient colors={gradients.welcome} start={[0, 0]} end={[1, 1]} style={styles.ground}>

@@ -3,7 +3,7 @@ import { formatAmount } from '@tamis/shared/utils/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../contexts/MeContext';
-import { useRedemption } from '../../hooks/useBilling';
+import { getActiveReceipt, useRedemption } from '../../hooks/useBilling';
 import { useLocale } from '../../hooks/useReader';
 import type { PlanOffer } from '../../services/billing';
 import { feelFailure, feelSuccess } from '../../utils/haptics';
@@ -19,8 +19,8 @@ export function Checkout({ offer: { plan, priceCents } }: { offer: PlanOffer }):
     purchase
       .mutateAsync(async (billing) => {
         // A second try, after the server missed the first receipt, must not buy again.
-        const status = await billing.status();
-        return status.state === 'active' ? status : billing.purchase(plan, id);
+        const activeReceipt = await getActiveReceipt(billing);
+        return activeReceipt ?? billing.purchase(plan, id);
       })
       .then((bought) => bought && feelSuccess(), feelFailure);
   }

@@ -3,6 +3,7 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
+import { uniqueBy } from '../../utils/uniqueBy';
 import { Column } from './Flex';
 import { Outdated, Unloaded } from './Loaded';
 import { Skeleton } from './Skeleton';
@@ -37,11 +38,7 @@ export function PagedList<Item>({
   onStartReached,
 }: Props<Item>): ReactNode {
   const { data, hasNextPage, isFetching, isFetchingNextPage, isFetchNextPageError } = query;
-  // An item that moved between two reads can come on two pages.
-  const items = useMemo(
-    () => [...new Map(data?.map((item) => [keyOf(item), item])).values()],
-    [data, keyOf],
-  );
+  const items = useMemo(() => uniqueBy(data ?? [], keyOf), [data, keyOf]);
   const paddingBottom = useBottomInset() + space.md;
   const bareTop = flat && items.length > 0 && !header && !query.error;
 

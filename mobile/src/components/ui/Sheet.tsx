@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space, themedStyles } from '../../constants/theme';
+import { useKeyboardVisible } from '../../hooks/useKeyboardVisible';
 import { Column, Row } from './Flex';
 import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Overlay, type OverlayProps } from './Overlay';
 import { Text } from './Text';
-import { useKeyboardShown } from './useBottomInset';
 
 export function Sheet({
   footer,
@@ -19,7 +19,7 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const paddingBottom = (useKeyboardShown() ? 0 : bottom) + space.md;
+  const paddingBottom = (useKeyboardVisible() ? 0 : bottom) + space.md;
 
   return (
     <Overlay {...overlay} layout={styles.layout}>

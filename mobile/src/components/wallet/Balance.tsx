@@ -7,8 +7,7 @@ import { StyleSheet } from 'react-native';
 import { useApiMutation } from '../../api/hooks';
 import { space } from '../../constants/theme';
 import { useLocale } from '../../hooks/useReader';
-import { returnUrl } from '../../utils/browserStep';
-import { visitPage } from '../../utils/visitPage';
+import { getReturnUrl, openBrowserSession } from '../../utils/browserSession';
 import { Button, Column, ErrorNotice, Hero, InfoRow, Notice, Row, RowGroup, Text } from '../ui';
 
 export function Balance({ wallet }: { wallet: Wallet }): ReactNode {
@@ -16,12 +15,12 @@ export function Balance({ wallet }: { wallet: Wallet }): ReactNode {
   const locale = useLocale();
   const link = useApiMutation('POST /wallet/payout-link', {
     changes: ['wallet'],
-    onSuccess: ({ url }) => visitPage(url),
+    onSuccess: ({ url }) => openBrowserSession(url),
   });
   const setUp = {
     writes: true,
     busy: link.isPending,
-    onPress: () => link.mutate({ body: { returnUrl: returnUrl() } }),
+    onPress: () => link.mutate({ body: { returnUrl: getReturnUrl() } }),
   };
   const { payoutStatus } = wallet;
 

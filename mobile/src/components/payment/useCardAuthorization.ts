@@ -1,35 +1,34 @@
-/** Takes a match's card hold from the tap to the bank's answer. Only the server says how it went. */
+/** Authorizes a match's price: requests the hold, opens the card page, then polls the server. */
 import type { Authorization } from '@tamis/shared/api/money';
 import { SECOND } from '@tamis/shared/constants/durations';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { refreshTopics } from '../api/cache';
-import type { ApiError } from '../api/errors';
-import { useRuntime } from '../contexts/RuntimeContext';
-import { returnUrl } from '../utils/browserStep';
-import { feelFailure, feelSuccess } from '../utils/haptics';
-import { visitPage } from '../utils/visitPage';
+import { refreshTopics } from '../../api/cache';
+import type { ApiError } from '../../api/errors';
+import { useRuntime } from '../../contexts/RuntimeContext';
+import { getReturnUrl, openBrowserSession } from '../../utils/browserSession';
+import { feelFailure, feelSuccess } from '../../utils/haptics';
 
-const CHECK_INTERVAL = 2 * SECOND;
+const POLL_INTERVAL = 2 * SECOND;
 
 export type CardChoice = 'saved' | 'new';
 type Progress = Authorization | { status: 'none' };
-type Move = { card: CardChoice } | { url: string } | 'check';
+type Step = { card: CardChoice } | { url: string } | 'check';
 
 interface Options {
   onAuthorized: () => void;
   onDeclined: () => void;
 }
 
-interface CardPayment {
+interface CardAuthorization {
   progress: Progress;
   busy: boolean;
   error: ApiError | null;
   /** Starts a hold on a card, or opens an unfinished page again. */
-  go: (move: Exclude<Move, 'check'>) => void;
+  authorize: (step: Exclude<Step, 'check'>) => void;
 }
 
-export function useCardPayment(matchId: string, options: Options): CardPayment {
+export function useCardAuthorization(matchId: string, options: Options): CardAuthorization {
   const { client, cache } = useRuntime();
   const [progress, setProgress] = useState<Progress>({ status: 'none' });
   const params = { id: matchId };
@@ -42,25 +41,25 @@ export function useCardPayment(matchId: string, options: Options): CardPayment {
     };
   }, []);
 
-  async function make(move: Move): Promise<Progress> {
-    if (move === 'check') return client.call('POST /matches/:id/authorize/check', { params });
-    if ('url' in move) {
+  async function runStep(step: Step): Promise<Progress> {
+    if (step === 'check') return client.call('POST /matches/:id/authorize/check', { params });
+    if ('url' in step) {
       // A page that could not open is unfinished like any other, and is offered again.
-      await visitPage(move.url).catch(() => undefined);
+      await openBrowserSession(step.url).catch(() => undefined);
       setProgress({ status: 'pending' });
-      return make('check');
+      return runStep('check');
     }
-    const body = { card: move.card, returnUrl: returnUrl() };
+    const body = { card: step.card, returnUrl: getReturnUrl() };
     setProgress({ status: 'none' });
-    const answer = await client.call('POST /matches/:id/authorize', { params, body });
+    const authorization = await client.call('POST /matches/:id/authorize', { params, body });
     // The sheet can close during the request, and the card page must not open without it.
-    return answer.status === 'requires_action' && isMounted.current
-      ? make({ url: answer.url })
-      : answer;
+    return authorization.status === 'requires_action' && isMounted.current
+      ? runStep({ url: authorization.url })
+      : authorization;
   }
 
   const { mutate, isPending, variables, error } = useMutation({
-    mutationFn: make,
+    mutationFn: runStep,
     onSuccess: setProgress,
     onError({ refused, code }) {
       if (!refused) return;
@@ -72,23 +71,23 @@ export function useCardPayment(matchId: string, options: Options): CardPayment {
   });
 
   const { status } = progress;
-  const follows = !isPending && (status === 'pending' || status === 'requires_action');
+  const isPolling = !isPending && (status === 'pending' || status === 'requires_action');
   useEffect(() => {
-    if (!follows) return;
-    const timer = setInterval(() => mutate('check'), CHECK_INTERVAL);
+    if (!isPolling) return;
+    const timer = setInterval(() => mutate('check'), POLL_INTERVAL);
     return () => clearInterval(timer);
-  }, [follows, mutate]);
+  }, [isPolling, mutate]);
 
-  const finish = useEffectEvent(() => {
+  const handleAuthorized = useEffectEvent(() => {
     feelSuccess();
     void refreshTopics(cache, ['matches', 'wallet']);
     void cache.invalidateQueries({ queryKey: ['GET /me/card'] });
     options.onAuthorized();
   });
   useEffect(() => {
-    if (status === 'authorized') finish();
+    if (status === 'authorized') handleAuthorized();
   }, [status]);
 
   const busy = status === 'pending' || (isPending && variables !== 'check');
-  return { progress, busy, error, go: mutate };
+  return { progress, busy, error, authorize: mutate };
 }
