@@ -2,6 +2,7 @@
 import type { PushTarget } from '@tamis/shared/constants/notifications';
 import { randomUUID } from 'expo-crypto';
 import type { PushService } from '../../mobile/src/services/push';
+import { createMutedChats } from '../../mobile/src/utils/mutedChats';
 
 const TOKEN_KEY = 'tamis.dev.pushToken';
 /** Set it to "refused" in the browser's storage to play a phone that refuses permission. */
@@ -41,7 +42,7 @@ function showStrip({ title, body }: Delivered, onTap: () => void): void {
 }
 
 export function createBrowserPush(apiUrl: string): PushService {
-  const hushed = new Set<readonly string[]>();
+  const mutedChats = createMutedChats();
 
   /** Newest first. Those that came while the app was closed are new too. */
   async function takeNew(): Promise<Delivered[]> {
@@ -69,7 +70,7 @@ export function createBrowserPush(apiUrl: string): PushService {
         for (const push of (await takeNew().catch(() => [])).reverse()) {
           const target = push.data;
           listener({ target, tapped: false });
-          if (target.screen !== 'chat' || ![...hushed].flat().includes(target.matchId))
+          if (!mutedChats.isMuted(target))
             showStrip(push, () => listener({ target, tapped: true }));
         }
       }
@@ -77,9 +78,6 @@ export function createBrowserPush(apiUrl: string): PushService {
       return () => clearInterval(timer);
     },
 
-    hush(chatIds) {
-      hushed.add(chatIds);
-      return () => void hushed.delete(chatIds);
-    },
+    muteChats: mutedChats.mute,
   };
 }

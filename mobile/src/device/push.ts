@@ -4,8 +4,9 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { i18n } from '../i18n';
 import type { PushService } from '../services/push';
+import { createMutedChats } from '../utils/mutedChats';
 
-const hushed = new Set<readonly string[]>();
+const mutedChats = createMutedChats();
 let askedSinceLaunch = false;
 
 function targetOf({ request }: Notifications.Notification): PushTarget | undefined {
@@ -13,9 +14,8 @@ function targetOf({ request }: Notifications.Notification): PushTarget | undefin
   return data?.screen ? (data as PushTarget) : undefined;
 }
 
-function isHushed(notification: Notifications.Notification): boolean {
-  const target = targetOf(notification);
-  return target?.screen === 'chat' && [...hushed].flat().includes(target.matchId);
+function isMuted(notification: Notifications.Notification): boolean {
+  return mutedChats.isMuted(targetOf(notification));
 }
 
 /** Android lists these in its own settings, and asks for no permission until one exists. */
@@ -36,15 +36,15 @@ async function isPermitted(): Promise<boolean> {
   return (await Notifications.requestPermissionsAsync()).granted;
 }
 
-async function dismissHushed(): Promise<void> {
+async function dismissMutedNotifications(): Promise<void> {
   const shown = await Notifications.getPresentedNotificationsAsync();
-  for (const { request } of shown.filter(isHushed))
+  for (const { request } of shown.filter(isMuted))
     await Notifications.dismissNotificationAsync(request.identifier);
 }
 
 Notifications.setNotificationHandler({
   handleNotification(notification) {
-    const show = !isHushed(notification);
+    const show = !isMuted(notification);
     return Promise.resolve({
       shouldShowBanner: show,
       shouldShowList: show,
@@ -86,9 +86,9 @@ export const devicePush: PushService = {
     return () => subscriptions.forEach((subscription) => subscription.remove());
   },
 
-  hush(chatIds) {
-    hushed.add(chatIds);
-    void dismissHushed();
-    return () => void hushed.delete(chatIds);
+  muteChats(chatIds) {
+    const unmute = mutedChats.mute(chatIds);
+    void dismissMutedNotifications();
+    return unmute;
   },
 };

@@ -47,7 +47,7 @@ function useReading({ threadId, matchId, unread }: Chat, lastSeq: number | undef
   }, [looking, reachable, unread, lastSeq, threadId, markRead]);
 
   useEffect(
-    () => (looking ? services.push.hush([threadId, matchId]) : undefined),
+    () => (looking ? services.push.muteChats([threadId, matchId]) : undefined),
     [looking, services, threadId, matchId],
   );
 }

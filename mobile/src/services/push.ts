@@ -15,5 +15,5 @@ export interface PushService {
   /** Also reports the tap that launched the app. Gives a function that stops listening. */
   onReceive(listener: (push: ReceivedPush) => void): () => void;
   /** Clears a chat's pushes, and shows no more of them until the function given is called. */
-  hush(chatIds: readonly string[]): () => void;
+  muteChats(chatIds: readonly string[]): () => void;
 }

@@ -44,7 +44,7 @@ it('shows nothing about the chat that is open', async () => {
   const shows = async (matchId) => (await handleNotification(about(matchId))).shouldShowBanner;
   Notifications.getPresentedNotificationsAsync.mockReturnValue([about('a'), about('b')]);
 
-  const leave = devicePush.hush(['a']);
+  const leave = devicePush.muteChats(['a']);
   expect([await shows('a'), await shows('b')]).toEqual([false, true]);
   expect(Notifications.dismissNotificationAsync.mock.calls).toEqual([['about a']]);
   leave();
