@@ -7,7 +7,7 @@ import { characterCount, tidyLine } from './text';
 import { DAY_MINUTES, type Slot } from './week';
 
 export type ProfileProblem = keyof typeof profileProblems;
-export type ChosenLevel = Pick<Level, 'sport' | 'ladderIndex'>;
+type ChosenLevel = Pick<Level, 'sport' | 'ladderIndex'>;
 
 export const MAX_PLACE_LENGTH = 200;
 

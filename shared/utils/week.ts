@@ -1,7 +1,7 @@
 /** Weekly availability, in wall-clock minutes. Weekday 0 is Sunday. */
 
 export const DAY_MINUTES = 1440;
-export const WEEK_MINUTES = 7 * DAY_MINUTES;
+const WEEK_MINUTES = 7 * DAY_MINUTES;
 export const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0] as const;
 
 export interface Slot {

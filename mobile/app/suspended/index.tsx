@@ -1,10 +1,10 @@
 /** Tells a suspended user so, and leaves them support, their data and the way out. */
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { refreshTopics } from '../../src/api/cache';
+import { DeleteAccountRow } from '../../src/components/account/DeleteAccountRow';
 import { ExportRow } from '../../src/components/account/ExportRow';
-import { Button, EmptyState, LinkRow, RowGroup, Screen } from '../../src/components/ui';
+import { Button, EmptyState, RowGroup, Screen } from '../../src/components/ui';
 import { useRuntime } from '../../src/contexts/RuntimeContext';
 import { useLegalPages } from '../../src/hooks/useLegalPages';
 import { useSession } from '../../src/hooks/useSession';
@@ -27,12 +27,7 @@ export default function SuspendedScreen(): ReactNode {
       />
       <RowGroup>
         <ExportRow />
-        <LinkRow
-          icon="trash"
-          tone="danger"
-          title={t('deletion.title')}
-          onPress={() => router.navigate('/suspended/delete-account')}
-        />
+        <DeleteAccountRow href="/suspended/delete-account" />
       </RowGroup>
       <Button
         variant="dangerOutline"

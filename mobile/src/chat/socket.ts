@@ -15,7 +15,7 @@ interface SocketOptions {
   onDown: () => void;
 }
 
-export interface Socket {
+interface Socket {
   /** A frame sent while the socket is down goes nowhere. */
   send: (frame: ClientFrame) => void;
   /** Connects without waiting, or checks that the connection still answers. */

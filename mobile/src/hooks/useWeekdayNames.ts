@@ -1,7 +1,7 @@
 /** The names of the days, by weekday number. */
 import { useTranslation } from 'react-i18next';
 
-export interface WeekdayNames {
+interface WeekdayNames {
   long: (weekday: number) => string;
   short: (weekday: number) => string;
 }

@@ -7,7 +7,7 @@ import { i18n } from './index';
 
 export const LANGUAGE_KEY = 'tamis.language';
 
-export type LanguageChoice = Locale | 'device';
+type LanguageChoice = Locale | 'device';
 export const languageChoice = createStore<LanguageChoice>('device');
 
 function isSpoken(code: string | null): code is Locale {

@@ -2,7 +2,7 @@
 import { DAY_MINUTES, type Slot } from '@tamis/shared/utils/week';
 
 /** The same hours on several days. An end before the start falls on the next day. */
-export interface Hours {
+interface Hours {
   weekdays: readonly number[];
   startMinute: number;
   endMinute: number;

@@ -14,7 +14,7 @@ export { ErrorBoundary } from '../../../src/components/shell/ErrorBoundary';
 const RETAINED_PAGE_COUNT = 2;
 
 export default function ChatsScreen(): ReactNode {
-  const { t } = useTranslation('chat');
+  const { t } = useTranslation(['chat', 'common']);
   const cache = useQueryClient();
   return (
     <Screen fixed title={t('inbox.title')}>
@@ -29,7 +29,7 @@ export default function ChatsScreen(): ReactNode {
             icon="chatbubbles-outline"
             title={t('inbox.empty')}
             help={t('inbox.emptyHelp')}
-            action={{ label: t('inbox.findPlayers'), onPress: () => router.navigate('/') }}
+            action={{ label: t('common:findPartner'), onPress: () => router.navigate('/') }}
           />
         }
       />

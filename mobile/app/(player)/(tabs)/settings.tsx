@@ -2,10 +2,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DeleteAccountRow } from '../../../src/components/account/DeleteAccountRow';
 import { ExportRow } from '../../../src/components/account/ExportRow';
 import { AboutRows } from '../../../src/components/settings/AboutRows';
-import { ProfileBand } from '../../../src/components/settings/ProfileBand';
 import { ProfileRows } from '../../../src/components/settings/ProfileRows';
+import { ProfileSummary } from '../../../src/components/settings/ProfileSummary';
 import { SignOut } from '../../../src/components/settings/SignOut';
 import { Button, LinkRow, RowGroup, Screen, Text } from '../../../src/components/ui';
 import { appVersion } from '../../../src/config/build';
@@ -20,7 +21,7 @@ export default function SettingsScreen(): ReactNode {
   const locale = useLocale();
   return (
     <Screen title={t('title')}>
-      <ProfileBand />
+      <ProfileSummary />
       <ProfileRows />
       <RowGroup label={t('groups.payments')}>
         <LinkRow
@@ -52,12 +53,7 @@ export default function SettingsScreen(): ReactNode {
           onPress={() => router.navigate('/settings/blocked')}
         />
         <ExportRow />
-        <LinkRow
-          icon="trash"
-          tone="danger"
-          title={t('deleteAccount')}
-          onPress={() => router.navigate('/settings/delete-account')}
-        />
+        <DeleteAccountRow href="/settings/delete-account" />
       </RowGroup>
       <AboutRows />
       <SignOut

@@ -65,7 +65,7 @@ export default function WalletScreen(): ReactNode {
             title={t('empty')}
             help={t('emptyHelp')}
             action={{
-              label: t('findPartner'),
+              label: t('common:findPartner'),
               variant: 'soft',
               onPress: () => router.navigate('/'),
             }}

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../../src/api/hooks';
 import { ChallengeNotice } from '../../../src/components/players/ChallengeNotice';
 import { PlayerActions } from '../../../src/components/players/PlayerActions';
-import { PlayerBand } from '../../../src/components/players/PlayerBand';
 import { PlayerLevel } from '../../../src/components/players/PlayerLevel';
+import { PlayerSummary } from '../../../src/components/players/PlayerSummary';
 import { PlayerWeek } from '../../../src/components/players/PlayerWeek';
 import { SafetyMenu } from '../../../src/components/safety/SafetyMenu';
 import { Loaded, Notice, Screen, SectionHeading } from '../../../src/components/ui';
@@ -35,7 +35,7 @@ export default function PlayerScreen(): ReactNode {
         {(player) => (
           <>
             {isMine && <Notice icon="eye" text={t('own')} />}
-            <PlayerBand player={player} />
+            <PlayerSummary player={player} />
             {!isMine && <ChallengeNotice player={player} />}
             <SectionHeading icon="podium" title={t('levels.title')} />
             {[...player.levels]

@@ -34,7 +34,7 @@ interface StoredProps {
 }
 
 export const StoredRow = memo(function StoredRow({ message, previous, partnerName }: StoredProps) {
-  const { t } = useTranslation('chat');
+  const { t } = useTranslation(['chat', 'common']);
   const styles = useStyles();
   const reader = useReader();
   const { body, sentAt, senderId } = message;
@@ -56,7 +56,7 @@ export const StoredRow = memo(function StoredRow({ message, previous, partnerNam
           note={formatTime(sentAt, reader)}
           icon={mine ? 'checkmark' : undefined}
           look={mine ? 'mine' : message.erased ? 'erased' : 'theirs'}
-          author={mine ? t('you') : partnerName}
+          author={mine ? t('common:you') : partnerName}
         />
       )}
     </View>
@@ -64,11 +64,11 @@ export const StoredRow = memo(function StoredRow({ message, previous, partnerNam
 });
 
 export function OutgoingRow({ outgoing }: { outgoing: Outgoing }): ReactNode {
-  const { t } = useTranslation('chat');
+  const { t } = useTranslation(['chat', 'common']);
   const styles = useStyles();
   const { outbox } = useMessenger();
   const offline = useOffline();
-  const text = { body: outgoing.body, author: t('you') };
+  const text = { body: outgoing.body, author: t('common:you') };
 
   if (outgoing.failure === undefined) {
     return (

@@ -61,7 +61,7 @@ export const QuoteCard = memo(function QuoteCard({
   sport: Sport;
   quote: Quote;
 }): ReactNode {
-  const { t } = useTranslation('composer');
+  const { t } = useTranslation(['composer', 'common']);
   const styles = useStyles();
   const locale = useLocale();
   const me = useMe();
@@ -71,7 +71,7 @@ export const QuoteCard = memo(function QuoteCard({
   return (
     <Card>
       <Row align="stretch" style={quote.myRole === 'slicer' && styles.weakerFirst}>
-        <Side player={me} name={t('you')} role={quote.myRole} sport={sport} />
+        <Side player={me} name={t('common:you')} role={quote.myRole} sport={sport} />
         <Column grow align="center" justify="center" gap="none">
           <Text variant="display" maxFontSizeMultiplier={1.2}>
             {formatPrice(quote.priceCents, locale)}

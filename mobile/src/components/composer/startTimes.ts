@@ -6,7 +6,7 @@ import { DateTime } from 'luxon';
 const QUARTER = 15 * MINUTE;
 const USUAL_TIME = { hour: 18, minute: 0 };
 
-export interface StartRange {
+interface StartRange {
   first: DateTime;
   last: DateTime;
 }

@@ -8,7 +8,7 @@ import { DISCOVER_VIEWS, type DiscoverView } from '../../hooks/useDiscoverChoice
 import { Column, Segments } from '../ui';
 import { FilterBar } from './FilterBar';
 import type { Filters } from './filters';
-import { FoundPlayers } from './FoundPlayers';
+import { SearchResults } from './SearchResults';
 import { SuggestionList } from './SuggestionList';
 
 const ICONS = { list: 'list', map: 'map', suggestions: 'sparkles' } as const;
@@ -40,7 +40,7 @@ export function DiscoverViews({ mine, view, onChooseView }: Props): ReactNode {
       {view === 'suggestions' ? (
         <SuggestionList sport={mine.sport} />
       ) : (
-        <FoundPlayers
+        <SearchResults
           sport={mine.sport}
           filters={filters}
           onMap={view === 'map'}

@@ -5,8 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useLocale } from '../../hooks/useReader';
-import { Keypad } from '../profile/Keypad';
-import { Button, Chip, ChipWrap, Row, Sheet, Text } from '../ui';
+import { Button, Chip, ChipWrap, ChoiceGrid, Row, Sheet, Text } from '../ui';
 import { tapLevel, type LevelRange } from './filters';
 
 const CLOSE_STEPS = 2;
@@ -66,7 +65,7 @@ export function LevelFilter({ visible, mine, range, onChange, onClose }: Props):
           ))}
       </ChipWrap>
       <Text color="muted">{t('filters.levelHelp', { level: levelName(mine.label, locale) })}</Text>
-      <Keypad
+      <ChoiceGrid
         multiple
         label={t('filters.level')}
         columns={6}

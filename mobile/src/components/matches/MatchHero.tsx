@@ -37,7 +37,7 @@ function Side({ player, name, level, role }: SideProps): ReactNode {
 }
 
 export function MatchHero({ match }: { match: Match }): ReactNode {
-  const { t } = useTranslation('matches');
+  const { t } = useTranslation(['matches', 'common']);
   const reader = useReader();
   const me = useMe();
   const { partner, myRole } = match;
@@ -65,7 +65,7 @@ export function MatchHero({ match }: { match: Match }): ReactNode {
       </Row>
       <Row gap="xs" align="flex-start" style={styles.players}>
         <Column grow>
-          <Side player={me} name={t('you')} level={match.myLevel} role={myRole} />
+          <Side player={me} name={t('common:you')} level={match.myLevel} role={myRole} />
         </Column>
         <Text variant="eyebrow" color="mint" style={styles.versus}>
           {t('versus')}

@@ -44,7 +44,6 @@ export function MatchList({ section, onAccepted }: Props): ReactNode {
         <View style={styles.notice}>
           <Notice
             tone="danger"
-            icon="alert-circle"
             title={lastError.error.message}
             text={`${lastError.match.partner.displayName} · ${formatDayAndTime(lastError.match.startAt, reader)}`}
             action={{
@@ -65,7 +64,7 @@ export function MatchList({ section, onAccepted }: Props): ReactNode {
             icon={ICONS[section]}
             title={t(`empty.${section}.title`)}
             help={t(`empty.${section}.help`)}
-            action={{ label: t('empty.action'), onPress: () => router.navigate('/') }}
+            action={{ label: t('common:findPartner'), onPress: () => router.navigate('/') }}
           />
         }
       />

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { space } from '../../constants/theme';
 import { useWeekdayNames } from '../../hooks/useWeekdayNames';
 import { openCandidateProfile } from '../../utils/navigation';
-import { summarizeWindows } from '../../utils/sharedSlots';
+import { summarizeWindows } from '../../utils/slotFormat';
 import { Card, Column, Icon, Row, Text } from '../ui';
 import { RankedAvatar } from './RankedAvatar';
 import { StakeLine } from './StakeLine';

@@ -11,7 +11,7 @@ import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { space, themedStyles } from '../../constants/theme';
 import { useMe } from '../../contexts/MeContext';
 import { useWeekdayNames } from '../../hooks/useWeekdayNames';
-import { formatHours } from '../../utils/sharedSlots';
+import { formatHours } from '../../utils/slotFormat';
 import { Card, Column, Row, Text } from '../ui';
 import { Legend } from './Legend';
 

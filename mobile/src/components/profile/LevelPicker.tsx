@@ -2,8 +2,7 @@
 import type { Sport } from '@tamis/shared/constants/sports';
 import type { ReactNode } from 'react';
 import { useLevelGroups } from '../../hooks/profile/useLevelGroups';
-import { Column, Text } from '../ui';
-import { Keypad } from './Keypad';
+import { ChoiceGrid, Column, Text } from '../ui';
 
 interface Props {
   sport: Sport;
@@ -22,7 +21,7 @@ export function LevelPicker({ sport, value, onChange }: Props): ReactNode {
               {help}
             </Text>
           </Column>
-          <Keypad
+          <ChoiceGrid
             label={title}
             columns={levels.length > 1 ? 6 : 3}
             keys={levels.map(({ ladderIndex, name }) => ({

@@ -39,9 +39,7 @@ export function PhotoField({ name, photoUrl, onChange }: Props): ReactNode {
           />
         </View>
       )}
-      {picker.isError && (
-        <Notice tone="danger" icon="alert-circle" text={t('identity.photoFailed')} />
-      )}
+      {picker.isError && <Notice tone="danger" text={t('identity.photoFailed')} />}
     </Column>
   );
 }

@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useWeekdayNames } from '../../hooks/useWeekdayNames';
 import { readHours, toSlots } from '../../utils/weekEditing';
-import { Button, Notice, Row, Sheet, Text } from '../ui';
-import { Keypad } from './Keypad';
+import { Button, ChoiceGrid, Notice, Row, Sheet, Text } from '../ui';
 import { TimeField } from './TimeField';
 
 /** The narrowest screen on which seven keys are each large enough for a thumb. */
@@ -44,9 +43,7 @@ export function SlotSheet({ slot, isNew, onDone, onClose }: Props): ReactNode {
       onClose={onClose}
       footer={
         <>
-          {tried && fault && (
-            <Notice tone="danger" icon="alert-circle" text={t(`week.faults.${fault}`)} />
-          )}
+          {tried && fault && <Notice tone="danger" text={t(`week.faults.${fault}`)} />}
           <Row>
             {!isNew && (
               <Button variant="dangerOutline" label={t('week.remove')} onPress={() => onDone([])} />
@@ -65,7 +62,7 @@ export function SlotSheet({ slot, isNew, onDone, onClose }: Props): ReactNode {
       <Text variant="caption" color={overnight ? 'warning' : 'muted'} aria-live="polite">
         {t(overnight ? 'week.overnight' : 'week.anyMinute')}
       </Text>
-      <Keypad
+      <ChoiceGrid
         multiple
         label={t('week.days')}
         columns={width < ONE_ROW_OF_DAYS ? 4 : 7}

@@ -8,7 +8,7 @@ import { useLevelGroups } from '../../hooks/profile/useLevelGroups';
 import { useLocale } from '../../hooks/useReader';
 import { Button, Card, Column, Icon, Row, Sheet, Text } from '../ui';
 import { LevelPicker } from './LevelPicker';
-import { SportMark } from './SportMark';
+import { SportIcon } from './SportIcon';
 
 interface Props {
   sport: Sport;
@@ -45,7 +45,7 @@ export function SportRow({ sport, value, onChange }: Props): ReactNode {
         style={[styles.card, level && styles.played]}
       >
         <Row gap="ms">
-          <SportMark sport={sport} active={level !== undefined} />
+          <SportIcon sport={sport} active={level !== undefined} />
           <Column gap="none" grow>
             <Text variant="name">{name}</Text>
             {level && (

@@ -7,7 +7,7 @@ import { space } from '../../constants/theme';
 import type { Editor } from '../../hooks/profile/useEditor';
 import type { WeekDraft } from '../../hooks/profile/useWeekEditor';
 import { useWeekdayNames } from '../../hooks/useWeekdayNames';
-import { formatHours } from '../../utils/sharedSlots';
+import { formatHours } from '../../utils/slotFormat';
 import { withoutSlots, withSlots } from '../../utils/weekEditing';
 import { IconButton, Pill, Row, RowGroup, Text, Touchable } from '../ui';
 import { SlotSheet } from './SlotSheet';

@@ -3,7 +3,7 @@ import type { Slot } from '@tamis/shared/utils/week';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { space, themedStyles } from '../../constants/theme';
-import { formatHours } from '../../utils/sharedSlots';
+import { formatHours } from '../../utils/slotFormat';
 import { covers, toSlots, withoutSlots, withSlots } from '../../utils/weekEditing';
 import { Card, Icon, Row, Text } from '../ui';
 

@@ -9,7 +9,7 @@ import { useLocale } from '../../hooks/useReader';
 import { useReportDraft } from '../../hooks/useReportDraft';
 import { feelFailure, feelSuccess } from '../../utils/haptics';
 import { Button, Notice, Sheet } from '../ui';
-import { Point } from './Point';
+import { IconBullet } from './IconBullet';
 import { ReportFields } from './ReportFields';
 import { ReportFooter } from './ReportFooter';
 import { SafetyOutcome } from './SafetyOutcome';
@@ -51,7 +51,7 @@ export function CancelAndReport({ match, ...sheet }: Props): ReactNode {
         }
       >
         {fee > 0 && (
-          <Point icon="pause" text={t('feeHeld', { amount: formatPrice(fee, locale) })} />
+          <IconBullet icon="pause" text={t('feeHeld', { amount: formatPrice(fee, locale) })} />
         )}
         <SafetyOutcome name={match.partner.displayName} reported blocked={block} />
       </Sheet>

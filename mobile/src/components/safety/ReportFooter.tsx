@@ -13,9 +13,7 @@ export function ReportFooter({ draft, error, ...button }: Props): ReactNode {
   const { t } = useTranslation('safety');
   return (
     <>
-      {draft.reasonMissing && (
-        <Notice tone="danger" icon="alert-circle" text={t('reasonMissing')} />
-      )}
+      {draft.reasonMissing && <Notice tone="danger" text={t('reasonMissing')} />}
       <ErrorNotice error={error} />
       <Button writes {...button} />
     </>

@@ -6,7 +6,7 @@ import { useApiMutation } from '../../api/hooks';
 import { TOPICS_OF_A_BLOCK, useBlock } from '../../hooks/useBlock';
 import { useReportDraft } from '../../hooks/useReportDraft';
 import { Button, ErrorNotice, IconButton, LinkRow, RowGroup, Sheet, Text } from '../ui';
-import { Point } from './Point';
+import { IconBullet } from './IconBullet';
 import { ReportFields } from './ReportFields';
 import { ReportFooter } from './ReportFooter';
 import { SafetyOutcome } from './SafetyOutcome';
@@ -118,10 +118,10 @@ export function SafetyMenu({ player, matchId, onBlocked }: Props): ReactNode {
       title: t('blockTitle', { name }),
       children: (
         <>
-          <Point icon="eye-off" text={t('effects.hidden')} />
-          <Point icon="chatbubbles" text={t('effects.silent')} />
-          <Point icon="close-circle" text={t('effects.closed')} />
-          <Point icon="lock-closed" text={t('effects.untold')} />
+          <IconBullet icon="eye-off" text={t('effects.hidden')} />
+          <IconBullet icon="chatbubbles" text={t('effects.silent')} />
+          <IconBullet icon="close-circle" text={t('effects.closed')} />
+          <IconBullet icon="lock-closed" text={t('effects.untold')} />
         </>
       ),
       footer: confirmation('block', () => finish({ reported: false, blocked: true })),

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReader } from '../../hooks/useReader';
 import { Notice } from '../ui';
-import { Point } from './Point';
+import { IconBullet } from './IconBullet';
 
 interface Props {
   name: string;
@@ -18,9 +18,9 @@ export function SafetyOutcome({ name, reported, blocked, standingMatch }: Props)
   const reader = useReader();
   return (
     <>
-      {reported && <Point icon="flag" text={t('reportedHelp')} />}
-      {blocked && <Point icon="shield-checkmark" text={t('blockedHelp', { name })} />}
-      <Point icon="lock-closed" text={t('discreet')} />
+      {reported && <IconBullet icon="flag" text={t('reportedHelp')} />}
+      {blocked && <IconBullet icon="shield-checkmark" text={t('blockedHelp', { name })} />}
+      <IconBullet icon="lock-closed" text={t('discreet')} />
       {blocked && standingMatch && (
         <Notice
           tone="warning"

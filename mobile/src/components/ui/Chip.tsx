@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { radius, space, themedStyles } from '../../constants/theme';
 import { Row } from './Flex';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -11,7 +11,6 @@ interface Props {
   label: string;
   onPress: () => void;
   selected?: boolean;
-  icon?: IconName;
   /** Shows a chevron, for a chip that opens a list of options. */
   hasMenu?: boolean;
   role?: 'radio' | 'checkbox' | 'button';
@@ -23,7 +22,6 @@ export function Chip({
   label,
   onPress,
   selected = false,
-  icon,
   hasMenu,
   role = 'radio',
   disabled,
@@ -45,7 +43,6 @@ export function Chip({
         justify="center"
         style={[styles.chip, hasMenu && styles.withMenu, selected && styles.selected]}
       >
-        {icon && <Icon name={icon} size={14} color={ink} />}
         <Text variant="tag" color={ink} style={styles.label}>
           {label}
         </Text>

@@ -1,5 +1,5 @@
 /** A labelled text input, with its help or its error beneath. */
-import { useState, type ReactNode, type Ref } from 'react';
+import { useState, type ReactNode } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { fonts, radius, space, themedStyles, TOUCH, useColors } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -12,7 +12,6 @@ interface Props extends TextInputProps {
   hideLabel?: boolean;
   help?: string;
   error?: string | null;
-  ref?: Ref<TextInput>;
 }
 
 export function Field({

@@ -22,7 +22,7 @@ export function Notice({
   text,
   title,
   tone = 'brand',
-  icon = 'information-circle',
+  icon = tone === 'danger' ? 'alert-circle' : 'information-circle',
   action,
 }: Props): ReactNode {
   const { ink, fill } = tones[tone];
@@ -63,7 +63,6 @@ export function ErrorNotice({
   return (
     <Notice
       tone="danger"
-      icon="alert-circle"
       text={message}
       action={action && { ...action, variant: 'dangerOutline' }}
     />

@@ -6,7 +6,7 @@ import { useRuntime } from '../../contexts/RuntimeContext';
 import type { ChosenHome } from './useAreaEditor';
 import { refuse } from './useEditor';
 
-export interface DeviceHome {
+interface DeviceHome {
   locate: () => void;
   /** Stops waiting, so that a late position cannot replace a place picked meanwhile. */
   abandon: () => void;

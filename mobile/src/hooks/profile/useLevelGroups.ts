@@ -4,7 +4,7 @@ import { levelName } from '@tamis/shared/utils/sports';
 import { LEVEL_GROUP_TEXTS } from '../../i18n/texts/levelGroups';
 import { useLocale } from '../useReader';
 
-export interface LevelGroup {
+interface LevelGroup {
   title: string;
   help: string;
   levels: { ladderIndex: number; name: string }[];

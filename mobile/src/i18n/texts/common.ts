@@ -9,6 +9,8 @@ const en = {
   retry: 'Retry',
   save: 'Save',
   loading: 'Loading',
+  you: 'You',
+  findPartner: 'Find a partner',
   tabs: {
     discover: 'Discover',
     matches: 'Matches',
@@ -58,6 +60,8 @@ const fr: typeof en = {
   retry: 'Réessayer',
   save: 'Enregistrer',
   loading: 'Chargement',
+  you: 'Vous',
+  findPartner: 'Trouver un partenaire',
   tabs: {
     discover: 'Explorer',
     matches: 'Matchs',

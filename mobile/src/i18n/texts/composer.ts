@@ -15,7 +15,6 @@ const en = {
   venueExample: 'Club, court…',
   booker: 'Who books the court?',
   bookers: { undecided: 'Decide later', me: 'I do', partner: 'My partner' },
-  you: 'You',
   steps_one: '{{count}} step apart',
   steps_other: '{{count}} steps apart',
   terms: {
@@ -51,7 +50,6 @@ const fr: typeof en = {
   venueExample: 'Club, terrain…',
   booker: 'Qui réserve le terrain ?',
   bookers: { undecided: 'À décider', me: 'Moi', partner: 'Mon partenaire' },
-  you: 'Vous',
   steps_one: '{{count}} échelon d’écart',
   steps_other: '{{count}} échelons d’écart',
   terms: {

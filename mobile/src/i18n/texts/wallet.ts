@@ -30,7 +30,6 @@ const en = {
   history: 'Transactions',
   empty: 'No transactions yet',
   emptyHelp: 'Rewards that you earn as a Slicer, and pay as a Challenger, show up here.',
-  findPartner: 'Find a partner',
   types: { charge: 'Payment', payout: 'Payout', refund: 'Refund', commission: 'Commission' },
   stages: {
     held: 'Held until the match is played',
@@ -84,7 +83,6 @@ const fr: typeof en = {
   history: 'Opérations',
   empty: 'Aucune opération',
   emptyHelp: 'Les récompenses reçues comme Slicer, et payées comme Challenger, s’affichent ici.',
-  findPartner: 'Trouver un partenaire',
   types: {
     charge: 'Paiement',
     payout: 'Versement',

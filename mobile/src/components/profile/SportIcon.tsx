@@ -20,7 +20,7 @@ const RACKETS: Record<Sport, Racket> = {
 };
 const THIRDS = [0, 1, 2];
 
-export function SportMark({ sport, active }: { sport: Sport; active: boolean }): ReactNode {
+export function SportIcon({ sport, active }: { sport: Sport; active: boolean }): ReactNode {
   const colors = useColors();
   const [ink, paper] = active ? [colors.onBrand, colors.brand] : [colors.brand, colors.soft];
   const { width, height, shaft, face } = RACKETS[sport];

@@ -25,7 +25,7 @@ interface Props {
 
 const idOf = ({ id }: Candidate): string => id;
 
-export function FoundPlayers({ sport, filters, onMap, onClearFilters }: Props): ReactNode {
+export function SearchResults({ sport, filters, onMap, onClearFilters }: Props): ReactNode {
   const { t } = useTranslation('discover');
   const { home, radiusKm } = useMe();
   const query = usePagedQuery('GET /discover', { query: { sport, ...filters } });

@@ -13,7 +13,7 @@ function asStatedPercent({ levelAnswers }: Player['trust']): number | null {
   return all === 0 ? null : Math.floor((100 * agreed) / all);
 }
 
-export function PlayerBand({ player }: { player: Player }): ReactNode {
+export function PlayerSummary({ player }: { player: Player }): ReactNode {
   const { t } = useTranslation('players');
   const styles = useStyles();
   const { trust, matchesPlayed } = player;

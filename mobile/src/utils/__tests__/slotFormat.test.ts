@@ -1,4 +1,4 @@
-import { summarizeWindows } from '../sharedSlots';
+import { summarizeWindows } from '../slotFormat';
 
 const DAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 const on = (days, from, to) =>

@@ -7,7 +7,7 @@ import { ProfileHeader } from '../players/ProfileHeader';
 import { SubscriberBadge } from '../players/SubscriberBadge';
 import { Button, Card, Pill, Row, Text } from '../ui';
 
-export function ProfileBand(): ReactNode {
+export function ProfileSummary(): ReactNode {
   const { t } = useTranslation('settings');
   const me = useMe();
   return (

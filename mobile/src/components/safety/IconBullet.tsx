@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import { Column, IconTile, Row, Text, type IconName } from '../ui';
 
-export function Point({ icon, text }: { icon: IconName; text: string }): ReactNode {
+export function IconBullet({ icon, text }: { icon: IconName; text: string }): ReactNode {
   return (
     <Row gap="ms">
       <IconTile icon={icon} />

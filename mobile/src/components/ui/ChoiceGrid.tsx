@@ -1,8 +1,8 @@
 /** Short choices, such as levels or days, as a grid of keys. */
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Row, Text, Touchable } from '.';
 import { radius, space, themedStyles, TOUCH } from '../../constants/theme';
-import { Row, Text, Touchable } from '../ui';
 
 interface Props {
   label: string;
@@ -12,7 +12,7 @@ interface Props {
   onPress: (value: number) => void;
 }
 
-export function Keypad({ label, keys, columns, multiple, onPress }: Props): ReactNode {
+export function ChoiceGrid({ label, keys, columns, multiple, onPress }: Props): ReactNode {
   const styles = useStyles();
   // Just short of an even share, which rounding could push onto the next line.
   const minWidth = `${99.9 / columns}%` as const;
