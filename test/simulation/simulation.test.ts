@@ -37,11 +37,15 @@ test.each([
 ])(
   'the planted fault %s is detected',
   async (name, steps, expectedViolation) => {
-    async function runSeeds() {
-      for (let seed = 1; seed <= MAX_SEED; seed++)
-        await runSimulation({ seed, steps, plantedFault: PLANTED_FAULTS[name] });
+    // One bug can violate several invariants, and an epoch reports only the first.
+    const plantedFault = PLANTED_FAULTS[name];
+    let failures = '';
+    for (let seed = 1; seed <= MAX_SEED && !failures.includes(expectedViolation); seed++) {
+      await runSimulation({ seed, steps, plantedFault }).catch((error) => {
+        failures += `${error.cause.message}\n`;
+      });
     }
-    await expect(runSeeds()).rejects.toThrow(expectedViolation);
+    expect(failures).toContain(expectedViolation);
   },
   TIMEOUT_MS,
 );
