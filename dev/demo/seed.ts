@@ -5,9 +5,9 @@ import { DateTime } from 'luxon';
 import sql from 'sql-template-tag';
 import { connect, type Db } from '../../server/database/connection';
 import { hashSecret } from '../../server/rules/secrets';
+import { advanceTimeTo } from '../server/advanceTime';
 import { prepareDatabase } from '../server/database';
 import { launchDevServer, type DevServer } from '../server/launch';
-import { travelTo } from '../server/timeTravel';
 import { actAs, type Actor } from './actor';
 import { insertCrowd } from './crowd';
 import { insertPlayer } from './insertPlayer';
@@ -45,7 +45,7 @@ export async function setStage({ ctx, clock }: DevServer, today: Date): Promise<
   }
   const midnight = DateTime.fromJSDate(today, { zone: 'Europe/Paris' }).startOf('day');
   const at = (days: number, hours: number): Date => midnight.plus({ days, hours }).toJSDate();
-  return { ...actors, at, waitUntil: (day, hour) => travelTo(ctx, clock, at(day, hour)) };
+  return { ...actors, at, waitUntil: (day, hour) => advanceTimeTo(ctx, clock, at(day, hour)) };
 }
 
 /** The story runs on a server of its own, whose clock starts months ago. */
@@ -56,7 +56,7 @@ async function tell(databaseUrl: string, { today, scenesBegun }: Progress): Prom
     await server.ctx.db.run(sql`update dev.demo set scenes_begun = scenes_begun + 1`);
     await scene(stage);
   }
-  await travelTo(server.ctx, server.clock, today);
+  await advanceTimeTo(server.ctx, server.clock, today);
   await server.stop();
 }
 

@@ -7,9 +7,9 @@ import { answerErrors } from '../../server/middleware/errors';
 import { parseInput } from '../../server/rules/input';
 import type { Context } from '../../server/services/context';
 import { LOGINS, OPERATOR_TOKEN } from '../demo/logins';
+import { advanceTimeTo } from './advanceTime';
 import type { DevClock } from './clock';
 import { devPage } from './page';
-import { travelTo } from './timeTravel';
 
 const A_YEAR_OF_MINUTES = 366 * 24 * 60;
 const advance = z.object({ advanceMinutes: z.coerce.number().min(0).max(A_YEAR_OF_MINUTES) });
@@ -25,7 +25,7 @@ export function devRoutes(ctx: Context, clock: DevClock): Router {
     })
     .post('/clock', express.json(), async (request, response) => {
       const { advanceMinutes } = parseInput(advance, request.body, 'en');
-      await travelTo(ctx, clock, later(clock.now(), Math.round(advanceMinutes * MINUTE)));
+      await advanceTimeTo(ctx, clock, later(clock.now(), Math.round(advanceMinutes * MINUTE)));
       response.json({ now: clock.now() });
     })
     .use(answerErrors(ctx.log));

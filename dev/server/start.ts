@@ -3,7 +3,7 @@ import { seedDemo } from '../demo/seed';
 import { devSettings } from '../settings';
 import { createIfMissing } from './database';
 import { launchDevServer, type DevServer } from './launch';
-import { assertPortFree, stopWithAdvice } from './obstacles';
+import { assertPortFree, exitWithExplanation } from './startupErrors';
 
 export const LOOPBACK = '127.0.0.1';
 
@@ -15,6 +15,6 @@ export async function startDevServer(host: string, alsoNeeded: number[] = []): P
     await seedDemo(databaseUrl);
     return await launchDevServer({ databaseUrl, host, port, logLevel });
   } catch (error) {
-    stopWithAdvice(error, databaseUrl);
+    exitWithExplanation(error, databaseUrl);
   }
 }

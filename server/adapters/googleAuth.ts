@@ -4,8 +4,6 @@ import { MINUTE, SECOND } from '@tamis/shared/constants/durations';
 import { SignJWT } from 'jose';
 import { z } from 'zod';
 
-export const GOOGLE_TOKEN_URL = 'https://oauth2.googleapis.com/token';
-
 const TIME_OUT = 10 * SECOND;
 const RENEW_AHEAD = 5 * MINUTE;
 

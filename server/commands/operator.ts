@@ -2,7 +2,7 @@
 import { tidyLine } from '@tamis/shared/utils/text';
 import { connect, type Db } from '../database/connection';
 import { Refusal } from '../rules/refusal';
-import { addOperator, listOperators, revokeOperator } from '../services/operator/staff';
+import { addOperator, listOperators, revokeOperator } from '../services/operator/accounts';
 import { readDatabaseUrl } from '../settings';
 
 const USAGE = 'Usage: npm run operator -- add <name> | revoke <name> | list';

@@ -1,21 +1,21 @@
-/** Listens for notifications on a connection of its own, and comes back when that is cut. */
+/** Runs LISTEN on a dedicated connection, and reconnects after losing it. */
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@tamis/shared/constants/durations';
 import pg from 'pg';
 import type { Database } from './connection';
 
-const RETRY_PAUSE = 250;
+const RECONNECT_DELAY_MS = 250;
 /** A connection that only listens would never notice that the network dropped it. */
 const PROBE_INTERVAL = 10 * SECOND;
 
 interface Handlers {
   channels: Record<string, (payload: string) => void>;
-  onCut: (error: unknown) => void;
-  /** Whatever was sent since the cut has been missed. */
-  onBack: () => void;
+  onConnectionLost: (error: unknown) => void;
+  /** Notifications sent since `onConnectionLost` are not delivered. */
+  onReconnected: () => void;
 }
 
-/** Gives a function that stops listening. */
+/** Returns a function that stops listening. */
 export async function listen(db: Database, handlers: Handlers): Promise<() => Promise<void>> {
   const stopping = new AbortController();
   let wake = new AbortController();
@@ -34,36 +34,36 @@ export async function listen(db: Database, handlers: Handlers): Promise<() => Pr
     }
   }
 
-  /** Harmless when repeated, so it is also the probe. */
+  /** Idempotent, so it also serves as the probe. */
   async function subscribe(client: pg.Client): Promise<void> {
     const channels = Object.keys(handlers.channels);
     await client.query(channels.map((channel) => `listen ${channel}`).join(';'));
   }
 
-  async function keepUp(first: pg.Client): Promise<void> {
+  async function maintainConnection(first: pg.Client): Promise<void> {
     let client: pg.Client | undefined = first;
     for (;;) {
       const signal = AbortSignal.any(client ? [stopping.signal, wake.signal] : [stopping.signal]);
-      await sleep(client ? PROBE_INTERVAL : RETRY_PAUSE, null, { signal }).catch(() => null);
+      await sleep(client ? PROBE_INTERVAL : RECONNECT_DELAY_MS, null, { signal }).catch(() => null);
       if (stopping.signal.aborted) return client?.end();
       wake = new AbortController();
       try {
         if (client) await subscribe(client);
         else {
           client = await connect();
-          handlers.onBack();
+          handlers.onReconnected();
         }
       } catch (error) {
-        if (client) handlers.onCut(error);
+        if (client) handlers.onConnectionLost(error);
         await client?.end();
         client = undefined;
       }
     }
   }
 
-  const kept = keepUp(await connect());
+  const stopped = maintainConnection(await connect());
   return () => {
     stopping.abort();
-    return kept;
+    return stopped;
   };
 }

@@ -1,11 +1,10 @@
-/** Runs queued jobs, and sweeps for duties that have fallen due. Every process does both. */
+/** Runs the queue workers and the sweeps. Every process runs both. */
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@tamis/shared/constants/durations';
 import type { Context } from '../services/context';
 import { QUEUE_NAMES, recoverAbandonedJobs } from '../services/jobQueues';
-import { duties } from './index';
-import type { Duty } from './work';
+import { SWEEPS, type Sweep } from './sweeps';
 import { runWorkers } from './workers';
 
 const POLL_INTERVAL = 5 * SECOND;
@@ -19,10 +18,10 @@ interface Loop {
   runIteration: () => Promise<number>;
 }
 
-async function runDutyIfDue(ctx: Context, duty: Duty): Promise<number> {
-  const due = await duty.nextDue(ctx);
+async function runSweepIfDue(ctx: Context, sweep: Sweep): Promise<number> {
+  const due = await sweep.nextDue(ctx);
   if (!due || due > ctx.clock.now()) return POLL_INTERVAL;
-  await duty.run(ctx);
+  await sweep.run(ctx);
   return BACKLOG_DELAY;
 }
 
@@ -42,7 +41,10 @@ export function startJobs(ctx: Context): () => Promise<void> {
   const stopRequested = once(shutdown.signal, 'abort');
 
   const loops: Loop[] = [
-    ...[...duties].map(([name, duty]) => ({ name, runIteration: () => runDutyIfDue(ctx, duty) })),
+    ...Object.entries(SWEEPS).map(([name, sweep]) => ({
+      name,
+      runIteration: () => runSweepIfDue(ctx, sweep),
+    })),
     ...QUEUE_NAMES.map((queue) => ({
       name: `${queue} workers`,
       runIteration: () => runWorkers(ctx, queue, stopRequested).then(() => RESTART_DELAY),

@@ -2,8 +2,8 @@
 import { once } from 'node:events';
 import { Logger as QueueLogger, run, type Runner } from 'graphile-worker';
 import type { Context } from '../services/context';
-import { QUEUE_BY_TASK, type QueueName } from '../services/jobQueues';
-import { tasks } from './index';
+import { QUEUE_BY_TASK, type QueueName, type TaskName } from '../services/jobQueues';
+import { TASKS } from './tasks';
 
 const CONCURRENCY: Record<QueueName, number> = {
   queue_payments: 6,
@@ -12,7 +12,9 @@ const CONCURRENCY: Record<QueueName, number> = {
 };
 
 function startRunner(ctx: Context, queue: QueueName): Promise<Runner> {
-  const queueTasks = [...tasks].filter(([name]) => QUEUE_BY_TASK[name] === queue);
+  const queueTasks = Object.entries(TASKS).filter(
+    ([name]) => QUEUE_BY_TASK[name as TaskName] === queue,
+  );
   return run({
     pgPool: ctx.db.pool,
     schema: queue,

@@ -3,7 +3,8 @@ import type { Server } from 'node:http';
 import { SECOND } from '@tamis/shared/constants/durations';
 import { WebSocketServer, type WebSocket } from 'ws';
 import type { Context } from '../services/context';
-import { followNews, stillSignedIn } from '../services/news';
+import { filterActiveSessions } from '../services/signIn/sessions';
+import { subscribeToSocketEvents } from '../services/socketEvents';
 import { receiveFrame } from './frames';
 import { verifyToken, type Handshake } from './handshake';
 import { createPeers, dismiss, send, type Peer } from './peers';
@@ -14,12 +15,12 @@ const HEARTBEAT = 30 * SECOND;
 const GOING_AWAY = 1001;
 const TIME_TO_LEAVE = SECOND;
 
-/** Closes sockets whose `disconnect` signal came when it could not be heard. */
-async function review(ctx: Context, peers: readonly Peer[]): Promise<void> {
+/** Closes the sockets whose `disconnect` signal this process may have missed. */
+async function closeRevokedSockets(ctx: Context, peers: readonly Peer[]): Promise<void> {
   if (peers.length === 0) return;
   try {
     const sessionIds = peers.map((peer) => peer.sessionId);
-    const live = await stillSignedIn(ctx, sessionIds);
+    const live = await filterActiveSessions(ctx, sessionIds);
     peers.filter((peer) => !live.has(peer.sessionId)).forEach(dismiss);
   } catch (error) {
     ctx.log.warn({ err: error }, 'sockets not reviewed');
@@ -40,14 +41,14 @@ export async function startRealtime(ctx: Context, http: Server): Promise<() => P
   const peers = createPeers();
   const writer = createWriter(ctx);
 
-  const stopFollowing = await followNews(ctx, {
+  const unsubscribe = await subscribeToSocketEvents(ctx, {
     sendToUsers: peers.sendToUsers,
     disconnect: peers.disconnect,
-    // An acknowledgement is news too, so texts wait until it can come.
-    onCut: () => void writer.pause(),
-    onBack() {
+    // Acknowledgements arrive on the same connection, so writes wait for it.
+    onConnectionLost: () => void writer.pause(),
+    onReconnected() {
       peers.all().forEach((peer) => send(peer, { type: 'resync' }));
-      void review(ctx, peers.all());
+      void closeRevokedSockets(ctx, peers.all());
       writer.resume();
     },
   });
@@ -63,7 +64,7 @@ export async function startRealtime(ctx: Context, http: Server): Promise<() => P
       .on('pong', () => (peer.alive = true))
       .on('error', (error) => ctx.log.debug({ err: error }, 'socket broke the protocol'));
     peers.add(peer);
-    void review(ctx, [peer]);
+    void closeRevokedSockets(ctx, [peer]);
   }
 
   const server = new WebSocketServer({
@@ -77,7 +78,7 @@ export async function startRealtime(ctx: Context, http: Server): Promise<() => P
     const closed = new Promise((resolve) => server.close(resolve));
     server.clients.forEach((socket) => socket.close(GOING_AWAY));
     const overdue = setTimeout(() => server.clients.forEach((s) => s.terminate()), TIME_TO_LEAVE);
-    await stopFollowing();
+    await unsubscribe();
     await Promise.all([writer.pause(), closed]);
     clearTimeout(overdue);
   };

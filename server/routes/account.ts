@@ -2,7 +2,7 @@
 import type { accountApi } from '@tamis/shared/api/account';
 import { deleteAccount, readDeletionOutlook } from '../services/account/deletion';
 import { exportData } from '../services/account/export';
-import { toPartner } from '../services/portraits';
+import { toPartner } from '../services/playerDisplay';
 import type { Handlers } from './handler';
 
 export const accountRoutes: Handlers<typeof accountApi> = {

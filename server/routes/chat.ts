@@ -1,6 +1,6 @@
 /** Threads and their history. Messages are sent on the socket. */
 import type { chatApi } from '@tamis/shared/api/chat';
-import { countUnread, listChats, markRead, readChat, readHistory } from '../services/chat/reading';
+import { countUnread, listChats, markRead, readChat, readHistory } from '../services/chat/inbox';
 import { openChat } from '../services/chat/threads';
 import type { Handlers } from './handler';
 

@@ -1,6 +1,6 @@
 /** Push tokens and notification switches. */
 import type { pushApi } from '@tamis/shared/api/push';
-import { readSwitches, registerDevice, setSwitches } from '../services/push';
+import { readSwitches, registerDevice, setSwitches } from '../services/pushSettings';
 import type { Handlers } from './handler';
 
 export const pushRoutes: Handlers<typeof pushApi> = {

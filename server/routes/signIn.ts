@@ -1,7 +1,7 @@
 /** Routes for signing in and out. */
 import type { signInApi } from '@tamis/shared/api/signIn';
 import type { Locale } from '@tamis/shared/constants/locales';
-import { lostSignInPage } from '../pages/lostSignIn';
+import { renderSignInFailedPage } from '../pages/signInFailed';
 import { beginBrowserStep, endBrowserStep, redeemCode } from '../services/signIn/browserStep';
 import { sendCode, signInWithCode } from '../services/signIn/codes';
 import { signInWithIdToken } from '../services/signIn/identities';
@@ -11,7 +11,7 @@ import { refreshSession, signOut } from '../services/signIn/sessions';
 import type { Document, Handlers } from './handler';
 
 function backToApp(redirect: string | undefined, locale: Locale): Document {
-  return redirect ? { redirect } : { status: 400, content: lostSignInPage(locale) };
+  return redirect ? { redirect } : { status: 400, content: renderSignInFailedPage(locale) };
 }
 
 export const signInRoutes: Handlers<typeof signInApi> = {

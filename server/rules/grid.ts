@@ -1,7 +1,7 @@
 /** The grid, about 1 km wide, to which a home is moved before it is saved. */
 import type { Point } from '@tamis/shared/api/fields';
 
-export const CELLS_PER_DEGREE = { lat: 100, lng: 80 };
+const CELLS_PER_DEGREE = { lat: 100, lng: 80 };
 
 export function snapToGrid({ lat, lng }: Point): Point {
   return {

@@ -5,8 +5,8 @@ const REWARD_CENTS_BY_STEPS = [0, 600, 1000, 1300, 1600];
 const TOP_REWARD_CENTS = 2000;
 const COMMISSION_PERCENT = 15;
 
-/** What a player brings to a price, in one sport. */
-export interface Standing {
+/** A player's inputs to a price, in one sport. */
+export interface PricingProfile {
   ladderIndex: number;
   subscriber: boolean;
   customPriceCents: number | null;
@@ -16,7 +16,7 @@ export function commissionOn(priceCents: number, slicer: { subscriber: boolean }
   return slicer.subscriber ? 0 : Math.round((priceCents * COMMISSION_PERCENT) / 100);
 }
 
-export function quoteBetween(me: Standing, other: Standing): Quote {
+export function quoteBetween(me: PricingProfile, other: PricingProfile): Quote {
   const steps = Math.abs(me.ladderIndex - other.ladderIndex);
   if (steps === 0) return { myRole: 'equal', steps, priceCents: 0, commissionCents: 0 };
 

@@ -8,15 +8,15 @@ import { sharedWindows } from '@tamis/shared/utils/week';
 import { acceptedTimes } from '../database/queries/matches';
 import { readPlayerRecords } from '../database/queries/playerRecords';
 import { findPlayers, levelChangesSince, type PlayerRow } from '../database/queries/players';
-import type { Pairing } from '../database/queries/standings';
+import type { Pairing } from '../database/queries/pricingProfiles';
 import { PAGE_SIZE } from '../rules/paging';
 import { quoteBetween } from '../rules/price';
 import { Refusal } from '../rules/refusal';
 import { sharedTimes, type Time } from '../rules/sharedTimes';
 import { largestChanges, LEVEL_CHANGE_SHOWN, roughActivity, turnsUpPercent } from '../rules/trust';
 import type { Context } from './context';
-import { photoUrl } from './portraits';
-import { readStandings } from './standings';
+import { getPhotoUrl } from './playerDisplay';
+import { readPricingProfiles } from './pricingProfiles';
 
 async function readPair(
   ctx: Context,
@@ -56,7 +56,7 @@ export async function readPlayer(
   return {
     id: other.id,
     displayName: other.displayName,
-    photoUrl: photoUrl(ctx, other.photoId),
+    photoUrl: getPhotoUrl(ctx, other.photoId),
     districtLabel: other.districtLabel,
     levels,
     slots: other.slots,
@@ -82,7 +82,7 @@ export async function readPlayer(
 }
 
 export async function readQuote(ctx: Context, pairing: Pairing): Promise<Quote> {
-  const { me, other } = await readStandings(ctx.db, pairing, ctx.clock.now());
+  const { me, other } = await readPricingProfiles(ctx.db, pairing, ctx.clock.now());
   return quoteBetween(me, other);
 }
 

@@ -1,34 +1,15 @@
-/** Pushes: who gets which, queued with their cause and delivered afterwards. */
-import type { NotificationSwitches, PushToken } from '@tamis/shared/api/push';
+/** Enqueues pushes in the transaction that causes them, and delivers them from the queue. */
 import { HOUR } from '@tamis/shared/constants/durations';
 import type { Reader } from '@tamis/shared/constants/locales';
-import {
-  NOTIFICATION_GROUPS,
-  type NotificationGroup,
-  type PushTarget,
-} from '@tamis/shared/constants/notifications';
+import type { NotificationGroup, PushTarget } from '@tamis/shared/constants/notifications';
 import type { Db } from '../database/connection';
-import { isUserDeleted } from '../database/queries/accounts';
-import {
-  changeMuted,
-  dropToken,
-  findDevices,
-  findMuted,
-  findOwnToken,
-  keepLatestTokens,
-  saveToken,
-  type Device,
-} from '../database/queries/push';
+import { dropToken, findDevices, findOwnToken, type Device } from '../database/queries/push';
 import { deleteJobsWithFlag, enqueue, QUEUE_BY_TASK } from '../database/queries/queue';
+import { isUserDeleted } from '../database/queries/users';
 import type { Push } from '../ports/push';
-import type { Caller } from './callers';
 import type { Context } from './context';
-
-export const PUSH_TASK = 'push';
-
-const MAX_DEVICES = 20;
-/** A push that has not left by then is stale, and its words leave the queue. */
-const PATIENCE = HOUR;
+/** An older push is discarded instead of being retried. */
+const MAX_PUSH_AGE = HOUR;
 
 export interface Notice {
   userId: string;
@@ -64,7 +45,7 @@ export async function notify(ctx: Context, tx: Db, notices: readonly Notice[]): 
   await enqueue(
     tx,
     deliveries.map((payload) => ({
-      task: PUSH_TASK,
+      task: 'push',
       payload,
       flags: payload.mentionedUserId ? [payload.userId, payload.mentionedUserId] : [payload.userId],
     })),
@@ -73,12 +54,12 @@ export async function notify(ctx: Context, tx: Db, notices: readonly Notice[]): 
 
 /** Deletes the queued pushes that are addressed to `userId` or mention them. */
 export function eraseQueuedPushes(tx: Db, userId: string): Promise<void> {
-  return deleteJobsWithFlag(tx, QUEUE_BY_TASK[PUSH_TASK], userId);
+  return deleteJobsWithFlag(tx, QUEUE_BY_TASK.push, userId);
 }
 
 export async function deliverPush(ctx: Context, delivery: Delivery): Promise<void> {
   const { userId, mentionedUserId, queuedAt, push } = delivery;
-  if (ctx.clock.now().getTime() - queuedAt >= PATIENCE) return;
+  if (ctx.clock.now().getTime() - queuedAt >= MAX_PUSH_AGE) return;
   // `eraseQueuedPushes` misses a job that was running or uncommitted during the deletion.
   if (mentionedUserId && (await isUserDeleted(ctx.db, mentionedUserId))) return;
   // The phone may have been signed out, or have changed hands, while the push waited.
@@ -89,33 +70,4 @@ export async function deliverPush(ctx: Context, delivery: Delivery): Promise<voi
   if (outcome?.status === 'dead_token') await dropToken(ctx.db, push.token);
   if (outcome?.status === 'refused')
     ctx.log.warn({ platform: device.platform, reason: outcome.reason }, 'push refused');
-}
-
-export async function registerDevice(
-  ctx: Context,
-  caller: Caller,
-  device: PushToken,
-): Promise<void> {
-  await saveToken(ctx.db, caller.sessionId, device);
-  await keepLatestTokens(ctx.db, caller.id, MAX_DEVICES);
-}
-
-function toSwitches({ mutedGroups }: { mutedGroups: NotificationGroup[] }): NotificationSwitches {
-  return Object.fromEntries(
-    NOTIFICATION_GROUPS.map((group) => [group, !mutedGroups.includes(group)]),
-  ) as NotificationSwitches;
-}
-
-export async function readSwitches(ctx: Context, userId: string): Promise<NotificationSwitches> {
-  return toSwitches(await findMuted(ctx.db, userId));
-}
-
-export async function setSwitches(
-  ctx: Context,
-  userId: string,
-  wanted: Partial<NotificationSwitches>,
-): Promise<NotificationSwitches> {
-  const setTo = (on: boolean): NotificationGroup[] =>
-    NOTIFICATION_GROUPS.filter((group) => wanted[group] === on);
-  return toSwitches(await changeMuted(ctx.db, userId, { mute: setTo(false), unmute: setTo(true) }));
 }

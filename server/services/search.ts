@@ -18,7 +18,7 @@ import { PAGE_SIZE, readCursor, toPage } from '../rules/paging';
 import { quoteBetween } from '../rules/price';
 import { Refusal } from '../rules/refusal';
 import type { Context } from './context';
-import { photoUrl } from './portraits';
+import { getPhotoUrl } from './playerDisplay';
 
 export interface Found {
   candidate: Candidate;
@@ -66,7 +66,7 @@ export async function searchPlayers(
     const candidate = {
       id: other.id,
       displayName: other.displayName,
-      photoUrl: photoUrl(ctx, other.photoId),
+      photoUrl: getPhotoUrl(ctx, other.photoId),
       districtLabel: other.districtLabel,
       level: levelAt(filters.sport, other.ladderIndex),
       distanceKm: other.distanceKm,

@@ -1,12 +1,19 @@
 /** Automatic matchmaking: a few partners, each with a time and the reasons. */
 import type { Held } from '@tamis/shared/api/endpoint';
 import { role, type Page } from '@tamis/shared/api/fields';
-import type { suggestion } from '@tamis/shared/api/players';
+import type { matchmakingExport, suggestion } from '@tamis/shared/api/players';
 import type { Sport } from '@tamis/shared/constants/sports';
 import { later } from '@tamis/shared/utils/time';
+import type { Db } from '../database/connection';
+import { listJoinAlerts } from '../database/queries/joinAlerts';
 import { acceptedTimes } from '../database/queries/matches';
 import { findPlayers } from '../database/queries/players';
-import { playersToSkip, saveDismissal, zonesOfActive } from '../database/queries/suggestions';
+import {
+  listDismissals,
+  playersToSkip,
+  saveDismissal,
+  zonesOfActive,
+} from '../database/queries/suggestions';
 import { chooseProposals, INACTIVE_AFTER, SKIPPED_FOR, type Proposal } from '../rules/proposals';
 import { Refusal } from '../rules/refusal';
 import type { Diary } from '../rules/sharedTimes';
@@ -82,4 +89,14 @@ export async function dismissSuggestion(
 ): Promise<void> {
   if (!(await saveDismissal(ctx.db, userId, playerId, ctx.clock.now())))
     throw new Refusal('player_not_found');
+}
+
+export async function exportMatchmaking(
+  db: Db,
+  userId: string,
+): Promise<Held<typeof matchmakingExport>> {
+  return {
+    joinAlerts: await listJoinAlerts(db, userId),
+    dismissedProposals: await listDismissals(db, userId),
+  };
 }

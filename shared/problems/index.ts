@@ -8,7 +8,6 @@ import { operatorProblems } from './operator';
 import { placesProblems } from './places';
 import { playersProblems } from './players';
 import { profileProblems } from './profile';
-import { pushProblems } from './push';
 import { safetyProblems } from './safety';
 import { searchProblems } from './search';
 import { signInProblems } from './signIn';
@@ -25,7 +24,6 @@ export const problems = {
   ...matchesProblems,
   ...moneyProblems,
   ...chatProblems,
-  ...pushProblems,
   ...subscriptionProblems,
   ...safetyProblems,
   ...operatorProblems,

@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import sql from 'sql-template-tag';
 import { sendTextWithRetry } from '../../dev/demo/actor';
-import { eraseMessages, readTranscript } from '../../server/services/chat/records';
+import { eraseMessages } from '../../server/database/queries/messages';
 import { openChat } from '../../server/services/chat/threads';
+import { readTranscript } from '../../server/services/chat/transcripts';
 import { fileWorld } from '../support/fileWorld';
 import { challenge } from '../support/matches';
 import { chatting } from '../support/socket';

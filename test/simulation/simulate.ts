@@ -1,7 +1,7 @@
 /** One epoch: a fresh database, `steps` steps with faults, then recovery without them. */
 import { readFile } from 'node:fs/promises';
 import { connect } from '../../server/database/connection';
-import { addOperator } from '../../server/services/operator/staff';
+import { addOperator } from '../../server/services/operator/accounts';
 import { createDatabase } from '../support/database';
 import { createWorkerOptions } from './environment/background';
 import { startCluster } from './environment/cluster';

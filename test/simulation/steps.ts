@@ -3,10 +3,10 @@ import { MINUTE } from '@tamis/shared/constants/durations';
 import {
   deliverWebhook,
   fetchJobs,
-  listDueDuties,
+  listDueSweeps,
   listRunnableJobs,
-  runDuty,
   runJob,
+  runSweep,
 } from './environment/background';
 import { checkSnapshots } from './invariants';
 import { consumeChanges, readSnapshots } from './snapshots';
@@ -40,7 +40,7 @@ const BACKLOG_ACTIONS = [
     run: deliverWebhook,
   },
   { getWeight: (simulation) => 8 * listRunnableJobs(simulation).length, run: runJob },
-  { getWeight: (simulation) => 6 * listDueDuties(simulation).length, run: runDuty },
+  { getWeight: (simulation) => 6 * listDueSweeps(simulation).length, run: runSweep },
 ];
 
 const ACTIONS = [

@@ -5,8 +5,8 @@ import { later } from '@tamis/shared/utils/time';
 import sql from 'sql-template-tag';
 import { issueLastingToken } from '../../dev/demo/actor';
 import { insertPlayer } from '../../dev/demo/insertPlayer';
+import { advanceTimeTo } from '../../dev/server/advanceTime';
 import { launchDevServer } from '../../dev/server/launch';
-import { travelTo } from '../../dev/server/timeTravel';
 import { devSettings } from '../../dev/settings';
 import { hashSecret, newSecret } from '../../server/rules/secrets';
 import { createClient } from './client';
@@ -38,7 +38,7 @@ export async function startWorld({ frozenAt = MONDAY_MORNING } = {}) {
     /** The instant that lies this far ahead, as the API takes it. */
     in: (span) => after(span).toISOString(),
     /** Moves the clock, running all that falls due. With no span, waits for queued work. */
-    advance: (span = {}) => travelTo(ctx, clock, after(span)),
+    advance: (span = {}) => advanceTimeTo(ctx, clock, after(span)),
 
     /** An onboarded, signed-in player: by default a 15/5 in Paris 15e, free on weekday evenings. */
     async player(sketch = {}) {

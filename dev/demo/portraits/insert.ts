@@ -4,7 +4,7 @@ import { text } from 'node:stream/consumers';
 import { MINUTE } from '@tamis/shared/constants/durations';
 import type { Db } from '../../../server/database/connection';
 import { writePhoto } from '../../../server/database/queries/photos';
-import { runApart } from '../../../server/services/apart';
+import { spawnScript } from '../../../server/services/childProcess';
 import type { PortraitOptions } from './draw';
 
 const PRINT_SCRIPT = join(import.meta.dirname, 'print.ts');
@@ -18,7 +18,7 @@ export interface PlayerPortrait {
 /** Renders in a child process, because the server process blocks sharp's SVG loader. */
 export async function insertPortraits(db: Db, players: readonly PlayerPortrait[]): Promise<void> {
   const input = JSON.stringify(players.map(({ id, portrait }) => [id, portrait]));
-  const { output, succeeded } = runApart(PRINT_SCRIPT, [input], PRINT_TIMEOUT);
+  const { output, succeeded } = spawnScript(PRINT_SCRIPT, [input], PRINT_TIMEOUT);
   const stdout = await text(output);
   if (!(await succeeded)) throw new Error(`${PRINT_SCRIPT} failed or timed out.`);
 

@@ -10,8 +10,6 @@ import { createWebhookSender } from './webhooks';
 
 export interface SwitchOptions extends Pick<Switch, 'db' | 'clock'> {
   webhookUrl: string;
-  /** A free one if absent. */
-  port?: number;
   /** The switch's own address if absent. */
   pagesUrl?: string;
 }
@@ -26,7 +24,7 @@ export interface RunningSwitch extends Switch {
 
 export async function serveSwitch(options: SwitchOptions): Promise<RunningSwitch> {
   const http = createServer();
-  const url = `http://127.0.0.1:${await listen(http, undefined, options.port)}`;
+  const url = `http://127.0.0.1:${await listen(http)}`;
   const stopping = new AbortController();
 
   const running: RunningSwitch = {

@@ -1,5 +1,5 @@
 /** Who has blocked whom. */
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import { PAGE_SIZE } from '../../rules/paging';
 import type { Db } from '../connection';
 
@@ -8,12 +8,6 @@ interface BlockedRow {
   displayName: string | null;
   photoId: string | null;
   blockedAt: Date;
-}
-
-export async function isPlayer(db: Db, userId: string): Promise<boolean> {
-  const player = sql`
-    select from users where id = ${userId} and onboarded_at is not null and deleted_at is null`;
-  return (await db.run(player)) > 0;
 }
 
 export async function hasBlocked(db: Db, userId: string, otherId: string): Promise<boolean> {
@@ -85,4 +79,11 @@ export function listBlocks(
 
 export async function deleteBlocksAround(tx: Db, userId: string): Promise<void> {
   await tx.run(sql`delete from blocks where blocker_id = ${userId} or blocked_id = ${userId}`);
+}
+
+/** A condition: either user has blocked the other. `a` and `b` are ids or columns. */
+export function hasBlockBetween(a: Sql | string, b: Sql | string): Sql {
+  return sql`exists (
+    select from blocks
+    where (blocker_id = ${a} and blocked_id = ${b}) or (blocker_id = ${b} and blocked_id = ${a}))`;
 }

@@ -2,8 +2,8 @@
 import type { Sport } from '@tamis/shared/constants/sports';
 import sql, { empty } from 'sql-template-tag';
 import type { Db } from '../connection';
+import { hasBlockBetween } from './blocks';
 import type { MessageRow } from './messages';
-import { eitherBlocks } from './pairs';
 import { goesBy, reachableBy } from './threads';
 
 export interface Side {
@@ -39,7 +39,7 @@ const INBOX_ROWS = sql`
   from ${SIDES}
   left join matches x on x.id = t.match_id
   left join messages l on l.thread_id = t.id and l.seq = t.last_seq`;
-const NOT_HIDDEN = sql`not ${eitherBlocks(sql`m.user_id`, sql`m.partner_id`)}`;
+const NOT_HIDDEN = sql`not ${hasBlockBetween(sql`m.user_id`, sql`m.partner_id`)}`;
 
 export function findSides(db: Db, id: string): Promise<Side[]> {
   return db.many(sql`select ${SIDE} from ${SIDES} where ${goesBy(id)}`);

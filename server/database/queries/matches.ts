@@ -2,8 +2,8 @@
 import sql, { type Sql } from 'sql-template-tag';
 import type { MatchRecord } from '../../rules/match/record';
 import type { Db } from '../connection';
+import { hasBlockBetween } from './blocks';
 import { currentHoldId } from './holds';
-import { eitherBlocks } from './pairs';
 
 /** Selects `MatchRecord`s from `matches m`. */
 export const SELECT_RECORDS = sql`
@@ -18,7 +18,7 @@ export const SELECT_RECORDS = sql`
          c.display_name as challenger_name, c.photo_id as challenger_photo_id,
          s.display_name as slicer_name, s.photo_id as slicer_photo_id,
          coalesce(c.suspended_at, c.deleted_at, s.suspended_at, s.deleted_at) is not null
-           or ${eitherBlocks(sql`m.challenger_id`, sql`m.slicer_id`)} as cut_off
+           or ${hasBlockBetween(sql`m.challenger_id`, sql`m.slicer_id`)} as cut_off
   from matches m join users c on c.id = m.challenger_id join users s on s.id = m.slicer_id`;
 
 /** The condition of the indexes that hold only the matches with something left to settle. */

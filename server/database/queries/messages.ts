@@ -52,16 +52,16 @@ export async function appendMessages(tx: Db, rows: readonly MessageRow[]): Promi
       and (partner_id = any(author_ids) or not ${IS_FIRST_IN_INBOX})`);
 }
 
-export interface Stretch {
+export interface SeqRange {
   after: number;
   /** Included. */
   upTo: number;
 }
 
-export function findMessages(db: Db, threadId: string, stretch: Stretch): Promise<MessageRow[]> {
+export function findMessages(db: Db, threadId: string, range: SeqRange): Promise<MessageRow[]> {
   return db.many(sql`
     select * from messages
-    where thread_id = ${threadId} and seq > ${stretch.after} and seq <= ${stretch.upTo} order by seq`);
+    where thread_id = ${threadId} and seq > ${range.after} and seq <= ${range.upTo} order by seq`);
 }
 
 export interface WrittenText {
@@ -92,7 +92,7 @@ export function findTextsBy(
     order by sent_at, thread_id, seq limit ${limit}`);
 }
 
-export async function blankTextsBy(tx: Db, userId: string): Promise<void> {
+export async function eraseMessages(tx: Db, userId: string): Promise<void> {
   await tx.run(sql`
     update messages set body = null, client_id = null where author_id = ${userId} and event is null`);
 }

@@ -8,7 +8,7 @@ export type LoggedAction = Held<typeof loggedAction>;
 export type NewAction = Pick<LoggedAction, 'action' | 'note'> &
   Partial<Pick<LoggedAction, 'matchId' | 'playerId' | 'details'>>;
 
-export interface StaffRow {
+export interface OperatorRow {
   name: string;
   createdAt: Date;
   revokedAt: Date | null;
@@ -35,7 +35,7 @@ export async function markRevoked(db: Db, name: string, now: Date): Promise<bool
   return revoked > 0;
 }
 
-export function listOperators(db: Db): Promise<StaffRow[]> {
+export function listOperators(db: Db): Promise<OperatorRow[]> {
   return db.many(sql`select name, created_at, revoked_at from operators order by created_at`);
 }
 

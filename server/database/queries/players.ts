@@ -4,7 +4,7 @@ import type { Slot } from '@tamis/shared/utils/week';
 import sql, { type Sql } from 'sql-template-tag';
 import type { LevelChange } from '../../rules/trust';
 import type { Db } from '../connection';
-import { existsFor } from './standings';
+import { hasBlockBetween } from './blocks';
 
 export interface PlayerRow {
   id: string;
@@ -45,7 +45,7 @@ export function findPlayers(
                                       'endMinute', end_minute)
              from slots where user_id = u.id order by weekday, start_minute)) as slots
     from users u
-    where u.id = any(${playerIds}) and ${existsFor(viewerId)}
+    where u.id = any(${playerIds}) and ${isVisibleTo(viewerId)}
       and (u.paused_at is null or u.id = ${viewerId} or ${hasMet(viewerId)})`);
 }
 
@@ -53,4 +53,11 @@ export function levelChangesSince(db: Db, playerId: string, since: Date): Promis
   return db.many(sql`
     select sport, from_index, changed_at from level_changes
     where user_id = ${playerId} and changed_at > ${since}`);
+}
+
+/** A condition on `users u`: the account is active, and no block separates it from `viewerId`. */
+export function isVisibleTo(viewerId: string): Sql {
+  return sql`(
+    u.onboarded_at is not null and u.deleted_at is null and u.suspended_at is null
+    and not ${hasBlockBetween(viewerId, sql`u.id`)})`;
 }

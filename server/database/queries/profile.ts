@@ -85,7 +85,7 @@ export async function onboardIfComplete(tx: Db, userId: string, now: Date): Prom
       and exists (select from sport_levels where user_id = u.id)`);
 }
 
-export async function emptyProfile(tx: Db, userId: string): Promise<void> {
+export async function eraseProfile(tx: Db, userId: string): Promise<void> {
   await tx.run(sql`
     update users set display_name = null, photo_id = null, home_lat = null, home_lng = null,
                      district_label = null, time_zone = default, radius_km = default,

@@ -59,3 +59,10 @@ export function listSessionsOf(db: Db, userId: string): Promise<{ signedInAt: Da
   return db.many(sql`
     select created_at as signed_in_at from sessions where user_id = ${userId} order by created_at`);
 }
+
+export async function findActiveSessionIds(db: Db, ids: readonly string[]): Promise<Set<string>> {
+  const rows = await db.many<{ id: string }>(sql`
+    select s.id from sessions s join users u on u.id = s.user_id
+    where s.id = any(${ids}) and u.suspended_at is null and u.deleted_at is null`);
+  return new Set(rows.map(({ id }) => id));
+}

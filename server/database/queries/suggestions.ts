@@ -58,7 +58,7 @@ export function listDismissals(
     select player_id, dismissed_at from dismissals where user_id = ${userId} order by dismissed_at`);
 }
 
-export async function deleteMatchmaking(tx: Db, userId: string): Promise<void> {
+export async function eraseMatchmaking(tx: Db, userId: string): Promise<void> {
   await tx.run(sql`
     with alerts as (delete from join_alerts where user_id = ${userId}),
          pushes as (delete from weekly_pushes where user_id = ${userId})

@@ -2,7 +2,7 @@
 import type { Reader } from '@tamis/shared/constants/locales';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Db } from '../connection';
-import { eitherBlocks } from './pairs';
+import { hasBlockBetween } from './blocks';
 
 /** A condition on `threads t`: it goes by this id, or did before a match adopted it. */
 export function goesBy(id: Sql | string): Sql {
@@ -12,7 +12,7 @@ export function goesBy(id: Sql | string): Sql {
 /** A condition on `users p`: this user may write to them. */
 export function reachableBy(userId: Sql | string): Sql {
   return sql`(p.deleted_at is null and p.suspended_at is null
-              and not ${eitherBlocks(userId, sql`p.id`)})`;
+              and not ${hasBlockBetween(userId, sql`p.id`)})`;
 }
 
 function introduces(a: Sql, b: Sql): Sql {

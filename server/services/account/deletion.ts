@@ -1,16 +1,15 @@
 /** Deleting an account. Each subject erases its own part, all in one transaction. */
 import type { DeletionOutlook } from '@tamis/shared/api/account';
 import type { Db } from '../../database/connection';
-import { markDeleted } from '../../database/queries/accounts';
-import { lockUsers } from '../../database/queries/pairs';
+import { eraseMessages } from '../../database/queries/messages';
+import { eraseProfile } from '../../database/queries/profile';
+import { eraseMatchmaking } from '../../database/queries/suggestions';
+import { lockUsers, markDeleted } from '../../database/queries/users';
 import { Refusal } from '../../rules/refusal';
-import { eraseMessages } from '../chat/records';
 import type { Context } from '../context';
 import { closeOpenProposals } from '../matches/life';
 import { eraseMatchTexts, hasUnfinishedMatch } from '../matches/records';
-import { eraseMatchmaking } from '../matchmakingData';
 import { erasePayer, heldPayoutCents } from '../money/account';
-import { eraseProfile } from '../profile/erase';
 import { eraseQueuedPushes } from '../push';
 import { eraseSafety } from '../safety/account';
 import { eraseIdentities } from '../signIn/identities';

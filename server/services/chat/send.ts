@@ -10,7 +10,7 @@ import { createSequencer, type Text } from '../../rules/chat';
 import { Refusal } from '../../rules/refusal';
 import type { Context } from '../context';
 import { notify, type Notice } from '../push';
-import { toMessage } from './wording';
+import { toMessage } from './views';
 
 /** Keeps a push well within the 4 kB that APNs and FCM take. */
 const PREVIEW = /^(.{200}).+$/su;

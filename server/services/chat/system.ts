@@ -5,7 +5,7 @@ import { announce, type Announcement } from '../../database/queries/announcement
 import { appendMessages, type MessageRow } from '../../database/queries/messages';
 import { lockMatchThreads } from '../../database/queries/threads';
 import type { EventDetails, MatchEvent } from '../../texts/matches';
-import { wordMessage } from './wording';
+import { toLocalizedMessage } from './views';
 
 export interface SystemEvent {
   matchId: string;
@@ -39,7 +39,7 @@ export async function postSystemMessages(tx: Db, events: readonly SystemEvent[])
     };
     rows.push(row);
     for (const member of thread.members) {
-      const message = wordMessage(row, { ...member, matchId }, member);
+      const message = toLocalizedMessage(row, { ...member, matchId }, member);
       announcements.push({ userIds: [member.userId], message });
     }
   }

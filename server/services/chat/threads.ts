@@ -2,13 +2,13 @@
 import { DAY } from '@tamis/shared/constants/durations';
 import { later } from '@tamis/shared/utils/time';
 import type { Db } from '../../database/connection';
-import { lockUsers } from '../../database/queries/pairs';
 import {
   findAcquaintance,
   insertIntroduction,
   insertMatchThreads,
   type MatchPair,
 } from '../../database/queries/threads';
+import { lockUsers } from '../../database/queries/users';
 import { INTRODUCTIONS_A_DAY } from '../../rules/chat';
 import { Refusal } from '../../rules/refusal';
 import type { Context } from '../context';

@@ -7,7 +7,7 @@ import { wordMatchPush, type EventDetails, type MatchEvent } from '../../texts/m
 import { postSystemMessages } from '../chat/system';
 import { openMatchThread } from '../chat/threads';
 import type { Context } from '../context';
-import { shownName } from '../portraits';
+import { getDisplayName } from '../playerDisplay';
 import { notify, type Notice } from '../push';
 
 interface News extends Step {
@@ -33,7 +33,7 @@ function toPushes(news: News): Notice[] {
       group: pushGroupOf(event),
       target: { screen: 'match', matchId: match.id },
       text: (reader) => {
-        const partnerName = shownName(storedName, reader.locale);
+        const partnerName = getDisplayName(storedName, reader.locale);
         return wordMatchPush(event, { ...match, partnerName, details }, reader);
       },
     };

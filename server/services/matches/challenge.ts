@@ -10,7 +10,7 @@ import {
   insertDraft,
   type Draft,
 } from '../../database/queries/matches';
-import { lockUsers } from '../../database/queries/pairs';
+import { lockUsers } from '../../database/queries/users';
 import { startProblem } from '../../rules/match/guards';
 import { partnerOf } from '../../rules/match/record';
 import { quoteBetween } from '../../rules/price';
@@ -18,7 +18,7 @@ import { Refusal } from '../../rules/refusal';
 import type { Caller } from '../callers';
 import type { Context } from '../context';
 import { assertMayPay } from '../money/debts';
-import { readStandings } from '../standings';
+import { readPricingProfiles } from '../pricingProfiles';
 import { assertNoClash } from './clashes';
 import { saveAndSend } from './life';
 import { toView, type MatchView } from './views';
@@ -36,7 +36,7 @@ async function assertUnderLimit(tx: Db, userId: string, now: Date): Promise<void
 
 async function priceDraft(tx: Db, userId: string, asked: Challenge, now: Date): Promise<Draft> {
   const { opponentId, sport, courtBooker } = asked;
-  const { me, other } = await readStandings(tx, { userId, otherId: opponentId, sport }, now);
+  const { me, other } = await readPricingProfiles(tx, { userId, otherId: opponentId, sport }, now);
   const { myRole, priceCents, commissionCents } = quoteBetween(me, other);
   if (myRole !== asked.expectedRole || priceCents !== asked.expectedPriceCents)
     throw new Refusal('quote_changed');

@@ -13,7 +13,7 @@ import { optionsOf, preview } from '../../rules/match/options';
 import { changeNumberOf, roleOf, sidesOf, type MatchRecord } from '../../rules/match/record';
 import { PAGE_SIZE, readCursor, toPage } from '../../rules/paging';
 import type { Context } from '../context';
-import { toPartner } from '../portraits';
+import { toPartner } from '../playerDisplay';
 import { applyDeadlinesOf } from './deadlines';
 import { knownTo } from './life';
 

@@ -7,8 +7,8 @@ import {
   findSavedCard,
   isPaymentMethodStored,
 } from '../../database/queries/cards';
-import { lockUsers } from '../../database/queries/pairs';
 import { enqueue } from '../../database/queries/queue';
+import { lockUsers } from '../../database/queries/users';
 import type { Context } from '../context';
 
 export async function readSavedCard({ db }: Context, userId: string): Promise<SavedCard> {

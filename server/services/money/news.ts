@@ -6,7 +6,7 @@ import { signal } from '../../database/queries/signals';
 import { netCents, type MoneyFacts, type Stages } from '../../rules/money/facts';
 import { MONEY_PUSHES } from '../../texts/money';
 import type { Context } from '../context';
-import { shownName } from '../portraits';
+import { getDisplayName } from '../playerDisplay';
 import { notify, type Notice } from '../push';
 
 const LINES = ['chargeStage', 'payoutStage', 'refundStage'] as const;
@@ -51,7 +51,7 @@ export async function announceStages(
         push.opens === 'match' ? { screen: 'match', matchId: facts.matchId } : { screen: 'wallet' },
       text: ({ locale }) =>
         push[locale]({
-          name: shownName(partnerName, locale),
+          name: getDisplayName(partnerName, locale),
           amount: formatPrice(cents, locale),
         }),
     };

@@ -3,7 +3,6 @@ import type { BankForm } from '@tamis/shared/api/money';
 import { MINUTE } from '@tamis/shared/constants/durations';
 import { later } from '@tamis/shared/utils/time';
 import { dismissFailures } from '../../database/queries/moneyOperations';
-import { lockUsers } from '../../database/queries/pairs';
 import { lockUnpaidMatches } from '../../database/queries/payments';
 import {
   deletePayoutAccount,
@@ -15,6 +14,7 @@ import {
   type PayoutLink,
 } from '../../database/queries/payoutAccounts';
 import { signal } from '../../database/queries/signals';
+import { lockUsers } from '../../database/queries/users';
 import { readBankForm, type BankFaults } from '../../rules/money/bankForm';
 import { hashSecret, newSecret } from '../../rules/secrets';
 import type { Caller } from '../callers';

@@ -16,7 +16,7 @@ import { readCursor, toPage } from '../../rules/paging';
 import { writeStatement } from '../../texts/statement';
 import type { Caller } from '../callers';
 import type { Context } from '../context';
-import { shownName, toPartner } from '../portraits';
+import { getDisplayName, toPartner } from '../playerDisplay';
 
 const CHART_MONTHS = 6;
 const transactionKey = z.tuple([instant, storable]);
@@ -67,7 +67,7 @@ export async function readStatement(
   const start = DateTime.fromObject({ year }, { zone: timeZone });
   const period = { from: start.toJSDate(), to: start.plus({ years: 1 }).toJSDate(), timeZone };
   const rows = await listStatementRows(ctx.db, caller.id, period);
-  for (const row of rows) row.partnerName = shownName(row.partnerName, caller.locale);
+  for (const row of rows) row.partnerName = getDisplayName(row.partnerName, caller.locale);
   return {
     content: writeStatement(rows, caller.locale),
     headers: { 'Content-Disposition': `attachment; filename="tamis-${year}.csv"` },

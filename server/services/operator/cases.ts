@@ -11,7 +11,7 @@ import { findActions, type NewAction } from '../../database/queries/operators';
 import type { MatchRecord } from '../../rules/match/record';
 import { PAGE_SIZE, readCursor, toPage } from '../../rules/paging';
 import { Refusal } from '../../rules/refusal';
-import { readTranscript } from '../chat/records';
+import { readTranscript } from '../chat/transcripts';
 import type { Context } from '../context';
 import { refundMatch, resolveDispute } from '../matches/commands';
 import { withMatch } from '../matches/life';

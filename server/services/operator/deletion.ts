@@ -1,6 +1,6 @@
 /** Deletes the account of someone who no longer has the app and has asked support. */
 import { findAddressee } from '../../database/queries/operatorPlayers';
-import { lockUsers } from '../../database/queries/pairs';
+import { lockUsers } from '../../database/queries/users';
 import { eraseAccount } from '../account/deletion';
 import type { Context } from '../context';
 import { logAction, type Order } from './actionLog';

@@ -12,7 +12,7 @@ import { readPlayerRecords } from '../../database/queries/playerRecords';
 import { PAGE_SIZE } from '../../rules/paging';
 import { Refusal } from '../../rules/refusal';
 import type { Context } from '../context';
-import { photoUrl } from '../portraits';
+import { getPhotoUrl } from '../playerDisplay';
 import { exportLevelChanges } from '../profile/levels';
 
 export type PlayerRecord = Held<typeof playerRecord>;
@@ -23,7 +23,7 @@ export async function readRecord(ctx: Context, userId: string): Promise<PlayerRe
   const { photoId, levels, ...account } = found;
   return {
     ...account,
-    photoUrl: photoUrl(ctx, photoId),
+    photoUrl: getPhotoUrl(ctx, photoId),
     levels: levels.map(({ sport, ladderIndex }) => levelAt(sport, ladderIndex)),
     levelChanges: await exportLevelChanges(ctx.db, userId),
     conduct: await readPlayerRecords(ctx.db, userId),

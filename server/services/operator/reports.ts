@@ -13,18 +13,18 @@ import {
   pageOfOpenReports,
   type Report,
 } from '../../database/queries/operatorReports';
-import { lockUsers } from '../../database/queries/pairs';
 import { excuseLateCancellation } from '../../database/queries/playerRecords';
 import { signal } from '../../database/queries/signals';
+import { lockUsers } from '../../database/queries/users';
 import { readCursor, toPage } from '../../rules/paging';
 import { Refusal } from '../../rules/refusal';
-import { readTranscript } from '../chat/records';
+import { readTranscript } from '../chat/transcripts';
 import type { Context } from '../context';
 import { refundMatch } from '../matches/commands';
 import { lockMatch } from '../matches/life';
 import { releasePayout } from '../money/oversight';
 import { logAction, type Order } from './actionLog';
-import { announce } from './announce';
+import { notifyDecision } from './notifications';
 import { readRecord } from './playerFiles';
 
 async function readReport(db: Db, reportId: string): Promise<Report> {
@@ -96,7 +96,7 @@ export function closeReport(
         playerId: reported.id,
         details,
       });
-      await announce(ctx, tx, reporter.id, { kind: `report_${verdict}`, fee: order.outcome });
+      await notifyDecision(ctx, tx, reporter.id, { kind: `report_${verdict}`, fee: order.outcome });
     }
     return { ...closed, changed };
   });

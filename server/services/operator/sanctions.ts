@@ -4,8 +4,8 @@ import { levelAt } from '@tamis/shared/utils/sports';
 import type { Db } from '../../database/connection';
 import { findAddressee, setSuspension } from '../../database/queries/operatorPlayers';
 import type { NewAction } from '../../database/queries/operators';
-import { lockUsers } from '../../database/queries/pairs';
 import { signal } from '../../database/queries/signals';
+import { lockUsers } from '../../database/queries/users';
 import { Refusal } from '../../rules/refusal';
 import type { Decision } from '../../texts/operator';
 import type { Context } from '../context';
@@ -13,7 +13,7 @@ import { callOffUpcomingMatches, closeOpenProposals } from '../matches/life';
 import { correctLevel } from '../profile/levels';
 import { removePhoto } from '../profile/photos';
 import { logAction, type Order } from './actionLog';
-import { announce } from './announce';
+import { notifyDecision } from './notifications';
 import { readRecord, type PlayerRecord } from './playerFiles';
 
 type Sanctioned = PlayerRecord & { changed: boolean };
@@ -33,7 +33,7 @@ async function act(
     if (!effect) return false;
     const { decision, ...entry } = effect;
     await logAction(ctx, tx, order, { ...entry, playerId });
-    await announce(ctx, tx, playerId, decision);
+    await notifyDecision(ctx, tx, playerId, decision);
     return true;
   });
   return { ...(await readRecord(ctx, playerId)), changed };

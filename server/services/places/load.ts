@@ -9,7 +9,7 @@ import {
   type GazetteerRows,
 } from '../../database/queries/gazetteer';
 import { resolveServerPath } from '../../paths';
-import { runApart } from '../apart';
+import { spawnScript } from '../childProcess';
 
 const PRINTER = resolveServerPath('services/places/gazetteer/print.ts');
 
@@ -26,7 +26,7 @@ async function* linesOf(output: Readable): AsyncGenerator<string> {
 export function loadPlaces(db: Database): Promise<void> {
   return db.transaction(async (tx) => {
     if (!(await claimEmptyGazetteer(tx))) return;
-    const { output, succeeded } = runApart(PRINTER, [], 10 * MINUTE);
+    const { output, succeeded } = spawnScript(PRINTER, [], 10 * MINUTE);
     for await (const line of linesOf(output)) {
       const [table, rows] = line.split('\t') as [keyof GazetteerRows, string];
       await insertRows(tx, table, rows);

@@ -13,7 +13,7 @@ import {
   writeLevels,
   type LevelRow,
 } from '../../database/queries/levels';
-import { lockUsers } from '../../database/queries/pairs';
+import { lockUsers } from '../../database/queries/users';
 import { Refusal } from '../../rules/refusal';
 import type { Context } from '../context';
 import { announceEdit, editProfile } from './me';

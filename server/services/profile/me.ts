@@ -6,13 +6,13 @@ import { findProfile, lockProfile, onboardIfComplete } from '../../database/quer
 import { signal } from '../../database/queries/signals';
 import { Refusal } from '../../rules/refusal';
 import type { Context } from '../context';
-import { photoUrl } from '../portraits';
+import { getPhotoUrl } from '../playerDisplay';
 
 export async function readMe(ctx: Context, userId: string): Promise<HeldMe> {
   const { photoId, levels, ...profile } = await findProfile(ctx.db, userId, ctx.clock.now());
   return {
     ...profile,
-    photoUrl: photoUrl(ctx, photoId),
+    photoUrl: getPhotoUrl(ctx, photoId),
     levels: levels.map(({ sport, ladderIndex }) => levelAt(sport, ladderIndex)),
   };
 }

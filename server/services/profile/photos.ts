@@ -4,12 +4,12 @@ import type { HeldMe } from '@tamis/shared/api/profile';
 import { SECOND } from '@tamis/shared/constants/durations';
 import pLimit from 'p-limit';
 import type { Db } from '../../database/connection';
-import { lockUsers } from '../../database/queries/pairs';
 import { deletePhoto, findPhoto, writePhoto } from '../../database/queries/photos';
+import { lockUsers } from '../../database/queries/users';
 import { resolveServerPath } from '../../paths';
 import { isCheapToDecode } from '../../rules/imageCost';
 import { Refusal } from '../../rules/refusal';
-import { runApart } from '../apart';
+import { spawnScript } from '../childProcess';
 import type { Context } from '../context';
 import { readImageHeader, renderAvatar } from './avatar';
 import { announceEdit, editProfile } from './me';
@@ -20,7 +20,7 @@ const MAX_QUEUE_LENGTH = 30;
 
 /** Isolates an expensive decode: a progressive JPEG of 64 megapixels needs 400 MB. */
 async function renderAvatarInChildProcess(path: string): Promise<Buffer | undefined> {
-  const { output, succeeded } = runApart(AVATAR_SCRIPT, [path], AVATAR_SCRIPT_TIMEOUT);
+  const { output, succeeded } = spawnScript(AVATAR_SCRIPT, [path], AVATAR_SCRIPT_TIMEOUT);
   const [jpeg, hasSucceeded] = await Promise.all([buffer(output), succeeded]);
   if (!hasSucceeded) throw new Refusal('photo_not_processed');
   return jpeg.length > 0 ? jpeg : undefined;

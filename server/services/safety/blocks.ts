@@ -10,17 +10,16 @@ import {
   findNextMatch,
   hasBlocked,
   insertBlock,
-  isPlayer,
   pageOfBlocks,
 } from '../../database/queries/blocks';
-import { lockUsers } from '../../database/queries/pairs';
 import { signal } from '../../database/queries/signals';
+import { isPlayer, lockUsers } from '../../database/queries/users';
 import { readCursor, toPage } from '../../rules/paging';
 import { Refusal } from '../../rules/refusal';
 import type { Caller } from '../callers';
 import type { Context } from '../context';
 import { closeOpenProposals } from '../matches/life';
-import { toPartner } from '../portraits';
+import { toPartner } from '../playerDisplay';
 
 /** There is no limit by the day: someone who needs to block is never made to wait. */
 const MAX_BLOCKS = 1000;

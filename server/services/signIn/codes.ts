@@ -5,7 +5,6 @@ import type { signedIn } from '@tamis/shared/api/signIn';
 import type { Locale } from '@tamis/shared/constants/locales';
 import { later } from '@tamis/shared/utils/time';
 import type { Db } from '../../database/connection';
-import { findOrCreateUser } from '../../database/queries/accounts';
 import {
   insertCode,
   listEarlierCodes,
@@ -14,6 +13,7 @@ import {
   markCodeUnsent,
   setTriesLeft,
 } from '../../database/queries/signInCodes';
+import { findOrCreateUser } from '../../database/queries/users';
 import { Refusal } from '../../rules/refusal';
 import { keyedHash } from '../../rules/sealing';
 import {

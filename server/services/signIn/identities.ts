@@ -4,7 +4,6 @@ import type { signedIn } from '@tamis/shared/api/signIn';
 import type { Locale } from '@tamis/shared/constants/locales';
 import type { Provider } from '@tamis/shared/constants/signIn';
 import type { Db } from '../../database/connection';
-import { findOrCreateUser } from '../../database/queries/accounts';
 import {
   deleteIdentitiesOf,
   lockIdentity,
@@ -12,6 +11,7 @@ import {
   takeGrant,
 } from '../../database/queries/identities';
 import { enqueue, type Job } from '../../database/queries/queue';
+import { findOrCreateUser } from '../../database/queries/users';
 import type { Identity } from '../../ports/signIn';
 import { Refusal } from '../../rules/refusal';
 import { unseal } from '../../rules/sealing';

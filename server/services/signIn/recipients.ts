@@ -1,6 +1,6 @@
 /** Where a code goes. Past this file, signing in by mail and by text are the same. */
 import type { Locale } from '@tamis/shared/constants/locales';
-import type { Contact } from '../../database/queries/accounts';
+import type { Contact } from '../../database/queries/users';
 import type { DeliveryOutcome } from '../../ports/signIn';
 import { readMobileNumber } from '../../rules/phone';
 import { Refusal } from '../../rules/refusal';

@@ -5,6 +5,7 @@ import type { Db } from '../../database/connection';
 import {
   deleteSession,
   deleteSessionsOf,
+  findActiveSessionIds,
   insertAccessToken,
   insertSession,
   lockSession,
@@ -83,4 +84,12 @@ export function signOut(ctx: Context, refreshToken: string): Promise<void> {
 export async function endSessions(tx: Db, userId: string): Promise<void> {
   await deleteSessionsOf(tx, userId);
   await signal(tx, [{ type: 'disconnect', userId }]);
+}
+
+/** Returns the `sessionIds` that still exist and whose user is neither suspended nor deleted. */
+export function filterActiveSessions(
+  ctx: Context,
+  sessionIds: readonly string[],
+): Promise<Set<string>> {
+  return findActiveSessionIds(ctx.db, sessionIds);
 }

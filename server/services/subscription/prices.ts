@@ -1,12 +1,12 @@
 /** The prices that a subscriber asks as Slicer. */
 import type { Sport } from '@tamis/shared/constants/sports';
-import { lockUsers } from '../../database/queries/pairs';
 import {
   deletePrices,
   readPriceRights,
   savePrice,
   type CustomPrice,
 } from '../../database/queries/subscribers';
+import { lockUsers } from '../../database/queries/users';
 import { Refusal } from '../../rules/refusal';
 import type { Context } from '../context';
 import { readSubscription, type Subscription } from './status';

@@ -2,7 +2,6 @@
 import { id as userIdField } from '@tamis/shared/api/fields';
 import type { StorePlatform } from '@tamis/shared/constants/plans';
 import type { Db } from '../../database/connection';
-import { lockUsers } from '../../database/queries/pairs';
 import {
   endPurchase,
   findPurchase,
@@ -13,6 +12,7 @@ import {
   syncSubscribedUntil,
 } from '../../database/queries/purchases';
 import { signal } from '../../database/queries/signals';
+import { lockUsers } from '../../database/queries/users';
 import type { Purchase } from '../../ports/stores';
 import { entitlementOf } from '../../rules/purchase';
 import { renewalFailed } from '../../texts/subscription';

@@ -2,7 +2,7 @@
 import sql from 'sql-template-tag';
 import { beforeAll } from 'vitest';
 import { issueLastingToken } from '../../../dev/demo/actor';
-import { revokeOperator } from '../../../server/services/operator/staff';
+import { revokeOperator } from '../../../server/services/operator/accounts';
 import { fileWorld } from '../../support/fileWorld';
 import { matchIn } from '../../support/matches';
 import { setUpPayouts } from '../../support/money';

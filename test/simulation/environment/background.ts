@@ -4,12 +4,11 @@ import { MINUTE } from '@tamis/shared/constants/durations';
 import { later } from '@tamis/shared/utils/time';
 import { Logger, runTaskListOnce } from 'graphile-worker';
 import { SWITCH_KEYS } from '../../../dev/standIns/money/switch';
-import { matchesWork } from '../../../server/jobs/matches';
-import { moneyWork } from '../../../server/jobs/money';
+import { SWEEPS } from '../../../server/jobs/sweeps';
+import { TASKS } from '../../../server/jobs/tasks';
 import { receiveWebhook } from '../../../server/services/money/webhooks';
 
-const TASKS = moneyWork.tasks;
-export const DUTIES = { ...matchesWork.duties, ...moneyWork.duties };
+export const SIMULATED_SWEEPS = { matchDeadlines: SWEEPS.matchDeadlines, money: SWEEPS.money };
 
 /** How long the job of a crashed instance stays locked. */
 const JOB_LOCK_TIMEOUT = MINUTE;
@@ -52,8 +51,8 @@ export function runJob(simulation) {
   });
 }
 
-/** The name of a duty, once for each match that is due for it. */
-export function listDueDuties({ clock, matches }) {
+/** The name of a sweep, once for each match that is due for it. */
+export function listDueSweeps({ clock, matches }) {
   const isDue = (dueAt) => dueAt !== null && dueAt <= clock.now();
   return [...matches.values()].flatMap((match) => [
     ...(isDue(match.dueAt) ? ['matchDeadlines'] : []),
@@ -61,9 +60,9 @@ export function listDueDuties({ clock, matches }) {
   ]);
 }
 
-export function runDuty(simulation) {
-  const name = simulation.random.pickItem(listDueDuties(simulation));
-  return simulation.cluster.startWork(`duty ${name}`, DUTIES[name].run);
+export function runSweep(simulation) {
+  const name = simulation.random.pickItem(listDueSweeps(simulation));
+  return simulation.cluster.startWork(`sweep ${name}`, SIMULATED_SWEEPS[name].run);
 }
 
 /** Delivers any pending webhook, so they arrive late and out of order. A failed one is retried. */

@@ -1,7 +1,7 @@
 /** Applies the invariants: after each step, and once faults have stopped. */
 import assert from 'node:assert/strict';
 import { readWallet } from '../../../server/services/money/wallet';
-import { DUTIES } from '../environment/background';
+import { SIMULATED_SWEEPS } from '../environment/background';
 import { readAllSnapshots } from '../snapshots';
 import {
   checkLedgerEqualsSwitch,
@@ -76,8 +76,8 @@ export async function checkConvergence(simulation) {
       checkOutcome(match, deletedPlayerIds);
     });
   }
-  for (const [name, duty] of Object.entries(DUTIES))
-    assert.equal(await duty.nextDue({ db }), null, `duty ${name} is still due`);
+  for (const [name, sweep] of Object.entries(SIMULATED_SWEEPS))
+    assert.equal(await sweep.nextDue({ db }), null, `sweep ${name} is still due`);
   for (const playerId of players.keys()) {
     const slicerMatches = snapshots.filter(({ slicerId }) => slicerId === playerId);
     checkWallet(await readWallet({ db, clock }, playerId), slicerMatches);

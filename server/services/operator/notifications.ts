@@ -1,4 +1,4 @@
-/** Tells a player of a decision. It goes by mail as well, since pushes can be switched off. */
+/** Notifies a player of an operator's decision by push, and by mail since pushes can be muted. */
 import type { Db } from '../../database/connection';
 import { findAddressee } from '../../database/queries/operatorPlayers';
 import { enqueue } from '../../database/queries/queue';
@@ -6,9 +6,7 @@ import { wordDecision, wordDecisionMail, type Decision } from '../../texts/opera
 import type { Context } from '../context';
 import { notify } from '../push';
 
-export const DECISION_MAIL_TASK = 'decisionMail';
-
-export async function announce(
+export async function notifyDecision(
   ctx: Context,
   tx: Db,
   userId: string,
@@ -23,7 +21,7 @@ export async function announce(
       text: ({ locale }) => wordDecision(decision, locale),
     },
   ]);
-  await enqueue(tx, [{ task: DECISION_MAIL_TASK, payload: { userId, decision }, maxAttempts: 12 }]);
+  await enqueue(tx, [{ task: 'decisionMail', payload: { userId, decision }, maxAttempts: 12 }]);
 }
 
 export async function mailDecision(

@@ -1,12 +1,12 @@
-/** The beginning and the end of a user's row. */
+/** Creates, locks, reads and deletes rows of `users`. */
 import type { Locale } from '@tamis/shared/constants/locales';
 import sql from 'sql-template-tag';
 import type { Db } from '../connection';
 
-/** An address that the person has proved to be theirs, if any. */
+/** A verified email address or phone number, if any. */
 export type Contact = { email?: string; phone?: never } | { phone: string; email?: never };
 
-/** Gives the id of the user with this contact, locked, creating them if there is none. */
+/** Returns the id of the user with this contact, and locks their row. */
 export async function findOrCreateUser(
   tx: Db,
   { email, phone }: Contact,
@@ -33,4 +33,18 @@ export async function isUserDeleted(db: Db, userId: string): Promise<boolean> {
     sql`select from users where id = ${userId} and deleted_at is not null`,
   );
   return rowCount > 0;
+}
+
+/**
+ * Serializes the commands that involve `userIds`. To avoid deadlocks, a transaction locks users
+ * first, then matches, then threads.
+ */
+export async function lockUsers(tx: Db, userIds: readonly string[]): Promise<void> {
+  await tx.run(sql`select from users where id = any(${userIds}) order by id for no key update`);
+}
+
+export async function isPlayer(db: Db, userId: string): Promise<boolean> {
+  const player = sql`
+    select from users where id = ${userId} and onboarded_at is not null and deleted_at is null`;
+  return (await db.run(player)) > 0;
 }

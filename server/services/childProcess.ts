@@ -1,16 +1,20 @@
-/** Runs a script in a process of its own, so that the memory it needs is never the server's. */
+/** Runs a script in a child process, so that its memory does not count towards the server's. */
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { dirname } from 'node:path';
 import type { Readable } from 'node:stream';
 
-export interface Apart {
+export interface RunningScript {
   output: Readable;
-  /** False if the script failed, or ran out of time. */
+  /** False if the script failed or timed out. */
   succeeded: Promise<boolean>;
 }
 
-export function runApart(scriptPath: string, args: readonly string[], timeout: number): Apart {
+export function spawnScript(
+  scriptPath: string,
+  args: readonly string[],
+  timeout: number,
+): RunningScript {
   const child = spawn(process.execPath, ['--import', 'tsx', scriptPath, ...args], {
     cwd: dirname(scriptPath),
     stdio: ['ignore', 'pipe', 'inherit'],

@@ -1,16 +1,16 @@
-/** A stored message, as one person reads it. */
+/** Converts a stored message to its API form, in the reader's language. */
 import type { message } from '@tamis/shared/api/chat';
 import type { Held } from '@tamis/shared/api/endpoint';
 import type { Localized, Reader } from '@tamis/shared/constants/locales';
 import type { MessageRow } from '../../database/queries/messages';
 import { wordMatchEvent } from '../../texts/matches';
-import { shownName } from '../portraits';
+import { getDisplayName } from '../playerDisplay';
 
 export type Message = Held<typeof message>;
 
 const ERASED: Localized = { en: 'Message deleted', fr: 'Message supprimé' };
 
-/** Whose side of which thread a message is seen from. */
+/** The thread member for whom a message is rendered. */
 interface Viewpoint {
   matchId: string;
   userId: string;
@@ -34,10 +34,10 @@ export function toMessage(row: MessageRow, matchId: string, body: string): Messa
   };
 }
 
-export function wordMessage(row: MessageRow, from: Viewpoint, reader: Reader): Message {
+export function toLocalizedMessage(row: MessageRow, from: Viewpoint, reader: Reader): Message {
   if (row.event === null) return toMessage(row, from.matchId, row.body ?? ERASED[reader.locale]);
   const circumstances = {
-    actorName: shownName(from.partnerName, reader.locale),
+    actorName: getDisplayName(from.partnerName, reader.locale),
     byReader: row.authorId === from.userId,
     details: row.details,
   };

@@ -1,4 +1,4 @@
-/** The inbox, a thread's history, and what has been read. */
+/** Lists a user's chats and their messages, and tracks the unread ones. */
 import { seq, type chat } from '@tamis/shared/api/chat';
 import type { Held } from '@tamis/shared/api/endpoint';
 import { id, instant, type Page } from '@tamis/shared/api/fields';
@@ -14,18 +14,18 @@ import {
 } from '../../database/queries/inbox';
 import { findMessages } from '../../database/queries/messages';
 import { signal } from '../../database/queries/signals';
-import { pageOfHistory, type Bounds } from '../../rules/history';
+import { getMessagePage, type SeqBounds } from '../../rules/messagePaging';
 import { PAGE_SIZE, readCursor, toPage, writeCursor } from '../../rules/paging';
 import { Refusal } from '../../rules/refusal';
 import type { Caller } from '../callers';
 import type { Context } from '../context';
-import { toPartner } from '../portraits';
-import { wordMessage, type Message } from './wording';
+import { toPartner } from '../playerDisplay';
+import { toLocalizedMessage, type Message } from './views';
 
 type Chat = Held<typeof chat>;
 
-/** The badge says "99+" from here on. */
-const MOST_COUNTED = 100;
+/** The badge shows "99+" from this count. */
+const MAX_UNREAD_COUNT = 100;
 
 const inboxKey = z.tuple([instant, id]);
 const historyKey = z.object({ after: seq.optional(), before: seq.optional() });
@@ -40,11 +40,11 @@ function toChat(ctx: Context, row: InboxRow, caller: Caller): Chat {
     match: sport && startAt && { sport, startAt },
     open,
     unread,
-    lastMessage: row.id === null ? null : wordMessage(row, row, caller),
+    lastMessage: row.id === null ? null : toLocalizedMessage(row, row, caller),
   };
 }
 
-async function sideOf(ctx: Context, caller: Caller, matchId: string): Promise<Side> {
+async function readCallerSide(ctx: Context, caller: Caller, matchId: string): Promise<Side> {
   const side = (await findSides(ctx.db, matchId)).find(({ userId }) => userId === caller.id);
   if (!side) throw new Refusal('chat_not_found');
   return side;
@@ -67,7 +67,7 @@ export async function readChat(ctx: Context, caller: Caller, matchId: string): P
 }
 
 export function countUnread(ctx: Context, userId: string): Promise<{ count: number }> {
-  return countUnreadThreads(ctx.db, userId, MOST_COUNTED);
+  return countUnreadThreads(ctx.db, userId, MAX_UNREAD_COUNT);
 }
 
 export async function markRead(
@@ -76,7 +76,7 @@ export async function markRead(
   matchId: string,
   upTo: number,
 ): Promise<void> {
-  const side = await sideOf(ctx, caller, matchId);
+  const side = await readCallerSide(ctx, caller, matchId);
   if (await moveReadMark(ctx.db, side, Math.min(upTo, side.lastSeq)))
     await signal(ctx.db, [{ type: 'changed', topic: 'chats', userIds: [caller.id] }]);
 }
@@ -85,13 +85,16 @@ export async function readHistory(
   ctx: Context,
   caller: Caller,
   matchId: string,
-  { cursor, ...bounds }: Bounds & { cursor?: string },
+  { cursor, ...bounds }: SeqBounds & { cursor?: string },
 ): Promise<Page<Message>> {
-  const side = await sideOf(ctx, caller, matchId);
-  const { stretch, rest } = pageOfHistory(readCursor(cursor, historyKey) ?? bounds, side.lastSeq);
-  const rows = await findMessages(ctx.db, side.threadId, stretch);
+  const side = await readCallerSide(ctx, caller, matchId);
+  const { range, nextBounds } = getMessagePage(
+    readCursor(cursor, historyKey) ?? bounds,
+    side.lastSeq,
+  );
+  const rows = await findMessages(ctx.db, side.threadId, range);
   return {
-    items: rows.map((row) => wordMessage(row, side, caller)),
-    nextCursor: rest && writeCursor(rest),
+    items: rows.map((row) => toLocalizedMessage(row, side, caller)),
+    nextCursor: nextBounds && writeCursor(nextBounds),
   };
 }

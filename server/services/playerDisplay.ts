@@ -1,16 +1,16 @@
-/** How a player appears to others. */
+/** The name and photo of a player, as displayed to other players. */
 import type { Partner } from '@tamis/shared/api/fields';
 import type { Locale, Localized } from '@tamis/shared/constants/locales';
 import type { Context } from './context';
 
 const DELETED_PLAYER: Localized = { en: 'Deleted player', fr: 'Joueur supprimé' };
 
-export function photoUrl(ctx: Context, photoId: string | null): string | null {
+export function getPhotoUrl(ctx: Context, photoId: string | null): string | null {
   return photoId && `${ctx.config.publicUrl}/photos/${photoId}`;
 }
 
-/** Of those who have met another player, only the deleted have no name. */
-export function shownName(displayName: string | null, locale: Locale): string {
+/** A partner's `displayName` is null only if their account is deleted. */
+export function getDisplayName(displayName: string | null, locale: Locale): string {
   return displayName ?? DELETED_PLAYER[locale];
 }
 
@@ -21,8 +21,8 @@ export function toPartner(
 ): Partner {
   return {
     id: user.id,
-    displayName: shownName(user.displayName, locale),
-    photoUrl: photoUrl(ctx, user.photoId),
+    displayName: getDisplayName(user.displayName, locale),
+    photoUrl: getPhotoUrl(ctx, user.photoId),
     deleted: user.displayName === null,
   };
 }

@@ -1,4 +1,4 @@
-/** Named operators and their tokens. */
+/** Creates, revokes and lists operator accounts. */
 import type { Db } from '../../database/connection';
 import { insertOperator, markRevoked } from '../../database/queries/operators';
 import { Refusal } from '../../rules/refusal';
@@ -6,7 +6,7 @@ import { hashSecret, newSecret } from '../../rules/secrets';
 
 export { listOperators } from '../../database/queries/operators';
 
-/** Gives the token, which cannot be read again. */
+/** Returns the operator's token. Only its hash is stored. */
 export async function addOperator(db: Db, name: string, now: Date): Promise<string> {
   const token = newSecret();
   if (!(await insertOperator(db, name, hashSecret(token), now)))

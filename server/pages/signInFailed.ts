@@ -1,9 +1,9 @@
-/** Shown when a provider's answer names no browser step of ours, so there is no app to lead to. */
+/** Shown when an OAuth callback has an invalid `state`, so the app's return URL is unknown. */
 import type { Locale } from '@tamis/shared/constants/locales';
 import { html } from './html';
 import { renderPage } from './layout';
 
-const WORDS = {
+const TEXTS = {
   en: { title: 'This sign-in didn’t finish', help: 'Close this page, and try again from the app.' },
   fr: {
     title: 'La connexion n’a pas abouti',
@@ -11,7 +11,7 @@ const WORDS = {
   },
 };
 
-export function lostSignInPage(locale: Locale): string {
-  const { title, help } = WORDS[locale];
+export function renderSignInFailedPage(locale: Locale): string {
+  const { title, help } = TEXTS[locale];
   return renderPage(locale, title, html`<p>${help}</p>`);
 }

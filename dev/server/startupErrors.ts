@@ -1,11 +1,11 @@
-/** Turns what commonly stops a first run into one line that says what to do. */
+/** Explains a common start-up error in one line that says how to fix it. */
 import { createServer } from 'node:net';
 import { WrongDatabase } from '../../server/database/migrate';
 import { listen } from '../standIns/standIn';
 
-const EXAMPLE = 'postgres://user:password@localhost/tamis_dev';
+const EXAMPLE_URL = 'postgres://user:password@localhost/tamis_dev';
 
-function advice(
+function explainError(
   error: Error & { code?: string; port?: number },
   databaseUrl: string,
 ): string | undefined {
@@ -16,7 +16,7 @@ function advice(
 
   const address = URL.parse(databaseUrl);
   if (!address?.protocol.startsWith('postgres'))
-    return `DATABASE_URL is not a PostgreSQL address. Write it as ${EXAMPLE}.`;
+    return `DATABASE_URL is not a PostgreSQL address. Write it as ${EXAMPLE_URL}.`;
   const { host, username } = address;
   if (
     /^(ECONNREFUSED|ENOTFOUND|EAI_AGAIN|ENOENT|57P03)$/.test(error.code ?? '') ||
@@ -25,7 +25,7 @@ function advice(
     return `PostgreSQL is not answering at ${host}. Start it, or set DATABASE_URL to a server that is running.`;
   }
   if (error.code?.startsWith('28') || error.message.startsWith('SASL')) {
-    return `PostgreSQL refused the login "${username}". Set DATABASE_URL to one that it accepts, as in ${EXAMPLE}.`;
+    return `PostgreSQL refused the login "${username}". Set DATABASE_URL to one that it accepts, as in ${EXAMPLE_URL}.`;
   }
   if (error.code === '42501') {
     return `PostgreSQL says "${error.message}". Have its administrator run: ALTER ROLE "${username}" CREATEDB; and name a database that is new or yours.`;
@@ -33,9 +33,9 @@ function advice(
   return undefined;
 }
 
-/** Ends the process with the advice, or throws again when there is none to give. */
-export function stopWithAdvice(error: unknown, databaseUrl: string): never {
-  const line = error instanceof Error && advice(error, databaseUrl);
+/** Prints the explanation of `error` and exits, or rethrows an `error` that has none. */
+export function exitWithExplanation(error: unknown, databaseUrl: string): never {
+  const line = error instanceof Error && explainError(error, databaseUrl);
   if (!line) throw error;
   console.error(line);
   process.exit(1);

@@ -1,8 +1,8 @@
-/** What two players bring to a price. */
+/** The level, subscription and custom price of two players in one sport. */
 import type { Sport } from '@tamis/shared/constants/sports';
-import sql, { type Sql } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import type { Db } from '../connection';
-import { eitherBlocks } from './pairs';
+import { isVisibleTo } from './players';
 
 export interface Pairing {
   userId: string;
@@ -10,7 +10,7 @@ export interface Pairing {
   sport: Sport;
 }
 
-export interface StandingRow {
+export interface PricingProfileRow {
   id: string;
   paused: boolean;
   ladderIndex: number | null;
@@ -18,18 +18,11 @@ export interface StandingRow {
   customPriceCents: number | null;
 }
 
-/** A condition on the user `u`: they exist, as far as the viewer may know. */
-export function existsFor(viewerId: string): Sql {
-  return sql`(
-    u.onboarded_at is not null and u.deleted_at is null and u.suspended_at is null
-    and not ${eitherBlocks(viewerId, sql`u.id`)})`;
-}
-
-export function findStandings(
+export function findPricingProfiles(
   db: Db,
   { userId, otherId, sport }: Pairing,
   now: Date,
-): Promise<StandingRow[]> {
+): Promise<PricingProfileRow[]> {
   return db.many(sql`
     select u.id, u.paused_at is not null as paused, l.ladder_index,
            coalesce(u.subscribed_until > ${now}, false) as subscriber,
@@ -37,5 +30,5 @@ export function findStandings(
     from users u
     left join sport_levels l on l.user_id = u.id and l.sport = ${sport}
     left join custom_prices p on p.user_id = u.id and p.sport = ${sport}
-    where u.id in (${userId}, ${otherId}) and ${existsFor(userId)}`);
+    where u.id in (${userId}, ${otherId}) and ${isVisibleTo(userId)}`);
 }

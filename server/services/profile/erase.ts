@@ -1,2 +1,0 @@
-/** The profile's part in deleting an account. */
-export { emptyProfile as eraseProfile } from '../../database/queries/profile';

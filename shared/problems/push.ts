@@ -1,4 +1,0 @@
-/** Refusals about push. */
-import type { Problems } from './problem';
-
-export const pushProblems = {} satisfies Problems;
