@@ -2,7 +2,7 @@
 import { createServer } from 'node:http';
 import express from 'express';
 import { BROWSER_EXPORT } from './expo';
-import { listen } from './standIns/standIn';
+import { listen } from './network';
 
 export async function serveExport(): Promise<{ url: string; stop: () => void }> {
   const app = express()

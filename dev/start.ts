@@ -7,7 +7,8 @@ import { parseArgs } from 'node:util';
 import { stopSignal } from '../server/stopSignal';
 import { LOGINS } from './demo/logins';
 import { EXPO_ENV } from './expo';
-import { LOOPBACK, startDevServer } from './server/start';
+import { LOOPBACK } from './network';
+import { startDevServer } from './server/start';
 import { devSettings } from './settings';
 
 function lanAddress(): string | undefined {

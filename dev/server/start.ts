@@ -1,11 +1,10 @@
 /** Takes the development server from nothing to ready: database, places, demo, stand-ins. */
 import { seedDemo } from '../demo/seed';
+import { assertPortFree } from '../network';
 import { devSettings } from '../settings';
 import { createIfMissing } from './database';
 import { launchDevServer, type DevServer } from './launch';
-import { assertPortFree, exitWithExplanation } from './startupErrors';
-
-export const LOOPBACK = '127.0.0.1';
+import { exitWithExplanation } from './startupErrors';
 
 export async function startDevServer(host: string, alsoNeeded: number[] = []): Promise<DevServer> {
   const { databaseUrl, port, logLevel } = devSettings;

@@ -1,7 +1,5 @@
 /** Explains a common start-up error in one line that says how to fix it. */
-import { createServer } from 'node:net';
 import { WrongDatabase } from '../../server/database/migrate';
-import { listen } from '../standIns/standIn';
 
 const EXAMPLE_URL = 'postgres://user:password@localhost/tamis_dev';
 
@@ -39,10 +37,4 @@ export function exitWithExplanation(error: unknown, databaseUrl: string): never 
   if (!line) throw error;
   console.error(line);
   process.exit(1);
-}
-
-export async function assertPortFree(host: string, port: number): Promise<void> {
-  const probe = createServer((socket) => socket.destroy());
-  await listen(probe, host, port);
-  await new Promise((resolve) => probe.close(resolve));
 }

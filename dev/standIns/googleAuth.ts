@@ -6,7 +6,7 @@ import express from 'express';
 import { jwtVerify } from 'jose';
 import { z } from 'zod';
 import type { GoogleAccount } from '../../server/adapters/googleAuth';
-import { listen } from './standIn';
+import { listen } from '../network';
 
 export interface GoogleAuthStandIn {
   account: GoogleAccount;

@@ -1,8 +1,8 @@
 import { createServer } from 'node:net';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { listen } from '../../dev/network';
 import { startMailServer } from '../../dev/standIns/signIn/mailServer';
 import { startSmsGateway } from '../../dev/standIns/signIn/smsGateway';
-import { listen } from '../../dev/standIns/standIn';
 import { createHttpSms } from '../../server/adapters/httpSms';
 import { createSmtpMail } from '../../server/adapters/smtpMail';
 

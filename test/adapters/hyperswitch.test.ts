@@ -7,7 +7,8 @@ import { SWITCH_KEYS } from '../../dev/standIns/money/switch';
 import { createHyperswitch } from '../../server/adapters/hyperswitch';
 import { connect } from '../../server/database/connection';
 import { createDatabase } from '../support/database';
-import { CARDS, FAULTS, IBANS, postForm } from '../support/money';
+import { CARDS, IBANS, postForm } from '../support/money';
+import { FAULTS } from '../support/switchFaults';
 
 const holder = {
   name: 'Odile Verdier',

@@ -1,6 +1,7 @@
 import { createServer } from 'node:http';
 import { decodeJwt, generateKeyPair, SignJWT, UnsecuredJWT } from 'jose';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { listen } from '../../dev/network';
 import {
   APPLE,
   APPLE_CLIENT,
@@ -8,7 +9,6 @@ import {
   GOOGLE_CLIENT,
 } from '../../dev/standIns/signIn/identityDialects';
 import { startIdentityServer } from '../../dev/standIns/signIn/identityServer';
-import { listen } from '../../dev/standIns/standIn';
 import { createAppleIdentity } from '../../server/adapters/identity/apple';
 import { createGoogleIdentity } from '../../server/adapters/identity/google';
 import { createClient } from '../support/client';

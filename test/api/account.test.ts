@@ -1,15 +1,15 @@
-import sharp from 'sharp';
 import sql from 'sql-template-tag';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { fileWorld } from '../support/fileWorld';
+import { uploadPhoto } from '../support/images';
 import { challengeBody, matchIn, pair } from '../support/matches';
 import { BANK_DETAILS, setUpPayouts, switchBooks } from '../support/money';
+import { PARIS_15 } from '../support/players';
 import { pushInbox } from '../support/pushes';
 import { newEmail, signIn, signInWith } from '../support/signIn';
 import { openSocket } from '../support/socket';
 import { steerSale, subscribe, testReceipt } from '../support/subscription';
 import { findTraces } from '../support/traces';
-import { PARIS_15 } from '../support/world';
 
 const world = fileWorld();
 
@@ -41,10 +41,7 @@ describe('a player with a past', () => {
     await pushInbox(world, her, { token: own.pushToken });
     await pushInbox(world, partner);
 
-    const photo = sharp({ create: { width: 64, height: 64, channels: 3, background: 'green' } });
-    const form = new FormData();
-    form.set('photo', new Blob([await photo.jpeg().toBuffer()]), 'me.jpg');
-    ({ photoUrl } = await her.post('/me/photo', form));
+    photoUrl = await uploadPhoto(her);
     await setUpPayouts(her);
     await subscribe(her);
     await her.put('/me/prices/tennis', { amountCents: 2500 });

@@ -2,10 +2,10 @@ import sql from 'sql-template-tag';
 import { describe, expect, test } from 'vitest';
 import { sendWeeklyPushes } from '../../server/services/weeklyPush';
 import { fileWorld } from '../support/fileWorld';
+import { WEEKDAY_EVENINGS } from '../support/players';
 import { pushInbox } from '../support/pushes';
 import { signIn } from '../support/signIn';
 import { newTown } from '../support/towns';
-import { WEEKDAY_EVENINGS } from '../support/world';
 
 const world = fileWorld();
 const scheduled = async ({ id }) =>

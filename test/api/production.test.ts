@@ -1,10 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { findFreePort } from '../../dev/network';
+import { createMinimalSettings } from '../../dev/productionEnv';
 import { startMailServer } from '../../dev/standIns/signIn/mailServer';
 import { NEEDED, OPTIONAL } from '../../server/settings';
 import { createClient } from '../support/client';
 import { createDatabase } from '../support/database';
-import { freePort, leastSettings, startProduction } from '../support/production';
+import { startProduction } from '../support/production';
 
 test('one start names every setting that is missing or wrong', async () => {
   const { code, output } = await startProduction({
@@ -30,7 +32,7 @@ test('it refuses a development database', async () => {
   const database = await createDatabase();
   onTestFinished(database.drop);
   const { code, output } = await startProduction(
-    await leastSettings(database.url, await freePort()),
+    await createMinimalSettings(database.url, await findFreePort()),
   ).ended;
   expect([code, output]).toEqual([1, expect.stringContaining('not for production')]);
 });
@@ -44,8 +46,8 @@ test('it prepares an empty database, serves, logs no secret, and stops gracefull
     await accepted;
   });
   const settings = {
-    ...(await leastSettings(database.url, mail.port)),
-    METRICS_PORT: await freePort(),
+    ...(await createMinimalSettings(database.url, mail.port)),
+    METRICS_PORT: await findFreePort(),
   };
   const server = startProduction(settings);
   onTestFinished(async () => {

@@ -2,8 +2,8 @@ import sql from 'sql-template-tag';
 import { describe, expect, test } from 'vitest';
 import { correctLevel, exportLevelChanges } from '../../server/services/profile/levels';
 import { fileWorld } from '../support/fileWorld';
+import { PARIS_15, WEEKDAY_EVENINGS } from '../support/players';
 import { signIn } from '../support/signIn';
-import { PARIS_15, WEEKDAY_EVENINGS } from '../support/world';
 
 const world = fileWorld();
 

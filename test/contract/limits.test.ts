@@ -5,6 +5,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { openSession } from '../../server/services/signIn/sessions';
 import { NEEDED } from '../../server/settings';
 import { fileWorld } from '../support/fileWorld';
+import { createImage } from '../support/images';
 import { challenge, challengeBody, pair } from '../support/matches';
 import { codeSentTo, otherThan } from '../support/signIn';
 import { openSocket } from '../support/socket';
@@ -16,7 +17,6 @@ import {
   sendRawRequest,
   sendRequest,
 } from './support/http';
-import { createImage } from './support/images';
 import { useServerProcesses } from './support/serverProcesses';
 
 const KB = 1024;

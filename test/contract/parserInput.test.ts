@@ -2,11 +2,11 @@ import fc from 'fast-check';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { fileWorld } from '../support/fileWorld';
+import { createImage } from '../support/images';
 import { useAuditedServer } from './support/auditedServer';
 import { arbitraryString, LONE_SURROGATE_TEXT, NUL_TEXT } from './support/fieldValues';
 import { getFuzzOptions } from './support/fuzzOptions';
 import { encodeRequest } from './support/http';
-import { createImage } from './support/images';
 import { sendAndCheckInvariants } from './support/invariants';
 
 const world = fileWorld();

@@ -1,6 +1,6 @@
 import { contract } from '@tamis/shared/api';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { PARIS_15 } from '../support/world';
+import { PARIS_15 } from '../support/players';
 import { ROUTE_RULES } from './rules';
 import { useAuditedServer } from './support/auditedServer';
 import { useContractWorld } from './support/fixture';

@@ -3,18 +3,19 @@ import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE } from '@tamis/shared/constants/durations';
 import sql from 'sql-template-tag';
+import { findFreePort } from '../../dev/network';
+import { createMinimalSettings } from '../../dev/productionEnv';
 import { serveSwitch } from '../../dev/standIns/money/serve';
-import { SWITCH_KEYS } from '../../dev/standIns/money/switch';
 import { connect } from '../../server/database/connection';
 import { createDatabase } from '../support/database';
-import { freePort, leastSettings, startProduction } from '../support/production';
+import { startProduction } from '../support/production';
 
 const WAIT_TIMEOUT = 3 * MINUTE;
 const POLL_INTERVAL_MS = 25;
 const clock = { now: () => new Date() };
 
 async function createServerProcess(databaseUrl, switchDb, onUnexpectedExit) {
-  const settings = await leastSettings(databaseUrl, await freePort());
+  const settings = await createMinimalSettings(databaseUrl, await findFreePort());
   const url = settings.PUBLIC_URL;
   // One switch endpoint per server, over shared records, identifies the caller of each request.
   const paymentSwitch = await serveSwitch({
@@ -28,12 +29,7 @@ async function createServerProcess(databaseUrl, switchDb, onUnexpectedExit) {
     url,
     paymentSwitch,
     start() {
-      current = startProduction({
-        ...settings,
-        HYPERSWITCH_URL: paymentSwitch.url,
-        HYPERSWITCH_API_KEY: SWITCH_KEYS.apiKey,
-        HYPERSWITCH_WEBHOOK_SECRET: SWITCH_KEYS.webhookSecret,
-      });
+      current = startProduction({ ...settings, HYPERSWITCH_URL: paymentSwitch.url });
       const { child, ended, ready } = current;
       void ended.then(({ output }) => {
         if (!child.killed) onUnexpectedExit(output);

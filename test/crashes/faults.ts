@@ -2,6 +2,7 @@
 import { randomInt } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import sql from 'sql-template-tag';
+import { interceptRequests } from '../support/switchFaults';
 
 const ROUNDS_PER_DATABASE_OUTAGE = 3;
 const ROUNDS_PER_DOUBLE_KILL = 5;
@@ -10,14 +11,12 @@ const TERMINATIONS_PER_OUTAGE = 6;
 /** The switch commits the matching request, and the server is killed before the response. */
 async function killDuringSwitchCall(cluster, server, requestPattern) {
   let exited;
-  server.paymentSwitch.intercept = (request, response, next) => {
-    if (requestPattern.test(`${request.method} ${request.path}`)) {
-      response.json = () => {
-        exited ??= server.kill();
-      };
-    }
+  server.paymentSwitch.intercept = interceptRequests(requestPattern, (response, next) => {
+    response.json = () => {
+      exited ??= server.kill();
+    };
     next();
-  };
+  });
   await cluster.waitUntil(`the switch receives ${requestPattern}`, () => exited !== undefined);
   await exited;
   server.paymentSwitch.intercept = undefined;

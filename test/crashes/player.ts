@@ -1,11 +1,9 @@
 /** A player's client behind a load balancer. It retries after a network error or a 5xx. */
 import assert from 'node:assert/strict';
 import { randomInt, randomUUID } from 'node:crypto';
-import { issueLastingToken } from '../../dev/demo/actor';
-import { insertPlayer } from '../../dev/demo/insertPlayer';
 import { createClient } from '../support/client';
+import { insertSignedInPlayer } from '../support/players';
 import { openSocket } from '../support/socket';
-import { PARIS_15, WEEKDAY_EVENINGS } from '../support/world';
 
 /** `fetch` reports a refused or reset connection as a TypeError with a `cause`. */
 export function ignoreNetworkError(error) {
@@ -21,16 +19,7 @@ export function mayHaveMissedEvents(socket, eventOffset) {
 
 /** The player's socket connects to `preferredServer` whenever that server is running. */
 export async function createPlayer(cluster, preferredServer, tennisLevel) {
-  const profile = {
-    email: `${randomUUID()}@tamis.test`,
-    displayName: 'Camille',
-    home: PARIS_15,
-    radiusKm: 10,
-    levels: { tennis: tennisLevel },
-    slots: WEEKDAY_EVENINGS,
-  };
-  const id = await cluster.db.transaction((tx) => insertPlayer(tx, profile, cluster.clock.now()));
-  const token = await issueLastingToken(cluster, id);
+  const { id, token } = await insertSignedInPlayer(cluster, { levels: { tennis: tennisLevel } });
   let currentSocket;
 
   async function sendRequest(method, path, requestBody) {

@@ -1,6 +1,6 @@
+import { PARIS_15 } from '../support/players';
 import { pushInbox } from '../support/pushes';
 import { newTown } from '../support/towns';
-import { PARIS_15 } from '../support/world';
 import { button, expect, expectAccessible, shown, tab, test } from './support/fixtures';
 
 const EMPTY = 'No players nearby — widen radius or add slots';

@@ -10,6 +10,7 @@ import { launchDevServer } from '../../dev/server/launch';
 import { createClient } from '../support/client';
 import { createDatabase } from '../support/database';
 import { fileWorld } from '../support/fileWorld';
+import { uploadPhoto } from '../support/images';
 import { matchIn, pair } from '../support/matches';
 import { setUpPayouts } from '../support/money';
 import { openSocket } from '../support/socket';
@@ -24,14 +25,6 @@ let pendingMatch;
 let photoPath;
 let restoredDatabase;
 let restoredServer;
-
-async function uploadPhoto(player) {
-  const image = sharp({ create: { width: 600, height: 600, channels: 3, background: 'green' } });
-  const form = new FormData();
-  form.append('photo', new Blob([await image.jpeg().toBuffer()]), 'photo.jpg');
-  const { photoUrl } = await player.post('/me/photo', form);
-  return new URL(photoUrl).pathname;
-}
 
 async function dumpAndRestore(sourceUrl, targetUrl) {
   const directory = await mkdtemp(join(tmpdir(), 'tamis-backup-'));
@@ -63,7 +56,7 @@ async function readPhoto(server) {
 
 beforeAll(async () => {
   players = await pair(world);
-  photoPath = await uploadPhoto(players.slicer);
+  photoPath = new URL(await uploadPhoto(players.slicer)).pathname;
   await setUpPayouts(players.slicer);
   completedMatch = await matchIn(world, 'completed', players);
   pendingMatch = await matchIn(world, 'awaiting_result', players);

@@ -3,9 +3,11 @@ import { readdirSync } from 'node:fs';
 import { basename } from 'node:path';
 import sql from 'sql-template-tag';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { findFreePort } from '../../dev/network';
+import { createMinimalSettings } from '../../dev/productionEnv';
 import { connect } from '../../server/database/connection';
 import { createDatabase } from '../support/database';
-import { freePort, leastSettings, startProduction } from '../support/production';
+import { startProduction } from '../support/production';
 
 let database;
 let db;
@@ -15,8 +17,8 @@ beforeAll(async () => {
   database = await createDatabase({ empty: true });
   db = connect(database.url, () => undefined);
   const allSettings = [
-    await leastSettings(database.url, await freePort()),
-    await leastSettings(database.url, await freePort()),
+    await createMinimalSettings(database.url, await findFreePort()),
+    await createMinimalSettings(database.url, await findFreePort()),
   ];
   servers = allSettings.map((settings) => ({
     url: settings.PUBLIC_URL,

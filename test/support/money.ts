@@ -1,4 +1,6 @@
-/** Pays and sets up payouts as a player's browser would, and reads the stand-in switch's books. */
+/**
+ * Pays and sets up payouts as a player's browser would, and reads the stand-in switch's records.
+ */
 import assert from 'node:assert/strict';
 import { TEST_CARDS, TEST_IBANS } from '../../dev/standIns/money/testCards';
 
@@ -56,20 +58,4 @@ export async function walletLines(player) {
   return items.map(
     ({ type, amountCents, status, stage }) => `${type} ${amountCents} ${status} ${stage}`,
   );
-}
-
-/** Faults for a switch's `intercept`. Each strikes the calls whose method and path match. */
-export const FAULTS = {
-  down: (calls = /./) => striking(calls, (response) => response.status(502).send('Bad gateway')),
-  /** The switch does as it is asked, and its answer never arrives. */
-  lostReply: (calls = /./) =>
-    striking(calls, (response, next) => {
-      response.json = () => response.destroy();
-      next();
-    }),
-};
-
-function striking(calls, strike) {
-  return (request, response, next) =>
-    calls.test(`${request.method} ${request.path}`) ? strike(response, next) : next();
 }

@@ -5,7 +5,7 @@ import { once } from 'node:events';
 import { serverEvent } from '@tamis/shared/api/socket';
 import WebSocket from 'ws';
 
-const PATIENCE_MS = 20_000;
+const EVENT_TIMEOUT_MS = 20_000;
 
 /** Rejects with the HTTP `status` when the server turns the token down. */
 export async function openSocket({ url }, { token, locale = 'en' }, options) {
@@ -28,7 +28,7 @@ export async function openSocket({ url }, { token, locale = 'en' }, options) {
 
   /** The first event with these fields that no earlier call has taken. */
   async function next(fields = {}) {
-    const signal = AbortSignal.timeout(PATIENCE_MS);
+    const signal = AbortSignal.timeout(EVENT_TIMEOUT_MS);
     const fits = (event) =>
       !taken.has(event) && Object.entries(fields).every(([key, value]) => event[key] === value);
     while (!events.some(fits)) {

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { SECOND } from '@tamis/shared/constants/durations';
 import express, { type RequestHandler } from 'express';
-import { listen } from '../standIn';
+import { listen } from '../../network';
 import { buildSwitchApp } from './app';
 import { catchUp, type Switch } from './switch';
 import { createWebhookSender } from './webhooks';

@@ -5,7 +5,7 @@ import { buffer } from 'node:stream/consumers';
 import { jwtVerify } from 'jose';
 import { z } from 'zod';
 import type { ApnsOptions } from '../../../server/adapters/apns';
-import { listen } from '../standIn';
+import { listen } from '../../network';
 import type { Fault, Phones } from './phones';
 
 type Rejection = [status: number, reason: string];

@@ -4,8 +4,8 @@ import { createServer } from 'node:http';
 import express, { type Request } from 'express';
 import { z } from 'zod';
 import { FCM_SCOPE, type FcmOptions } from '../../../server/adapters/fcm';
+import { listen } from '../../network';
 import { startGoogleAuth, type GoogleAuthStandIn } from '../googleAuth';
-import { listen } from '../standIn';
 import type { Fault, Phones } from './phones';
 
 type Rejection = [code: number, status: string, errorCode?: string];

@@ -12,7 +12,8 @@ import {
   type JWTPayload,
 } from 'jose';
 import { z } from 'zod';
-import { listen, type Surroundings } from '../standIn';
+import { listen } from '../../network';
+import type { Surroundings } from '../standIn';
 import type { Dialect } from './identityDialects';
 import { accountPage, formPostPage } from './identityPages';
 

@@ -2,7 +2,7 @@
 import { buffer } from 'node:stream/consumers';
 import PostalMime from 'postal-mime';
 import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
-import { listen } from '../standIn';
+import { listen } from '../../network';
 import type { Received } from './inbox';
 
 export interface MailServer {

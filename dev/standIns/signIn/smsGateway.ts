@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import express from 'express';
 import { z } from 'zod';
 import type { SmsOptions } from '../../../server/adapters/httpSms';
-import { listen } from '../standIn';
+import { listen } from '../../network';
 import type { Received } from './inbox';
 
 const AUTHORIZATION = 'Bearer stand-in';

@@ -9,8 +9,9 @@ import {
   type PlayStoreOptions,
 } from '../../../server/adapters/playStore';
 import type { Store, StorePorts } from '../../../server/ports/stores';
+import { listen } from '../../network';
 import { startGoogleAuth } from '../googleAuth';
-import { listen, type StandIn, type Surroundings } from '../standIn';
+import type { StandIn, Surroundings } from '../standIn';
 import { createLocalApple, type LocalApple } from './apple';
 import { openBooks, type Books } from './books';
 import { localGoogleApi, PACKAGE_NAME } from './google';

@@ -12,13 +12,13 @@ import { challenge, matchIn, pair } from '../../support/matches';
 import {
   BANK_DETAILS,
   CARDS,
-  FAULTS,
   postForm,
   setUpPayouts,
   switchStatuses,
   walletLines,
 } from '../../support/money';
 import { pushInbox } from '../../support/pushes';
+import { FAULTS } from '../../support/switchFaults';
 
 const world = fileWorld();
 const PAID_ONCE = { payments: ['succeeded'], payouts: ['success'], refunds: [] };

@@ -5,14 +5,8 @@ import { SWITCH_KEYS } from '../../../dev/standIns/money/switch';
 import { forgetPaymentMethod } from '../../../server/services/money/cards';
 import { fileWorld } from '../../support/fileWorld';
 import { challenge, matchIn, pair } from '../../support/matches';
-import {
-  BANK_DETAILS,
-  FAULTS,
-  IBANS,
-  postForm,
-  setUpPayouts,
-  switchStatuses,
-} from '../../support/money';
+import { BANK_DETAILS, IBANS, postForm, setUpPayouts, switchStatuses } from '../../support/money';
+import { FAULTS } from '../../support/switchFaults';
 
 const world = fileWorld();
 

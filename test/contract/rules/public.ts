@@ -3,6 +3,7 @@ import { createHmac } from 'node:crypto';
 import { SWITCH_KEYS } from '../../../dev/standIns/money/switch';
 import { writePhoto } from '../../../server/database/queries/photos';
 import { openSession } from '../../../server/services/signIn/sessions';
+import { createImage } from '../../support/images';
 import { BANK_DETAILS } from '../../support/money';
 import {
   answerAccountPage,
@@ -14,7 +15,6 @@ import {
 } from '../../support/signIn';
 import { testReceipt } from '../../support/subscription';
 import { generatePhoneNumber } from '../support/fixture';
-import { createImage } from '../support/images';
 
 const getLastSegment = (url) => url.split('/').at(-1);
 

@@ -1,9 +1,9 @@
 /** Rules for the routes whose access is `account`, `member` or `player`. */
 import { LADDERS } from '@tamis/shared/constants/sports';
+import { createImage } from '../../support/images';
 import { challengeBody } from '../../support/matches';
+import { PARIS_15, WEEKDAY_EVENINGS } from '../../support/players';
 import { testReceipt } from '../../support/subscription';
-import { PARIS_15, WEEKDAY_EVENINGS } from '../../support/world';
-import { createImage } from '../support/images';
 import { targetDisputedMatch, targetNewPlayer } from './targets';
 
 const POSITION = { lat: PARIS_15.lat, lng: PARIS_15.lng };

@@ -6,7 +6,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import sql from 'sql-template-tag';
 import { afterAll, beforeAll } from 'vitest';
-import { listen } from '../../../dev/standIns/standIn';
+import { listen } from '../../../dev/network';
 import { buildApp } from '../../../server/app';
 import { connect } from '../../../server/database/connection';
 import { startRealtime } from '../../../server/realtime';

@@ -6,9 +6,9 @@ import { revokeOperator } from '../../../server/services/operator/accounts';
 import { fileWorld } from '../../support/fileWorld';
 import { matchIn } from '../../support/matches';
 import { setUpPayouts } from '../../support/money';
+import { PARIS_15 } from '../../support/players';
 import { signIn } from '../../support/signIn';
 import { openSocket } from '../../support/socket';
-import { PARIS_15 } from '../../support/world';
 
 export const OPERATOR_NOTE = { note: 'Checked with the club.' };
 

@@ -3,9 +3,9 @@
  * It first sends `{url}` to its parent, then answers each `{now}` with `{peakRssMb}`.
  */
 import { createServer } from 'node:http';
+import { listen } from '../../../dev/network';
 import { devConfig } from '../../../dev/server/launch';
 import { startStandIns } from '../../../dev/standIns';
-import { listen } from '../../../dev/standIns/standIn';
 import { buildApp } from '../../../server/app';
 import { connect } from '../../../server/database/connection';
 import { createLog } from '../../../server/log';

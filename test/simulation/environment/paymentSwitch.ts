@@ -1,9 +1,9 @@
 /** The stand-in switch on loopback, behind a network that loses, delays and reorders messages. */
 import { createServer } from 'node:http';
 import express from 'express';
+import { listen } from '../../../dev/network';
 import { buildSwitchApp } from '../../../dev/standIns/money/app';
 import { SWITCH_KEYS } from '../../../dev/standIns/money/switch';
-import { listen } from '../../../dev/standIns/standIn';
 import { injectProcessorFaults } from './processor';
 
 /** The calls that move money are a small share of all calls, so they fail more often. */

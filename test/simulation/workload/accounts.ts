@@ -5,7 +5,7 @@ import { later } from '@tamis/shared/utils/time';
 import sql from 'sql-template-tag';
 import { issueLastingToken } from '../../../dev/demo/actor';
 import { insertPlayer } from '../../../dev/demo/insertPlayer';
-import { PARIS_15, WEEKDAY_EVENINGS } from '../../support/world';
+import { PARIS_15, WEEKDAY_EVENINGS } from '../../support/players';
 import { pickIban, setUpPayouts } from './payments';
 import { sendOperatorRequest, sendRequest } from './requests';
 
