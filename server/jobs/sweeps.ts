@@ -2,7 +2,7 @@
 import type { Context } from '../services/context';
 import { announceArrival, nextArrival } from '../services/joinAlerts';
 import { applyDeadlines, nextMatchDeadline } from '../services/matches/deadlines';
-import { nextMoneyDue, sweepMoney } from '../services/money/move';
+import { getNextPaymentDueTime, processDuePayments } from '../services/money/processPayment';
 import { nextLapse, sweepLapsed } from '../services/search';
 import { clearExpired, nextClearing } from '../services/signIn/expiry';
 import { checkDuePurchases, nextCheckDue } from '../services/subscription/purchases';
@@ -18,7 +18,7 @@ export interface Sweep {
 
 export const SWEEPS = {
   matchDeadlines: { nextDue: nextMatchDeadline, run: applyDeadlines },
-  money: { nextDue: nextMoneyDue, run: sweepMoney },
+  money: { nextDue: getNextPaymentDueTime, run: processDuePayments },
   weeklyPushes: { nextDue: nextWeeklyPush, run: sendWeeklyPushes },
   joinAlerts: { nextDue: nextArrival, run: announceArrival },
   lapsedSubscribers: { nextDue: nextLapse, run: sweepLapsed },

@@ -1,9 +1,9 @@
 /** The handler of each kind of queued job. */
 import type { Context } from '../services/context';
 import type { TaskName } from '../services/jobQueues';
-import { forgetPaymentMethod } from '../services/money/cards';
-import { moveMoney } from '../services/money/move';
-import { rereadMoney } from '../services/money/webhooks';
+import { deletePaymentMethod } from '../services/money/cards';
+import { processPayment } from '../services/money/processPayment';
+import { reconcilePayment } from '../services/money/webhooks';
 import { mailDecision } from '../services/operator/notifications';
 import { deliverPush } from '../services/push';
 import { revokeIdentity } from '../services/signIn/identities';
@@ -12,9 +12,9 @@ import { revokeIdentity } from '../services/signIn/identities';
 type Task = (ctx: Context, payload: never) => Promise<void>;
 
 export const TASKS: Record<TaskName, Task> = {
-  moveMoney: (ctx, { matchId }: { matchId: string }) => moveMoney(ctx, matchId),
-  rereadMoney,
-  forgetPaymentMethod,
+  processPayment: (ctx, { matchId }: { matchId: string }) => processPayment(ctx, matchId),
+  reconcilePayment,
+  deletePaymentMethod,
   push: deliverPush,
   decisionMail: mailDecision,
   revokeIdentity,

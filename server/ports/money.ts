@@ -71,7 +71,7 @@ export interface PaymentProvider {
   /** Gives the account's id, or null if the provider will not take it. */
   saveBankAccount(payeeId: string, iban: string, holder: AccountHolder): Promise<string | null>;
   /** Deletes a card or a bank account. */
-  forget(id: string): Promise<void>;
+  deletePaymentMethod(id: string): Promise<void>;
   /** Returns null for an invalid signature. Throws a Refusal if a signed `body` is malformed. */
   readWebhook(body: Buffer, header: (name: string) => string | undefined): Mention[] | null;
 }

@@ -1,7 +1,7 @@
 /** Routes for the back office. */
 import type { operatorApi } from '@tamis/shared/api/operator';
 import type { Operator } from '../services/callers';
-import { listMoneyNeedingAttention } from '../services/money/oversight';
+import { listMoneyNeedingAttention } from '../services/money/operatorActions';
 import { listActions, type Order } from '../services/operator/actionLog';
 import {
   listDisputes,

@@ -95,8 +95,8 @@ test('a saved card meets the bank’s check only while the payer is present', as
 
 test('a forgotten card refuses a renewal, and sends a payer to the card page', async () => {
   const { payerId, card } = await heldOn();
-  await provider.forget(card.id);
-  await provider.forget(card.id);
+  await provider.deletePaymentMethod(card.id);
+  await provider.deletePaymentMethod(card.id);
   expect(await provider.placeHold(order({ payerId, cardId: card.id, visit: undefined }))).toEqual({
     status: 'rejected',
   });

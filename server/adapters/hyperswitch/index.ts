@@ -87,7 +87,7 @@ export function createHyperswitch(options: HyperswitchOptions): PaymentProvider 
       }
     },
 
-    async forget(id) {
+    async deletePaymentMethod(id) {
       await call(`DELETE /payment_methods/${encodeURIComponent(id)}`).catch(nullOn(NOT_FOUND));
     },
 

@@ -164,7 +164,7 @@ export function countChallenges(
     from matches where proposer_id = ${proposerId} and created_at > ${since}`);
 }
 
-export function slicerStanding(
+export function readSlicerSubscription(
   db: Db,
   match: MatchRecord,
   now: Date,
@@ -173,7 +173,7 @@ export function slicerStanding(
     select (subscribed_until > ${now}) is true as subscriber from users where id = ${match.slicerId}`);
 }
 
-export async function eraseTexts(tx: Db, userId: string): Promise<void> {
+export async function eraseMatchTexts(tx: Db, userId: string): Promise<void> {
   await tx.run(sql`
     update matches set
       venue_note = case when proposer_id <> ${userId} then venue_note end,

@@ -1,7 +1,6 @@
-/** Each paid match's money: the facts, and where it stands. */
+/** The facts and the status of each paid match's payment. */
 import type { Held } from '@tamis/shared/api/endpoint';
 import type { AttentionReason, moneyAttention } from '@tamis/shared/api/money';
-import type { Locale } from '@tamis/shared/constants/locales';
 import sql from 'sql-template-tag';
 import type { MoneyFacts, Stages } from '../../rules/money/facts';
 import { PAGE_SIZE } from '../../rules/paging';
@@ -41,16 +40,20 @@ export function readMoneyFacts(db: Db, matchIds: readonly string[]): Promise<Mon
     where m.id = any(${matchIds}) and m.money_goal <> 'none'`);
 }
 
-export interface Standing extends Stages {
+export interface PaymentStatus extends Stages {
   matchId: string;
   attention: AttentionReason | null;
   dueAt: Date | null;
 }
 
 /** A Wallet line is dated when it first appears; a charge, again when it is taken. */
-export async function saveStandings(tx: Db, standings: Standing[], now: Date): Promise<void> {
+export async function savePaymentStatuses(
+  tx: Db,
+  statuses: PaymentStatus[],
+  now: Date,
+): Promise<void> {
   // The planner assumes 100 rows from json_to_recordset; the redundant `any` gives it the real count.
-  const matchIds = standings.map(({ matchId }) => matchId);
+  const matchIds = statuses.map(({ matchId }) => matchId);
   await tx.run(sql`
     insert into payments as old (
       match_id, payer_id, payee_id, price_cents, commission_cents, due_at, charge_stage, charge_at,
@@ -60,7 +63,7 @@ export async function saveStandings(tx: Db, standings: Standing[], now: Date): P
            "payoutStage", case when "payoutStage" is not null then clock.at end,
            "refundStage", case when "refundStage" is not null then clock.at end,
            attention, clock.at
-    from json_to_recordset(${JSON.stringify(standings)}) as standing (
+    from json_to_recordset(${JSON.stringify(statuses)}) as status (
       "matchId" uuid, "dueAt" timestamptz, "chargeStage" text, "payoutStage" text,
       "refundStage" text, attention text)
     join matches m on m.id = "matchId" and m.id = any(${matchIds})
@@ -131,15 +134,4 @@ export function listAttention(
     where attention is not null
       and (attention_since, match_id) > (${after?.[0] ?? '-infinity'}, ${after?.[1]})
     order by attention_since, match_id limit ${PAGE_SIZE + 1}`);
-}
-
-export async function readNames(db: Db, userIds: string[]): Promise<Map<string, string | null>> {
-  const rows = await db.many<{ id: string; displayName: string | null }>(sql`
-    select id, display_name from users where id = any(${userIds})`);
-  return new Map(rows.map(({ id, displayName }) => [id, displayName]));
-}
-
-export async function readLocale(db: Db, userId: string): Promise<Locale> {
-  return (await db.one<{ locale: Locale }>(sql`select locale from users where id = ${userId}`))
-    .locale;
 }

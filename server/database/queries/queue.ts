@@ -7,9 +7,9 @@ import type { Db } from '../connection';
  * service nor its backlog delays the jobs of another queue.
  */
 export const QUEUE_BY_TASK = {
-  moveMoney: 'queue_payments',
-  rereadMoney: 'queue_payments',
-  forgetPaymentMethod: 'queue_payments',
+  processPayment: 'queue_payments',
+  reconcilePayment: 'queue_payments',
+  deletePaymentMethod: 'queue_payments',
   push: 'queue_pushes',
   decisionMail: 'queue_accounts',
   revokeIdentity: 'queue_accounts',

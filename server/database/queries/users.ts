@@ -48,3 +48,17 @@ export async function isPlayer(db: Db, userId: string): Promise<boolean> {
     select from users where id = ${userId} and onboarded_at is not null and deleted_at is null`;
   return (await db.run(player)) > 0;
 }
+
+export async function readDisplayNames(
+  db: Db,
+  userIds: string[],
+): Promise<Map<string, string | null>> {
+  const rows = await db.many<{ id: string; displayName: string | null }>(sql`
+    select id, display_name from users where id = any(${userIds})`);
+  return new Map(rows.map(({ id, displayName }) => [id, displayName]));
+}
+
+export async function readLocale(db: Db, userId: string): Promise<Locale> {
+  return (await db.one<{ locale: Locale }>(sql`select locale from users where id = ${userId}`))
+    .locale;
+}

@@ -2,117 +2,118 @@
 import type { MatchResult } from '@tamis/shared/api/matches';
 import { START_AHEAD } from '@tamis/shared/constants/limits';
 import type { ProblemCode } from '@tamis/shared/problems';
-import type { Attempt } from './command';
-import { freeCancelLimit, latenessLimit, nextReminder, ratingLimit } from './deadlines';
-import { pays, roleOf, sidesOf } from './record';
+import type { Attempt } from './commands';
+import {
+  getFreeCancellationEnd,
+  getLatenessLimit,
+  getNextReminderTime,
+  getRatingDeadline,
+} from './deadlines';
+import { PARTIES } from './parties';
+import { sidesOf } from './record';
 
-/** True lets the row fire, and false tries the next one. A problem refuses the command. */
+/** True applies the row, false tries the next row, and a problem code rejects the command. */
 export type Guard = (attempt: Attempt) => boolean | ProblemCode;
 
-const MAX_CHANGES_EACH = 5;
+const MAX_CHANGES_PER_PLAYER = 5;
 
-export const PARTIES = {
-  player: ({ actorId }) => actorId !== null,
-  sender: ({ match, actorId }) => actorId === match.proposerId,
-  receiver: ({ match, actorId }) => actorId !== null && actorId !== match.proposerId,
-  payer: ({ match, actorId }) => pays(match, actorId),
-  challenger: ({ match, actorId }) => actorId === match.challengerId,
-  slicer: ({ match, actorId }) => actorId !== null && roleOf(match, actorId) === 'slicer',
-  asker: ({ match, actorId }) => actorId !== null && actorId === match.changeBy,
-  asked: ({ match, actorId }) => actorId !== null && actorId !== match.changeBy,
-  tamis: ({ actorId }) => actorId === null,
-} satisfies Record<string, (attempt: Attempt) => boolean>;
-export type Party = keyof typeof PARTIES;
-
-export function startProblem(startAt: Date, now: Date): ProblemCode | undefined {
+export function findStartProblem(startAt: Date, now: Date): ProblemCode | undefined {
   const ahead = startAt.getTime() - now.getTime();
   if (ahead < START_AHEAD.min) return 'start_too_soon';
   return ahead > START_AHEAD.max ? 'start_too_far' : undefined;
 }
 
 export const always: Guard = () => true;
-export const equals: Guard = ({ match }) => match.challengerLevel === match.slicerLevel;
-export const free: Guard = ({ match }) => match.priceCents === 0;
-export const charged: Guard = ({ match }) => match.moneyGoal === 'pay';
-export const late: Guard = ({ match, at }) => at >= freeCancelLimit(match);
-export const unstarted: Guard = ({ match, at }) => at < match.startAt;
-const inTouch: Guard = ({ match }) => !match.cutOff || 'partner_out_of_reach';
+export const hasEqualLevels: Guard = ({ match }) => match.challengerLevel === match.slicerLevel;
+export const isFreeMatch: Guard = ({ match }) => match.priceCents === 0;
+export const isCharged: Guard = ({ match }) => match.moneyGoal === 'pay';
+export const isPastFreeCancellation: Guard = ({ match, at }) => at >= getFreeCancellationEnd(match);
+export const isBeforeStart: Guard = ({ match, at }) => at < match.startAt;
+const isPartnerReachable: Guard = ({ match }) => !match.cutOff || 'partner_out_of_reach';
 
-/** A deadline that changes no state fires once, and only if it lay ahead of the last step. */
-export const once: Guard = ({ match, at }) => at > match.updatedAt;
+/** Stops a deadline that changes no state from firing twice, or after a later step. */
+export const isAfterLastUpdate: Guard = ({ match, at }) => at > match.updatedAt;
 
-export const funded: Guard = (attempt) =>
+/** The payer can send or accept a challenge only with a hold on their card. */
+export const isHeldIfPayer: Guard = (attempt) =>
   !PARTIES.payer(attempt) || attempt.match.funding === 'held' || 'hold_required';
 
-/** Players already on court finish their match, and the Challenger settles afterwards. */
-export const lapsed: Guard = (attempt) => attempt.match.funding === 'lapsed' && unstarted(attempt);
+/** A match that has started is not cancelled: the Challenger pays afterwards. */
+export const hasLapsedHoldBeforeStart: Guard = (attempt) =>
+  attempt.match.funding === 'lapsed' && isBeforeStart(attempt);
 
-export const mayRemind: Guard = (attempt) => {
-  if (attempt.match.cutOff) return inTouch(attempt);
-  return attempt.at >= nextReminder(attempt.match) || 'reminder_too_soon';
+export const canRemind: Guard = (attempt) => {
+  if (attempt.match.cutOff) return isPartnerReachable(attempt);
+  return attempt.at >= getNextReminderTime(attempt.match) || 'reminder_too_soon';
 };
 
-export const mayBook: Guard = (attempt) =>
-  attempt.match.courtBookerId === attempt.actorId ? 'already_booking' : inTouch(attempt);
+export const canBookCourt: Guard = (attempt) =>
+  attempt.match.courtBookerId === attempt.actorId ? 'already_booking' : isPartnerReachable(attempt);
 
-export const mayAsk: Guard = (attempt) => {
+export const canRequestChange: Guard = (attempt) => {
   const { match, command, actorId, at } = attempt;
-  if (match.cutOff) return inTouch(attempt);
+  if (match.cutOff) return isPartnerReachable(attempt);
   if (match.changeBy) return 'change_pending';
-  const asked = match[`${sidesOf(match, actorId).mine}Changes`];
-  if (asked >= MAX_CHANGES_EACH) return 'too_many_changes';
+  const requestCount = match[`${sidesOf(match, actorId).mine}Changes`];
+  if (requestCount >= MAX_CHANGES_PER_PLAYER) return 'too_many_changes';
   if (command.event !== 'ask_move') return true;
   if (command.startAt.getTime() === match.startAt.getTime()) return 'start_unchanged';
-  return startProblem(command.startAt, at) ?? true;
+  return findStartProblem(command.startAt, at) ?? true;
 };
 
-export const pending: Guard = (attempt) =>
-  attempt.match.changeBy ? inTouch(attempt) : 'change_gone';
-export const moving: Guard = ({ match }) => match.changeStartAt !== null;
-export const aMove: Guard = (attempt) => moving(attempt) && inTouch(attempt);
+export const hasPendingChange: Guard = (attempt) =>
+  attempt.match.changeBy ? isPartnerReachable(attempt) : 'change_gone';
+export const hasPendingReschedule: Guard = ({ match }) => match.changeStartAt !== null;
+export const canAcceptReschedule: Guard = (attempt) =>
+  hasPendingReschedule(attempt) && isPartnerReachable(attempt);
 
-export function first(result: MatchResult): Guard {
+/** The actor reports `result`, and neither player has reported one yet. */
+export function isFirstResult(result: MatchResult): Guard {
   return ({ match, command }) =>
     command.event === 'result' &&
     command.result === result &&
     (match.challengerResult ?? match.slicerResult) === null;
 }
 
-export function both(result: MatchResult): Guard {
+/** The actor reports `result`, as their partner already has. */
+export function isAgreedResult(result: MatchResult): Guard {
   return ({ match, command, actorId }) =>
     command.event === 'result' &&
     command.result === result &&
     match[`${sidesOf(match, actorId).theirs}Result`] === result;
 }
 
-export const again: Guard = ({ match, command, actorId }) =>
+export const repeatsOwnResult: Guard = ({ match, command, actorId }) =>
   command.event === 'result' && command.result === match[`${sidesOf(match, actorId).mine}Result`];
 
-export const alone: Guard = ({ match, actorId }) =>
+export const hasNoPartnerResult: Guard = ({ match, actorId }) =>
   match[`${sidesOf(match, actorId).theirs}Result`] === null;
 
-export const payerDenies: Guard = ({ match }) =>
+export const hasPayerReportedNotPlayed: Guard = ({ match }) =>
   match.priceCents > 0 && match.challengerResult === 'not_played';
 
-export const denied: Guard = ({ match }) =>
+export const isReportedNotPlayed: Guard = ({ match }) =>
   (match.challengerResult ?? match.slicerResult) === 'not_played';
 
-export const waited: Guard = ({ match, at }) => at >= latenessLimit(match) || 'no_show_too_soon';
-export const noShow: Guard = ({ match }) => match.reason === 'no_show_reported';
+export const isPastLatenessLimit: Guard = ({ match, at }) =>
+  at >= getLatenessLimit(match) || 'no_show_too_soon';
+export const isNoShowDispute: Guard = ({ match }) => match.reason === 'no_show_reported';
 
-export const unheard: Guard = ({ match, actorId }) =>
+export const isFirstStatement: Guard = ({ match, actorId }) =>
   match[`${sidesOf(match, actorId).mine}Statement`] === null;
 
-/** A Slicer who said nothing stands for "played", and a Challenger who said nothing against it. */
-export const toPlayed: Guard = ({ match, actorId }) => {
+/** Without a reported result, a Slicer claims "played" and a Challenger claims "not played". */
+export const partnerClaimsPlayed: Guard = ({ match, actorId }) => {
   const { theirs } = sidesOf(match, actorId);
   const theirResult = match[`${theirs}Result`];
   return theirResult ? theirResult === 'played' : theirs === 'slicer';
 };
 
-export const mayRate: Guard = (attempt) => {
+export const canRateLevel: Guard = (attempt) => {
   const { match, actorId, at } = attempt;
-  if (at >= ratingLimit(match)) return false;
+  if (at >= getRatingDeadline(match)) return false;
   if (match.reason === 'no_show_upheld' || match.reason === 'no_show_admitted') return false;
-  return match[`${sidesOf(match, actorId).mine}LevelAnswer`] ? 'level_answered' : inTouch(attempt);
+  return match[`${sidesOf(match, actorId).mine}LevelAnswer`]
+    ? 'level_answered'
+    : isPartnerReachable(attempt);
 };

@@ -1,8 +1,8 @@
 /** Who is told of a step, and how. */
 import type { NotificationGroup } from '@tamis/shared/constants/notifications';
 import type { MatchEvent } from '../../texts/matches';
-import type { Step } from './life';
 import { playersOf, sidesOf } from './record';
+import type { Step } from './stateMachine';
 
 const PUSH_ONLY: MatchEvent[] = ['starting_soon', 'last_call'];
 /** These can be repeated at will, or follow a block, so they make no phone ring. */

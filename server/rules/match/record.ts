@@ -55,7 +55,7 @@ export interface MatchRecord {
   cutOff: boolean;
 }
 
-export function endOf(match: { startAt: Date; durationMin: number }): Date {
+export function getEndTime(match: { startAt: Date; durationMin: number }): Date {
   return later(match.startAt, match.durationMin * MINUTE);
 }
 

@@ -1,140 +1,325 @@
-/** The whole life of a match. The first row that fits is the one that fires. */
+/** The transitions of a match. The first row whose `when` and `guard` both match is applied. */
 import type { MatchState } from '@tamis/shared/api/matches';
 import type { MatchEvent } from '../../texts/matches';
-import type { Command } from './command';
+import type { Command } from './commands';
 import {
-  answerLimit,
-  disputeLimit,
-  draftLimit,
-  lastDay,
-  nearStart,
-  newStart,
-  resultLimit,
+  getAnswerDeadline,
+  getDisputeDeadline,
+  getDraftExpiry,
+  getRequestedStart,
+  getResultDeadline,
+  getResultReminderTime,
+  getStartingSoonTime,
   type Deadline,
 } from './deadlines';
 import {
-  again,
-  alone,
   always,
-  aMove,
-  both,
-  charged,
-  denied,
-  equals,
-  first,
-  free,
-  funded,
-  lapsed,
-  late,
-  mayAsk,
-  mayBook,
-  mayRate,
-  mayRemind,
-  moving,
-  noShow,
-  once,
-  payerDenies,
-  pending,
-  toPlayed,
-  unheard,
-  unstarted,
-  waited,
+  canAcceptReschedule,
+  canBookCourt,
+  canRateLevel,
+  canRemind,
+  canRequestChange,
+  hasEqualLevels,
+  hasLapsedHoldBeforeStart,
+  hasNoPartnerResult,
+  hasPayerReportedNotPlayed,
+  hasPendingChange,
+  hasPendingReschedule,
+  isAfterLastUpdate,
+  isAgreedResult,
+  isBeforeStart,
+  isCharged,
+  isFirstResult,
+  isFirstStatement,
+  isFreeMatch,
+  isHeldIfPayer,
+  isNoShowDispute,
+  isPastFreeCancellation,
+  isPastLatenessLimit,
+  isReportedNotPlayed,
+  partnerClaimsPlayed,
+  repeatsOwnResult,
   type Guard,
-  type Party,
 } from './guards';
-import { endOf } from './record';
+import type { Party } from './parties';
+import { getEndTime } from './record';
 
-type Row = [
-  from: MatchState | MatchState[],
-  event: Command['event'],
-  by: Party | Deadline,
-  guard: Guard,
-  to: MatchState | null,
-  money: 'pay' | 'return' | null,
-  notice: MatchEvent | null,
-];
+interface Row {
+  when: {
+    from: MatchState | MatchState[];
+    event: Command['event'];
+    /** Who may send the command, or the deadline that triggers the row. */
+    by: Party | Deadline;
+  };
+  guard?: Guard;
+  /** Applied in addition to the fields that the command itself updates. */
+  effect?: {
+    to?: MatchState;
+    /** `pay` charges the Challenger and pays the Slicer. `return` releases or refunds. */
+    money?: 'pay' | 'return';
+    /** The system message and push that the players receive. */
+    notice?: MatchEvent;
+  };
+}
 
-/** The state stays, the money stays, or nothing is said. */
-const _ = null;
-const SENT: MatchState[] = ['proposed', 'equal_level'];
-const OVER = 'awaiting_result';
+const UNANSWERED: MatchState[] = ['proposed', 'equal_level'];
 
 const TABLE = {
   // A challenge
-  sent_to_equal: ['draft', 'send', 'sender', equals, 'equal_level', _, 'proposed'],
-  sent: ['draft', 'send', 'sender', funded, 'proposed', _, 'proposed'],
-  draft_abandoned: ['draft', 'cancel', 'sender', always, 'cancelled', 'return', _],
-  draft_closed: ['draft', 'close', 'tamis', always, 'cancelled', 'return', _],
-  draft_dropped: ['draft', 'time', draftLimit, always, 'expired', 'return', _],
-  accepted: [SENT, 'accept', 'receiver', funded, 'accepted', _, 'accepted'],
-  declined: [SENT, 'decline', 'receiver', always, 'declined', 'return', 'declined'],
-  withdrawn: [SENT, 'cancel', 'player', always, 'cancelled', 'return', 'cancelled'],
-  closed: [SENT, 'close', 'tamis', always, 'cancelled', 'return', 'closed'],
-  expired: [SENT, 'time', answerLimit, always, 'expired', 'return', 'expired'],
-  reminded: [['proposed', 'accepted', OVER], 'remind', 'player', mayRemind, _, _, 'reminded'],
+  sent_to_equal: {
+    when: { from: 'draft', event: 'send', by: 'sender' },
+    guard: hasEqualLevels,
+    effect: { to: 'equal_level', notice: 'proposed' },
+  },
+  sent: {
+    when: { from: 'draft', event: 'send', by: 'sender' },
+    guard: isHeldIfPayer,
+    effect: { to: 'proposed', notice: 'proposed' },
+  },
+  draft_abandoned: {
+    when: { from: 'draft', event: 'cancel', by: 'sender' },
+    effect: { to: 'cancelled', money: 'return' },
+  },
+  draft_closed: {
+    when: { from: 'draft', event: 'close', by: 'tamis' },
+    effect: { to: 'cancelled', money: 'return' },
+  },
+  draft_dropped: {
+    when: { from: 'draft', event: 'time', by: getDraftExpiry },
+    effect: { to: 'expired', money: 'return' },
+  },
+  accepted: {
+    when: { from: UNANSWERED, event: 'accept', by: 'receiver' },
+    guard: isHeldIfPayer,
+    effect: { to: 'accepted', notice: 'accepted' },
+  },
+  declined: {
+    when: { from: UNANSWERED, event: 'decline', by: 'receiver' },
+    effect: { to: 'declined', money: 'return', notice: 'declined' },
+  },
+  withdrawn: {
+    when: { from: UNANSWERED, event: 'cancel', by: 'player' },
+    effect: { to: 'cancelled', money: 'return', notice: 'cancelled' },
+  },
+  closed: {
+    when: { from: UNANSWERED, event: 'close', by: 'tamis' },
+    effect: { to: 'cancelled', money: 'return', notice: 'closed' },
+  },
+  expired: {
+    when: { from: UNANSWERED, event: 'time', by: getAnswerDeadline },
+    effect: { to: 'expired', money: 'return', notice: 'expired' },
+  },
+  reminded: {
+    when: { from: ['proposed', 'accepted', 'awaiting_result'], event: 'remind', by: 'player' },
+    guard: canRemind,
+    effect: { notice: 'reminded' },
+  },
 
   // An accepted match
-  court_taken: ['accepted', 'book_court', 'player', mayBook, _, _, 'court_taken'],
-  cancelled_with_fee: ['accepted', 'cancel', 'payer', late, 'cancelled', 'pay', 'cancelled'],
-  cancelled_late: ['accepted', 'cancel', 'player', late, 'cancelled', 'return', 'cancelled'],
-  cancelled_in_time: ['accepted', 'cancel', 'player', always, 'cancelled', 'return', 'cancelled'],
-  stopped: ['accepted', 'stop', 'tamis', unstarted, 'cancelled', 'return', 'stopped'],
-  hold_lapsed: ['accepted', 'time', nearStart, lapsed, 'cancelled', 'return', 'hold_lapsed'],
-  starting_soon: ['accepted', 'time', nearStart, once, _, _, 'starting_soon'],
-  ended: ['accepted', 'time', endOf, always, OVER, _, 'result_due'],
+  court_taken: {
+    when: { from: 'accepted', event: 'book_court', by: 'player' },
+    guard: canBookCourt,
+    effect: { notice: 'court_taken' },
+  },
+  cancelled_with_fee: {
+    when: { from: 'accepted', event: 'cancel', by: 'payer' },
+    guard: isPastFreeCancellation,
+    effect: { to: 'cancelled', money: 'pay', notice: 'cancelled' },
+  },
+  cancelled_late: {
+    when: { from: 'accepted', event: 'cancel', by: 'player' },
+    guard: isPastFreeCancellation,
+    effect: { to: 'cancelled', money: 'return', notice: 'cancelled' },
+  },
+  cancelled_in_time: {
+    when: { from: 'accepted', event: 'cancel', by: 'player' },
+    effect: { to: 'cancelled', money: 'return', notice: 'cancelled' },
+  },
+  stopped: {
+    when: { from: 'accepted', event: 'stop', by: 'tamis' },
+    guard: isBeforeStart,
+    effect: { to: 'cancelled', money: 'return', notice: 'stopped' },
+  },
+  hold_lapsed: {
+    when: { from: 'accepted', event: 'time', by: getStartingSoonTime },
+    guard: hasLapsedHoldBeforeStart,
+    effect: { to: 'cancelled', money: 'return', notice: 'hold_lapsed' },
+  },
+  starting_soon: {
+    when: { from: 'accepted', event: 'time', by: getStartingSoonTime },
+    guard: isAfterLastUpdate,
+    effect: { notice: 'starting_soon' },
+  },
+  ended: {
+    when: { from: 'accepted', event: 'time', by: getEndTime },
+    effect: { to: 'awaiting_result', notice: 'result_due' },
+  },
 
   // A change of plan
-  move_asked: ['accepted', 'ask_move', 'player', mayAsk, _, _, 'move_asked'],
-  call_off_asked: ['accepted', 'ask_call_off', 'player', mayAsk, _, _, 'call_off_asked'],
-  moved: ['accepted', 'agree', 'asked', aMove, _, _, 'moved'],
-  called_off: ['accepted', 'agree', 'asked', pending, 'cancelled', 'return', 'called_off'],
-  change_declined: ['accepted', 'disagree', 'asked', pending, _, _, 'change_declined'],
-  change_withdrawn: ['accepted', 'disagree', 'asker', pending, _, _, 'change_withdrawn'],
-  move_lapsed: ['accepted', 'lapse', newStart, moving, _, _, 'move_lapsed'],
+  move_asked: {
+    when: { from: 'accepted', event: 'ask_move', by: 'player' },
+    guard: canRequestChange,
+    effect: { notice: 'move_asked' },
+  },
+  call_off_asked: {
+    when: { from: 'accepted', event: 'ask_call_off', by: 'player' },
+    guard: canRequestChange,
+    effect: { notice: 'call_off_asked' },
+  },
+  moved: {
+    when: { from: 'accepted', event: 'agree', by: 'asked' },
+    guard: canAcceptReschedule,
+    effect: { notice: 'moved' },
+  },
+  called_off: {
+    when: { from: 'accepted', event: 'agree', by: 'asked' },
+    guard: hasPendingChange,
+    effect: { to: 'cancelled', money: 'return', notice: 'called_off' },
+  },
+  change_declined: {
+    when: { from: 'accepted', event: 'disagree', by: 'asked' },
+    guard: hasPendingChange,
+    effect: { notice: 'change_declined' },
+  },
+  change_withdrawn: {
+    when: { from: 'accepted', event: 'disagree', by: 'asker' },
+    guard: hasPendingChange,
+    effect: { notice: 'change_withdrawn' },
+  },
+  move_lapsed: {
+    when: { from: 'accepted', event: 'lapse', by: getRequestedStart },
+    guard: hasPendingReschedule,
+    effect: { notice: 'move_lapsed' },
+  },
 
   // The result
-  said_played: [OVER, 'result', 'player', first('played'), _, _, 'said_played'],
-  said_not_played: [OVER, 'result', 'player', first('not_played'), _, _, 'said_not_played'],
-  answer_repeated: [OVER, 'result', 'player', again, _, _, _],
-  answer_changed: [OVER, 'result', 'player', alone, _, _, 'answer_changed'],
-  both_confirm: [OVER, 'result', 'player', both('played'), 'completed', 'pay', 'completed'],
-  both_deny: [OVER, 'result', 'player', both('not_played'), 'refunded', 'return', 'not_played'],
-  answers_conflict: [OVER, 'result', 'player', always, 'disputed', _, 'disputed'],
-  payer_denied_alone: [OVER, 'time', resultLimit, payerDenies, 'disputed', _, 'disputed'],
-  denied_alone: [OVER, 'time', resultLimit, denied, 'refunded', 'return', 'not_played'],
-  uncontested: [OVER, 'time', resultLimit, always, 'completed', 'pay', 'completed'],
-  last_call: [OVER, 'time', lastDay, once, _, _, 'last_call'],
+  said_played: {
+    when: { from: 'awaiting_result', event: 'result', by: 'player' },
+    guard: isFirstResult('played'),
+    effect: { notice: 'said_played' },
+  },
+  said_not_played: {
+    when: { from: 'awaiting_result', event: 'result', by: 'player' },
+    guard: isFirstResult('not_played'),
+    effect: { notice: 'said_not_played' },
+  },
+  answer_repeated: {
+    when: { from: 'awaiting_result', event: 'result', by: 'player' },
+    guard: repeatsOwnResult,
+  },
+  answer_changed: {
+    when: { from: 'awaiting_result', event: 'result', by: 'player' },
+    guard: hasNoPartnerResult,
+    effect: { notice: 'answer_changed' },
+  },
+  both_confirm: {
+    when: { from: 'awaiting_result', event: 'result', by: 'player' },
+    guard: isAgreedResult('played'),
+    effect: { to: 'completed', money: 'pay', notice: 'completed' },
+  },
+  both_deny: {
+    when: { from: 'awaiting_result', event: 'result', by: 'player' },
+    guard: isAgreedResult('not_played'),
+    effect: { to: 'refunded', money: 'return', notice: 'not_played' },
+  },
+  answers_conflict: {
+    when: { from: 'awaiting_result', event: 'result', by: 'player' },
+    effect: { to: 'disputed', notice: 'disputed' },
+  },
+  payer_denied_alone: {
+    when: { from: 'awaiting_result', event: 'time', by: getResultDeadline },
+    guard: hasPayerReportedNotPlayed,
+    effect: { to: 'disputed', notice: 'disputed' },
+  },
+  denied_alone: {
+    when: { from: 'awaiting_result', event: 'time', by: getResultDeadline },
+    guard: isReportedNotPlayed,
+    effect: { to: 'refunded', money: 'return', notice: 'not_played' },
+  },
+  uncontested: {
+    when: { from: 'awaiting_result', event: 'time', by: getResultDeadline },
+    effect: { to: 'completed', money: 'pay', notice: 'completed' },
+  },
+  last_call: {
+    when: { from: 'awaiting_result', event: 'time', by: getResultReminderTime },
+    guard: isAfterLastUpdate,
+    effect: { notice: 'last_call' },
+  },
 
   // A dispute
-  no_show_reported: [['accepted', OVER], 'no_show', 'slicer', waited, 'disputed', _, 'no_show'],
-  statement_given: ['disputed', 'statement', 'player', unheard, _, _, 'statement'],
-  statement_rewritten: ['disputed', 'statement', 'player', always, _, _, _],
-  no_show_admitted: ['disputed', 'concede', 'challenger', noShow, 'completed', 'pay', 'conceded'],
-  conceded_played: ['disputed', 'concede', 'player', toPlayed, 'completed', 'pay', 'conceded'],
-  conceded_unplayed: ['disputed', 'concede', 'player', always, 'refunded', 'return', 'conceded'],
-  no_show_upheld: ['disputed', 'rule_pay', 'tamis', noShow, 'completed', 'pay', 'ruled_no_show'],
-  ruled_played: ['disputed', 'rule_pay', 'tamis', always, 'completed', 'pay', 'ruled_played'],
-  ruled_void: ['disputed', 'rule_refund', 'tamis', always, 'refunded', 'return', 'ruled_unplayed'],
-  free_dispute_lapsed: ['disputed', 'time', disputeLimit, free, 'refunded', _, 'not_played'],
+  no_show_reported: {
+    when: { from: ['accepted', 'awaiting_result'], event: 'no_show', by: 'slicer' },
+    guard: isPastLatenessLimit,
+    effect: { to: 'disputed', notice: 'no_show' },
+  },
+  statement_given: {
+    when: { from: 'disputed', event: 'statement', by: 'player' },
+    guard: isFirstStatement,
+    effect: { notice: 'statement' },
+  },
+  statement_rewritten: {
+    when: { from: 'disputed', event: 'statement', by: 'player' },
+  },
+  no_show_admitted: {
+    when: { from: 'disputed', event: 'concede', by: 'challenger' },
+    guard: isNoShowDispute,
+    effect: { to: 'completed', money: 'pay', notice: 'conceded' },
+  },
+  conceded_played: {
+    when: { from: 'disputed', event: 'concede', by: 'player' },
+    guard: partnerClaimsPlayed,
+    effect: { to: 'completed', money: 'pay', notice: 'conceded' },
+  },
+  conceded_unplayed: {
+    when: { from: 'disputed', event: 'concede', by: 'player' },
+    effect: { to: 'refunded', money: 'return', notice: 'conceded' },
+  },
+  no_show_upheld: {
+    when: { from: 'disputed', event: 'rule_pay', by: 'tamis' },
+    guard: isNoShowDispute,
+    effect: { to: 'completed', money: 'pay', notice: 'ruled_no_show' },
+  },
+  ruled_played: {
+    when: { from: 'disputed', event: 'rule_pay', by: 'tamis' },
+    effect: { to: 'completed', money: 'pay', notice: 'ruled_played' },
+  },
+  ruled_void: {
+    when: { from: 'disputed', event: 'rule_refund', by: 'tamis' },
+    effect: { to: 'refunded', money: 'return', notice: 'ruled_unplayed' },
+  },
+  free_dispute_lapsed: {
+    when: { from: 'disputed', event: 'time', by: getDisputeDeadline },
+    guard: isFreeMatch,
+    effect: { to: 'refunded', notice: 'not_played' },
+  },
 
   // Afterwards
-  level_rated: ['completed', 'rate_level', 'player', mayRate, _, _, _],
-  match_refunded: ['completed', 'refund', 'tamis', charged, 'refunded', 'return', 'refunded'],
-  fee_refunded: ['cancelled', 'refund', 'tamis', charged, 'refunded', 'return', 'refunded'],
+  level_rated: {
+    when: { from: 'completed', event: 'rate_level', by: 'player' },
+    guard: canRateLevel,
+  },
+  match_refunded: {
+    when: { from: 'completed', event: 'refund', by: 'tamis' },
+    guard: isCharged,
+    effect: { to: 'refunded', money: 'return', notice: 'refunded' },
+  },
+  fee_refunded: {
+    when: { from: 'cancelled', event: 'refund', by: 'tamis' },
+    guard: isCharged,
+    effect: { to: 'refunded', money: 'return', notice: 'refunded' },
+  },
 } satisfies Record<string, Row>;
 
 export type TransitionName = keyof typeof TABLE;
 
-export const TRANSITIONS = Object.entries<Row>(TABLE).map(
-  ([name, [from, event, by, guard, to, money, notice]]) => ({
-    name: name as TransitionName,
-    from: [from].flat(),
-    event,
-    by,
-    guard,
-    to,
-    money,
-    notice,
-  }),
-);
+export const TRANSITIONS = Object.entries<Row>(TABLE).map(([name, { when, guard, effect }]) => ({
+  name: name as TransitionName,
+  from: [when.from].flat(),
+  event: when.event,
+  by: when.by,
+  guard: guard ?? always,
+  to: effect?.to ?? null,
+  money: effect?.money ?? null,
+  notice: effect?.notice ?? null,
+}));
 export type Transition = (typeof TRANSITIONS)[number];

@@ -1,4 +1,4 @@
-/** All that is on record about one match's money. Instants are milliseconds since 1970. */
+/** The stored payment data of one match. Times are Unix milliseconds. */
 import type { Funding } from '@tamis/shared/api/matches';
 import type { ChargeStage, PayoutStage, RefundStage } from '@tamis/shared/api/money';
 import type { TransferState } from '../../ports/money';
@@ -74,7 +74,7 @@ export interface MoneyFacts extends Stages {
   ledger: Transfer[];
 }
 
-export function netCents(facts: MoneyFacts): number {
+export function getNetCents(facts: MoneyFacts): number {
   return facts.priceCents - facts.commissionCents;
 }
 
@@ -82,7 +82,7 @@ export function isBeingPlaced({ status }: Pick<Hold, 'status'>): boolean {
   return status === 'requested' || status === 'waiting';
 }
 
-/** It ties up the payer's money, or may yet. */
+/** True if the hold reserves the payer's money, or still can. */
 export function isOpen(hold: Pick<Hold, 'status'>): boolean {
   return isBeingPlaced(hold) || hold.status === 'held' || hold.status === 'unwanted';
 }
@@ -91,34 +91,34 @@ export function isTransfer({ kind }: Operation): boolean {
   return kind === 'payout' || kind === 'refund';
 }
 
-/** The latest hold that was ever held, whatever has become of it. */
-export function currentHold(facts: MoneyFacts): Hold | undefined {
+/** Returns the latest hold that was ever held, whatever its status is now. */
+export function findCurrentHold(facts: MoneyFacts): Hold | undefined {
   return facts.holds.findLast((hold) => hold.term);
 }
 
-export function unresolved(facts: MoneyFacts): Operation | undefined {
+export function findPendingOperation(facts: MoneyFacts): Operation | undefined {
   return facts.operations.find(({ status }) => status === 'pending');
 }
 
-export function succeeded(facts: MoneyFacts, kind: Operation['kind']): Operation[] {
+export function listSucceeded(facts: MoneyFacts, kind: Operation['kind']): Operation[] {
   return facts.operations.filter((each) => each.kind === kind && each.status === 'succeeded');
 }
 
-/** A failure stands until someone asks for another try. */
-export function standsFailed(facts: MoneyFacts, kind: 'payout' | 'refund'): boolean {
+/** A failure is active until a retry dismisses it. */
+export function hasActiveFailure(facts: MoneyFacts, kind: 'payout' | 'refund'): boolean {
   return facts.operations.some(
     (each) =>
       each.kind === kind && !['pending', 'succeeded'].includes(each.status) && !each.dismissed,
   );
 }
 
-/** The holds whose money we have: captured, and not refunded. */
-export function takings(facts: MoneyFacts): Hold[] {
-  const refunded = succeeded(facts, 'refund').map(({ holdId }) => holdId);
+/** Excludes the holds that were refunded. */
+export function listCapturedHolds(facts: MoneyFacts): Hold[] {
+  const refunded = listSucceeded(facts, 'refund').map(({ holdId }) => holdId);
   return facts.holds.filter(({ id, status }) => status === 'captured' && !refunded.includes(id));
 }
 
-/** A capture that the match does not call for, such as one that the processor confirmed too late. */
-export function owedBack(facts: MoneyFacts): Hold | undefined {
-  return takings(facts)[facts.goal === 'return' ? 0 : 1];
+/** Returns a capture that the goal does not require, such as one that was confirmed too late. */
+export function findHoldToRefund(facts: MoneyFacts): Hold | undefined {
+  return listCapturedHolds(facts)[facts.goal === 'return' ? 0 : 1];
 }

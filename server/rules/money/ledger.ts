@@ -1,11 +1,17 @@
-/** What the ledger lacks. It is a difference from the facts, so no event can be booked twice. */
-import { netCents, succeeded, takings, type MoneyFacts, type Transfer } from './facts';
+/** Computes the difference between the facts and the ledger, so no transfer is recorded twice. */
+import {
+  getNetCents,
+  listCapturedHolds,
+  listSucceeded,
+  type MoneyFacts,
+  type Transfer,
+} from './facts';
 
-export function transfersDue(facts: MoneyFacts): Transfer[] {
-  const captures = takings(facts).length;
+export function listMissingTransfers(facts: MoneyFacts): Transfer[] {
+  const captures = listCapturedHolds(facts).length;
   const earned = facts.goal === 'pay' && captures > 0;
-  const payable = earned ? netCents(facts) : 0;
-  const paidOut = succeeded(facts, 'payout').length * netCents(facts);
+  const payable = earned ? getNetCents(facts) : 0;
+  const paidOut = listSucceeded(facts, 'payout').length * getNetCents(facts);
 
   const totals: Transfer[] = [
     { from: 'card', to: 'escrow', amountCents: captures * facts.priceCents },

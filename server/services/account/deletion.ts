@@ -1,20 +1,21 @@
 /** Deleting an account. Each subject erases its own part, all in one transaction. */
 import type { DeletionOutlook } from '@tamis/shared/api/account';
 import type { Db } from '../../database/connection';
+import { eraseMatchTexts } from '../../database/queries/matches';
 import { eraseMessages } from '../../database/queries/messages';
 import { eraseProfile } from '../../database/queries/profile';
 import { eraseMatchmaking } from '../../database/queries/suggestions';
 import { lockUsers, markDeleted } from '../../database/queries/users';
 import { Refusal } from '../../rules/refusal';
 import type { Context } from '../context';
-import { closeOpenProposals } from '../matches/life';
-import { eraseMatchTexts, hasUnfinishedMatch } from '../matches/records';
-import { erasePayer, heldPayoutCents } from '../money/account';
+import { hasUnfinishedMatch } from '../matches/accountData';
+import { closeOpenProposals } from '../matches/bulkCancellation';
+import { erasePaymentData, heldPayoutCents } from '../money/accountData';
 import { eraseQueuedPushes } from '../push';
-import { eraseSafety } from '../safety/account';
+import { eraseSafety } from '../safety/accountData';
 import { eraseIdentities } from '../signIn/identities';
 import { endSessions } from '../signIn/sessions';
-import { eraseSubscription, renewingStore } from '../subscription/account';
+import { eraseSubscription, findRenewingStore } from '../subscription/accountData';
 
 export function readDeletionOutlook(ctx: Context, userId: string): Promise<DeletionOutlook> {
   return ctx.db.transaction(async (tx) => {
@@ -22,7 +23,7 @@ export function readDeletionOutlook(ctx: Context, userId: string): Promise<Delet
     return {
       blocked: await hasUnfinishedMatch(ctx, tx, userId),
       heldPayoutCents: await heldPayoutCents(tx, userId),
-      renewingStore: await renewingStore(tx, userId),
+      renewingStore: await findRenewingStore(tx, userId),
     };
   });
 }
@@ -38,7 +39,7 @@ export async function eraseAccount(ctx: Context, tx: Db, userId: string): Promis
   await eraseMatchTexts(tx, userId);
   await eraseMessages(tx, userId);
   await eraseQueuedPushes(tx, userId);
-  await erasePayer(tx, userId);
+  await erasePaymentData(tx, userId);
   await eraseSubscription(tx, userId);
   await eraseSafety(tx, userId);
   await eraseMatchmaking(tx, userId);

@@ -8,13 +8,13 @@ import { readPlayerRecords } from '../../database/queries/playerRecords';
 import { listSessionsOf } from '../../database/queries/sessions';
 import { exportMessages } from '../chat/transcripts';
 import type { Context } from '../context';
-import { exportMatches } from '../matches/records';
-import { exportMoney } from '../money/account';
+import { exportMatches } from '../matches/accountData';
+import { exportMoney } from '../money/accountData';
 import { exportLevelChanges } from '../profile/levels';
 import { readMe } from '../profile/me';
 import { readSwitches } from '../pushSettings';
-import { exportSafety } from '../safety/account';
-import { exportSubscription } from '../subscription/account';
+import { exportSafety } from '../safety/accountData';
+import { exportSubscription } from '../subscription/accountData';
 import { exportMatchmaking } from '../suggestions';
 import { createJsonStream } from './jsonStream';
 

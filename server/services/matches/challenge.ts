@@ -11,7 +11,7 @@ import {
   type Draft,
 } from '../../database/queries/matches';
 import { lockUsers } from '../../database/queries/users';
-import { startProblem } from '../../rules/match/guards';
+import { findStartProblem } from '../../rules/match/guards';
 import { partnerOf } from '../../rules/match/record';
 import { quoteBetween } from '../../rules/price';
 import { Refusal } from '../../rules/refusal';
@@ -20,7 +20,7 @@ import type { Context } from '../context';
 import { assertMayPay } from '../money/debts';
 import { readPricingProfiles } from '../pricingProfiles';
 import { assertNoClash } from './clashes';
-import { saveAndSend } from './life';
+import { saveAndSendIfReady } from './funding';
 import { toView, type MatchView } from './views';
 
 type Challenge = Held<typeof challenge>;
@@ -73,13 +73,13 @@ export async function sendChallenge(
     }
 
     const now = ctx.clock.now();
-    const problem = startProblem(asked.startAt, now);
+    const problem = findStartProblem(asked.startAt, now);
     if (problem) throw new Refusal(problem, undefined, 'startAt');
     await assertUnderLimit(tx, userId, now);
 
     const draft = await insertDraft(tx, await priceDraft(tx, userId, asked, now));
     await assertNoClash(tx, draft, userId);
-    return saveAndSend(ctx, tx, draft);
+    return saveAndSendIfReady(ctx, tx, draft);
   });
   return toView(ctx, { userId, locale }, match);
 }

@@ -1,11 +1,11 @@
-/** What players and operators do to a match. The transition table decides; this carries it out. */
+/** Executes the commands of players and operators on a match. */
 import type { Locale } from '@tamis/shared/constants/locales';
 import type { Db } from '../../database/connection';
-import { slicerStanding } from '../../database/queries/matches';
-import type { Command } from '../../rules/match/command';
-import { decide, overdueSteps, type Step } from '../../rules/match/life';
-import { feeOf } from '../../rules/match/options';
+import { readSlicerSubscription } from '../../database/queries/matches';
+import type { Command } from '../../rules/match/commands';
+import { getCancellationFee } from '../../rules/match/playerOptions';
 import { changeNumberOf, pays, type MatchRecord } from '../../rules/match/record';
+import { applyCommand, listOverdueSteps, type Step } from '../../rules/match/stateMachine';
 import { TRANSITIONS } from '../../rules/match/table';
 import { commissionOn } from '../../rules/price';
 import { Refusal } from '../../rules/refusal';
@@ -13,8 +13,8 @@ import type { Context } from '../context';
 import { assertMayPay } from '../money/debts';
 import { holdFeeIfReported } from '../safety/heldFee';
 import { assertNoClash } from './clashes';
-import { withMatch } from './life';
-import { saveSteps } from './save';
+import { withLockedMatch } from './locking';
+import { saveSteps } from './saveSteps';
 import { toView, type MatchView } from './views';
 
 /** A player's request about one match. */
@@ -29,47 +29,47 @@ export interface Ruling {
   changed: boolean;
 }
 
-interface Order {
+interface CheckedCommand {
   command: Command;
-  /** Refuses the step for a reason that lies outside the match. */
+  /** Throws to reject the step, for a condition that the transition table cannot check. */
   check?: (step: Step) => Promise<void> | void;
 }
 
-async function carryOut(
+async function executeCommand(
   ctx: Context,
   tx: Db,
   match: MatchRecord,
   actorId: string | null,
-  order: Order,
+  request: CheckedCommand,
 ): Promise<MatchRecord> {
   const now = ctx.clock.now();
-  const overdue = overdueSteps(match, now);
-  const step = decide(overdue.at(-1)?.match ?? match, order.command, actorId, now);
+  const overdue = listOverdueSteps(match, now);
+  const step = applyCommand(overdue.at(-1)?.match ?? match, request.command, actorId, now);
   if (typeof step === 'string') throw new Refusal(step);
-  await order.check?.(step);
+  await request.check?.(step);
   await saveSteps(ctx, tx, [...overdue, step]);
   return step.match;
 }
 
-async function asPlayer(
+async function executePlayerCommand(
   { ctx, caller, params }: MatchCall,
-  prepare: (tx: Db, match: MatchRecord) => Promise<Order> | Order,
+  prepare: (tx: Db, match: MatchRecord) => Promise<CheckedCommand> | CheckedCommand,
 ): Promise<MatchView> {
-  const after = await withMatch(ctx, params.id, caller.id, async (tx, match) =>
-    carryOut(ctx, tx, match, caller.id, await prepare(tx, match)),
+  const after = await withLockedMatch(ctx, params.id, caller.id, async (tx, match) =>
+    executeCommand(ctx, tx, match, caller.id, await prepare(tx, match)),
   );
   return toView(ctx, { userId: caller.id, locale: caller.locale }, after);
 }
 
 /** For a command that needs nothing but the match. */
 export function actOnMatch(call: MatchCall, command: Command): Promise<MatchView> {
-  return asPlayer(call, () => ({ command }));
+  return executePlayerCommand(call, () => ({ command }));
 }
 
 export function acceptChallenge(call: MatchCall): Promise<MatchView> {
   const { ctx, caller } = call;
-  return asPlayer(call, async (tx, match) => {
-    const slicer = await slicerStanding(tx, match, ctx.clock.now());
+  return executePlayerCommand(call, async (tx, match) => {
+    const slicer = await readSlicerSubscription(tx, match, ctx.clock.now());
     return {
       command: { event: 'accept', commissionCents: commissionOn(match.priceCents, slicer) },
       async check() {
@@ -80,11 +80,11 @@ export function acceptChallenge(call: MatchCall): Promise<MatchView> {
   });
 }
 
-function cancellation(expectedFeeCents: number): Order {
+function createCancelCommand(expectedFeeCents: number): CheckedCommand {
   return {
     command: { event: 'cancel' },
     check(step) {
-      if (feeOf(step) !== expectedFeeCents) throw new Refusal('fee_changed');
+      if (getCancellationFee(step) !== expectedFeeCents) throw new Refusal('fee_changed');
     },
   };
 }
@@ -93,7 +93,7 @@ export async function cancelMatch(
   { ctx, caller, params }: MatchCall,
   expectedFeeCents: number,
 ): Promise<MatchView> {
-  const cancelledMatch = await withMatch(ctx, params.id, caller.id, async (tx, match) => {
+  const cancelledMatch = await withLockedMatch(ctx, params.id, caller.id, async (tx, match) => {
     const result = await cancelLocked(ctx, tx, match, caller.id, expectedFeeCents);
     if (result.moneyGoal === 'pay') await holdFeeIfReported(ctx, tx, result);
     return result;
@@ -108,7 +108,7 @@ export function cancelLocked(
   userId: string,
   expectedFeeCents: number,
 ): Promise<MatchRecord> {
-  return carryOut(ctx, tx, match, userId, cancellation(expectedFeeCents));
+  return executeCommand(ctx, tx, match, userId, createCancelCommand(expectedFeeCents));
 }
 
 export function askChange(
@@ -117,7 +117,7 @@ export function askChange(
 ): Promise<MatchView> {
   if (change.kind === 'call_off') return actOnMatch(call, { event: 'ask_call_off' });
   const { startAt } = change;
-  return asPlayer(call, (tx, match) => ({
+  return executePlayerCommand(call, (tx, match) => ({
     command: { event: 'ask_move', startAt },
     check: () => assertNoClash(tx, { ...match, startAt }, call.caller.id),
   }));
@@ -128,7 +128,7 @@ export function answerChange(
   event: 'agree' | 'disagree',
   seen?: number,
 ): Promise<MatchView> {
-  return asPlayer(call, (tx) => ({
+  return executePlayerCommand(call, (tx) => ({
     command: { event },
     async check({ row, match }) {
       if (seen !== undefined && seen !== changeNumberOf(match)) throw new Refusal('change_gone');
@@ -146,11 +146,14 @@ export async function resolveDispute(
   const event = `rule_${outcome}` as const;
   const repeated = TRANSITIONS.some((row) => row.name === match.reason && row.event === event);
   if (repeated) return { match, changed: false };
-  return { match: await carryOut(ctx, tx, match, null, { command: { event } }), changed: true };
+  return {
+    match: await executeCommand(ctx, tx, match, null, { command: { event } }),
+    changed: true,
+  };
 }
 
 export async function refundMatch(ctx: Context, tx: Db, match: MatchRecord): Promise<Ruling> {
   if (match.state === 'refunded') return { match, changed: false };
   const command = { event: 'refund' } as const;
-  return { match: await carryOut(ctx, tx, match, null, { command }), changed: true };
+  return { match: await executeCommand(ctx, tx, match, null, { command }), changed: true };
 }

@@ -1,10 +1,10 @@
 /** Lets time act on matches. */
 import { firstDueAt, lockDueRecords } from '../../database/queries/matches';
 import { firstDueAtFor } from '../../database/queries/matchLists';
-import { overdueSteps } from '../../rules/match/life';
+import { listOverdueSteps } from '../../rules/match/stateMachine';
 import type { Context } from '../context';
-import { lockLiveMatches } from './life';
-import { saveMatches, saveSteps } from './save';
+import { lockLiveMatches } from './locking';
+import { saveMatches, saveSteps } from './saveSteps';
 
 const BATCH_SIZE = 250;
 
@@ -17,7 +17,7 @@ export function applyDeadlines(ctx: Context): Promise<void> {
   return ctx.db.transaction(async (tx) => {
     const now = ctx.clock.now();
     const due = await lockDueRecords(tx, now, BATCH_SIZE);
-    const steps = due.flatMap((match) => overdueSteps(match, now));
+    const steps = due.flatMap((match) => listOverdueSteps(match, now));
     await saveSteps(ctx, tx, steps);
 
     // A stored deadline that the table no longer gives is replaced, or it would stay due for ever.

@@ -7,15 +7,15 @@ import { levelAt } from '@tamis/shared/utils/sports';
 import { z } from 'zod';
 import { findMatch } from '../../database/queries/matches';
 import { countWaiting, listRecords } from '../../database/queries/matchLists';
-import { causeOf } from '../../rules/match/causes';
-import { matchAt } from '../../rules/match/life';
-import { optionsOf, preview } from '../../rules/match/options';
+import { getPlayerOptions } from '../../rules/match/playerOptions';
 import { changeNumberOf, roleOf, sidesOf, type MatchRecord } from '../../rules/match/record';
+import { getStateCause } from '../../rules/match/stateCause';
+import { getMatchAt, tryCommand } from '../../rules/match/stateMachine';
 import { PAGE_SIZE, readCursor, toPage } from '../../rules/paging';
 import type { Context } from '../context';
 import { toPartner } from '../playerDisplay';
 import { applyDeadlinesOf } from './deadlines';
-import { knownTo } from './life';
+import { requireVisibleMatch } from './locking';
 
 export type MatchView = Held<typeof matchShape>;
 
@@ -39,8 +39,8 @@ function changeOf(match: MatchRecord): MatchView['change'] {
 }
 
 function disputeOf(match: MatchRecord, userId: string, now: Date): MatchView['dispute'] {
-  const conceding = preview(match, { event: 'concede' }, userId, now);
-  const concession = conceding && causeOf(conceding.match);
+  const conceding = tryCommand(match, { event: 'concede' }, userId, now);
+  const concession = conceding && getStateCause(conceding.match);
   if (!concession) return null;
   const { mine, theirs } = sidesOf(match, userId);
   return {
@@ -53,7 +53,7 @@ function disputeOf(match: MatchRecord, userId: string, now: Date): MatchView['di
 
 export function toView(ctx: Context, { userId, locale }: Viewer, stored: MatchRecord): MatchView {
   const now = ctx.clock.now();
-  const match = matchAt(stored, now);
+  const match = getMatchAt(stored, now);
   const { mine, theirs } = sidesOf(match, userId);
   const partner = {
     id: match[`${theirs}Id`],
@@ -88,16 +88,16 @@ export function toView(ctx: Context, { userId, locale }: Viewer, stored: MatchRe
     myResult: match[`${mine}Result`],
     partnerResult: match[`${theirs}Result`],
     myLevelAnswer: match[`${mine}LevelAnswer`],
-    ...optionsOf(match, userId, now),
+    ...getPlayerOptions(match, userId, now),
     change: changeOf(match),
-    cause: causeOf(match),
-    causedBy: causeOf(match) && match.reasonBy,
+    cause: getStateCause(match),
+    causedBy: getStateCause(match) && match.reasonBy,
     dispute: disputeOf(match, userId, now),
   };
 }
 
 export async function readMatch(ctx: Context, viewer: Viewer, matchId: string): Promise<MatchView> {
-  return toView(ctx, viewer, knownTo(viewer.userId, await findMatch(ctx.db, matchId)));
+  return toView(ctx, viewer, requireVisibleMatch(viewer.userId, await findMatch(ctx.db, matchId)));
 }
 
 export async function listMatches(

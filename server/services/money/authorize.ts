@@ -7,13 +7,16 @@ import { findSavedCard } from '../../database/queries/cards';
 import { findHold, insertHolds, setHoldStatus } from '../../database/queries/holds';
 import { readMoneyFacts, setDeclined } from '../../database/queries/payments';
 import { isBeingPlaced, type MoneyFacts } from '../../rules/money/facts';
-import { progressOf, type Progress } from '../../rules/money/standing';
+import {
+  getAuthorizationProgress,
+  type AuthorizationProgress,
+} from '../../rules/money/paymentStatus';
 import { Refusal } from '../../rules/refusal';
 import type { Context } from '../context';
-import { withMatch } from '../matches/life';
+import { withLockedMatch } from '../matches/locking';
 import { assertMayPay } from './debts';
-import { moveMoney } from './move';
-import { updateBooks } from './plan';
+import { updatePayments } from './planPayments';
+import { processPayment } from './processPayment';
 import { assertReturnsToApp } from './returnUrl';
 
 const MAX_TRIES_AN_HOUR = 10;
@@ -24,7 +27,7 @@ function asPayer<Result>(
   matchId: string,
   work: (tx: Db, facts: MoneyFacts) => Promise<Result>,
 ): Promise<Result> {
-  return withMatch(ctx, matchId, userId, async (tx) => {
+  return withLockedMatch(ctx, matchId, userId, async (tx) => {
     const [facts] = await readMoneyFacts(tx, [matchId]);
     if (facts?.payerId !== userId) throw new Refusal('nothing_to_pay');
     if (facts.goal === 'return') throw new Refusal('payment_closed');
@@ -33,17 +36,21 @@ function asPayer<Result>(
 }
 
 /** A decline is told once. */
-async function takeProgress(tx: Db, facts: MoneyFacts): Promise<Progress> {
-  const progress = progressOf(facts);
+async function takeProgress(tx: Db, facts: MoneyFacts): Promise<AuthorizationProgress> {
+  const progress = getAuthorizationProgress(facts);
   if (progress.status === 'declined') await setDeclined(tx, facts.matchId, false);
   return progress;
 }
 
 /** Asks the provider about a hold that is under way, without waiting for its webhook. */
-async function follow(ctx: Context, userId: string, matchId: string): Promise<Progress> {
+async function follow(
+  ctx: Context,
+  userId: string,
+  matchId: string,
+): Promise<AuthorizationProgress> {
   const known = await asPayer(ctx, userId, matchId, takeProgress);
   if (known.status !== 'pending' && known.status !== 'requires_action') return known;
-  await moveMoney(ctx, matchId);
+  await processPayment(ctx, matchId);
   return asPayer(ctx, userId, matchId, takeProgress);
 }
 
@@ -54,7 +61,7 @@ async function requestHold(
   body: AuthorizeBody,
 ): Promise<void> {
   const { matchId, payerId, holds } = facts;
-  const { status } = progressOf(facts);
+  const { status } = getAuthorizationProgress(facts);
   // Choosing a card gives up a page that was left open; nothing else starts a second hold.
   if (status === 'authorized' || status === 'pending') return;
   if (status !== 'none' && !body.card) return;
@@ -81,7 +88,7 @@ async function requestHold(
     [{ id: randomUUID(), matchId, source, cardId, returnUrl: body.returnUrl }],
     now,
   );
-  await updateBooks(ctx, tx, [matchId]);
+  await updatePayments(ctx, tx, [matchId]);
 }
 
 export async function checkAuthorization(

@@ -18,23 +18,23 @@ export async function readSavedCard({ db }: Context, userId: string): Promise<Sa
   return { card: { brand, last4 }, heldMatches: await countHeldMatches(db, userId) };
 }
 
-/** Has the provider delete these cards or bank accounts, once the transaction commits. */
-export function forgetAtProvider(tx: Db, ids: string[]): Promise<void> {
+/** `ids` are the provider's ids of cards or bank accounts. */
+export function enqueueMethodDeletions(tx: Db, ids: string[]): Promise<void> {
   return enqueue(
     tx,
-    ids.map((id) => ({ task: 'forgetPaymentMethod', payload: { id } })),
+    ids.map((id) => ({ task: 'deletePaymentMethod', payload: { id } })),
   );
 }
 
 /** Does nothing if the player has saved the same card or bank account again since its removal. */
-export async function forgetPaymentMethod(ctx: Context, { id }: { id: string }): Promise<void> {
-  if (!(await isPaymentMethodStored(ctx.db, id))) await ctx.ports.payments.forget(id);
+export async function deletePaymentMethod(ctx: Context, { id }: { id: string }): Promise<void> {
+  if (!(await isPaymentMethodStored(ctx.db, id))) await ctx.ports.payments.deletePaymentMethod(id);
 }
 
 /** Holds stay in place. When one is next renewed, the player is asked for a card. */
 export function removeCards(ctx: Context, userId: string): Promise<void> {
   return ctx.db.transaction(async (tx) => {
     await lockUsers(tx, [userId]);
-    await forgetAtProvider(tx, await deleteCards(tx, userId));
+    await enqueueMethodDeletions(tx, await deleteCards(tx, userId));
   });
 }

@@ -19,8 +19,8 @@ import { readBankForm, type BankFaults } from '../../rules/money/bankForm';
 import { hashSecret, newSecret } from '../../rules/secrets';
 import type { Caller } from '../callers';
 import type { Context } from '../context';
-import { forgetAtProvider } from './cards';
-import { planMoney } from './plan';
+import { enqueueMethodDeletions } from './cards';
+import { planPayments } from './planPayments';
 import { assertReturnsToApp } from './returnUrl';
 
 const LINK_LIFE = 30 * MINUTE;
@@ -58,7 +58,7 @@ function enablePayouts(
   return ctx.db.transaction(async (tx) => {
     await lockUsers(tx, [userId]);
     if (!(await findPayoutLink(tx, hashSecret(token), ctx.clock.now()))) {
-      await forgetAtProvider(tx, [account.providerAccountId]);
+      await enqueueMethodDeletions(tx, [account.providerAccountId]);
       return { status: 'gone' };
     }
     const matchIds = await lockUnpaidMatches(tx, userId);
@@ -66,12 +66,12 @@ function enablePayouts(
 
     await deletePayoutLink(tx, userId);
     await insertPayoutAccount(tx, userId, account);
-    await forgetAtProvider(
+    await enqueueMethodDeletions(
       tx,
       replaced.filter((id) => id !== account.providerAccountId),
     );
     await dismissFailures(tx, matchIds, ['payout']);
-    await planMoney(ctx, tx, matchIds);
+    await planPayments(ctx, tx, matchIds);
     await signal(tx, [{ type: 'changed', topic: 'wallet', userIds: [userId] }]);
     return { status: 'done', link, last4: account.last4 };
   });

@@ -1,4 +1,4 @@
-/** Word from the provider that something has changed. Only its id is believed: the rest is read. */
+/** The provider's webhooks. Only the id in one is trusted: the state is read from the provider. */
 import { id } from '@tamis/shared/api/fields';
 import { findHold } from '../../database/queries/holds';
 import { findTransfer } from '../../database/queries/moneyOperations';
@@ -6,9 +6,9 @@ import { enqueue } from '../../database/queries/queue';
 import type { Mention } from '../../ports/money';
 import { Refusal } from '../../rules/refusal';
 import type { Context } from '../context';
-import type { Finding } from './calls';
-import { conclude } from './findings';
-import { moveMoney } from './move';
+import type { ProviderResult } from './executeOperation';
+import { processPayment } from './processPayment';
+import { recordResult } from './recordResult';
 
 export async function receiveWebhook(
   ctx: Context,
@@ -20,14 +20,14 @@ export async function receiveWebhook(
   const ours = mentions.filter((mention) => id.safeParse(mention.id).success);
   await enqueue(
     ctx.db,
-    ours.map((payload) => ({ task: 'rereadMoney', payload })),
+    ours.map((payload) => ({ task: 'reconcilePayment', payload })),
   );
 }
 
-async function lookUp(
+async function readProviderResult(
   ctx: Context,
   { subject, id }: Mention,
-): Promise<[string, Finding] | undefined> {
+): Promise<[string, ProviderResult] | undefined> {
   const { payments } = ctx.ports;
   if (subject === 'hold') {
     const known = await findHold(ctx.db, id);
@@ -40,8 +40,8 @@ async function lookUp(
   return transfer ? [known.matchId, { id, transfer }] : undefined;
 }
 
-export async function rereadMoney(ctx: Context, mention: Mention): Promise<void> {
-  const [matchId, finding] = (await lookUp(ctx, mention)) ?? [];
-  if (matchId && (await conclude(ctx, matchId, finding, { afterPoll: false })))
-    await moveMoney(ctx, matchId);
+export async function reconcilePayment(ctx: Context, mention: Mention): Promise<void> {
+  const [matchId, finding] = (await readProviderResult(ctx, mention)) ?? [];
+  if (matchId && (await recordResult(ctx, matchId, finding, { afterPoll: false })))
+    await processPayment(ctx, matchId);
 }

@@ -5,18 +5,18 @@ import type { matchCase } from '@tamis/shared/api/operatorFiles';
 import type { Locale } from '@tamis/shared/constants/locales';
 import { z } from 'zod';
 import type { Db } from '../../database/connection';
+import { readTimeline, type TimelineEntry } from '../../database/queries/matchEvents';
 import { findCase, pageOfDisputes, type CaseSummary } from '../../database/queries/operatorCases';
 import { reportsOnMatch } from '../../database/queries/operatorReports';
 import { findActions, type NewAction } from '../../database/queries/operators';
-import type { MatchRecord } from '../../rules/match/record';
+import { playersOf, sidesOf, type MatchRecord } from '../../rules/match/record';
 import { PAGE_SIZE, readCursor, toPage } from '../../rules/paging';
 import { Refusal } from '../../rules/refusal';
 import { readTranscript } from '../chat/transcripts';
 import type { Context } from '../context';
 import { refundMatch, resolveDispute } from '../matches/commands';
-import { withMatch } from '../matches/life';
-import { readCase } from '../matches/records';
-import { readMatchMoney, retryMoney } from '../money/oversight';
+import { lockMatch, withLockedMatch } from '../matches/locking';
+import { readMatchMoney, retryPayment } from '../money/operatorActions';
 import { logAction, type Order } from './actionLog';
 import { readRecord } from './playerFiles';
 
@@ -26,6 +26,23 @@ async function readSummary(ctx: Context, matchId: string): Promise<CaseSummary> 
   const summary = await findCase(ctx.db, matchId);
   if (!summary) throw new Refusal('match_not_found');
   return summary;
+}
+
+interface MatchHistory {
+  match: MatchRecord;
+  timeline: TimelineEntry[];
+  statements: { userId: string; body: string }[];
+}
+
+function readMatchHistory(ctx: Context, matchId: string): Promise<MatchHistory> {
+  return ctx.db.transaction(async (tx) => {
+    const match = await lockMatch(ctx, tx, matchId);
+    const statements = playersOf(match).flatMap((userId) => {
+      const body = match[`${sidesOf(match, userId).mine}Statement`];
+      return body === null ? [] : [{ userId, body }];
+    });
+    return { match, timeline: await readTimeline(tx, matchId), statements };
+  });
 }
 
 export async function listDisputes(
@@ -41,7 +58,7 @@ export async function openCase(
   matchId: string,
   locale: Locale,
 ): Promise<Held<typeof matchCase>> {
-  const { match, timeline, statements } = await readCase(ctx, matchId);
+  const { match, timeline, statements } = await readMatchHistory(ctx, matchId);
   return {
     ...(await readSummary(ctx, matchId)),
     challenger: await readRecord(ctx, match.challengerId),
@@ -61,7 +78,7 @@ async function rule(
   entry: Pick<NewAction, 'action' | 'details'>,
   apply: (tx: Db, match: MatchRecord) => Promise<{ changed: boolean }>,
 ): Promise<Ruling> {
-  const changed = await withMatch(ctx, order.id, null, async (tx, match) => {
+  const changed = await withLockedMatch(ctx, order.id, null, async (tx, match) => {
     const applied = await apply(tx, match);
     if (applied.changed) await logAction(ctx, tx, order, { ...entry, matchId: match.id });
     return applied.changed;
@@ -84,6 +101,6 @@ export function refundCase(ctx: Context, order: Order): Promise<Ruling> {
 
 export function retryCase(ctx: Context, order: Order): Promise<Ruling> {
   return rule(ctx, order, { action: 'retry' }, async (tx, match) => ({
-    changed: await retryMoney(ctx, tx, match.id),
+    changed: await retryPayment(ctx, tx, match.id),
   }));
 }

@@ -9,7 +9,7 @@ import { lockUsers } from '../../database/queries/users';
 import { Refusal } from '../../rules/refusal';
 import type { Decision } from '../../texts/operator';
 import type { Context } from '../context';
-import { callOffUpcomingMatches, closeOpenProposals } from '../matches/life';
+import { callOffUpcomingMatches, closeOpenProposals } from '../matches/bulkCancellation';
 import { correctLevel } from '../profile/levels';
 import { removePhoto } from '../profile/photos';
 import { logAction, type Order } from './actionLog';

@@ -18,7 +18,7 @@ import { readCursor, toPage } from '../../rules/paging';
 import { Refusal } from '../../rules/refusal';
 import type { Caller } from '../callers';
 import type { Context } from '../context';
-import { closeOpenProposals } from '../matches/life';
+import { closeOpenProposals } from '../matches/bulkCancellation';
 import { toPartner } from '../playerDisplay';
 
 /** There is no limit by the day: someone who needs to block is never made to wait. */

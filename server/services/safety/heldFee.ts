@@ -3,7 +3,7 @@ import type { Db } from '../../database/connection';
 import { findOpenReport, insertReport } from '../../database/queries/reports';
 import type { MatchRecord } from '../../rules/match/record';
 import type { Context } from '../context';
-import { holdPayout } from '../money/oversight';
+import { holdPayout } from '../money/operatorActions';
 
 /** Gives a report followed by a cancellation the same result as `cancelAndReport`. */
 export async function holdFeeIfReported(ctx: Context, tx: Db, match: MatchRecord): Promise<void> {

@@ -18,9 +18,9 @@ import { Refusal } from '../../rules/refusal';
 import type { Caller } from '../callers';
 import type { Context } from '../context';
 import { cancelLocked } from '../matches/commands';
-import { withMatch } from '../matches/life';
+import { withLockedMatch } from '../matches/locking';
 import { readMatch } from '../matches/views';
-import { holdPayout } from '../money/oversight';
+import { holdPayout } from '../money/operatorActions';
 import { lockAgainst, placeBlock } from './blocks';
 
 const MAX_REPORTS_A_DAY = 10;
@@ -64,7 +64,7 @@ export async function cancelAndReport(
   matchId: string,
   { expectedFeeCents, block, ...said }: Complaint & { expectedFeeCents: number },
 ): Promise<Held<typeof matchView>> {
-  await withMatch(ctx, matchId, userId, async (tx, match) => {
+  await withLockedMatch(ctx, matchId, userId, async (tx, match) => {
     const report = { ...said, matchId, reporterId: userId, reportedId: partnerOf(match, userId) };
     // After a repeat, or when the partner got there first, the report still counts.
     const cancelled = ALREADY_OFF.includes(match.state)

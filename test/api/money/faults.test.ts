@@ -5,7 +5,7 @@ import { afterEach, beforeAll, expect, test } from 'vitest';
 import { startMoneyStandIns } from '../../../dev/standIns/money';
 import { deliverWebhook } from '../../../dev/standIns/money/webhooks';
 import { resolveDispute } from '../../../server/services/matches/commands';
-import { withMatch } from '../../../server/services/matches/life';
+import { withLockedMatch } from '../../../server/services/matches/locking';
 import { authorize } from '../../../server/services/money/authorize';
 import { fileWorld } from '../../support/fileWorld';
 import { challenge, matchIn, pair } from '../../support/matches';
@@ -130,7 +130,7 @@ test('a refund asked for while the capture’s outcome is unknown follows it, an
 
 test('the sweep finishes an operation whose job died with its process', async () => {
   const { id } = await soonIn('disputed');
-  await withMatch(world.ctx, id, null, async (tx, match) => {
+  await withLockedMatch(world.ctx, id, null, async (tx, match) => {
     await resolveDispute(world.ctx, tx, match, 'pay');
     await tx.run(
       sql`select queue_payments.complete_jobs(array(select id from queue_payments.jobs))`,

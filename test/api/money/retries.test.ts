@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import { afterEach, describe, expect, test } from 'vitest';
 import { list } from '../../../dev/standIns/money/books';
 import { SWITCH_KEYS } from '../../../dev/standIns/money/switch';
-import { forgetPaymentMethod } from '../../../server/services/money/cards';
+import { deletePaymentMethod } from '../../../server/services/money/cards';
 import { fileWorld } from '../../support/fileWorld';
 import { challenge, matchIn, pair } from '../../support/matches';
 import { BANK_DETAILS, IBANS, postForm, setUpPayouts, switchStatuses } from '../../support/money';
@@ -91,7 +91,7 @@ describe('payment methods', () => {
     await setUpPayouts(player, IBANS.pays);
     const [method] = await listProviderMethods(player);
 
-    await forgetPaymentMethod(world.ctx, { id: method.id });
+    await deletePaymentMethod(world.ctx, { id: method.id });
 
     expect(await listProviderMethods(player)).toEqual([method]);
   });

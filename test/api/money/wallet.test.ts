@@ -1,13 +1,13 @@
 import sql, { raw } from 'sql-template-tag';
 import { describe, expect, test } from 'vitest';
-import { withMatch } from '../../../server/services/matches/life';
+import { withLockedMatch } from '../../../server/services/matches/locking';
 import {
   holdPayout,
   listMoneyNeedingAttention,
   readMatchMoney,
   releasePayout,
-  retryMoney,
-} from '../../../server/services/money/oversight';
+  retryPayment,
+} from '../../../server/services/money/operatorActions';
 import { fileWorld } from '../../support/fileWorld';
 import { matchIn, pair } from '../../support/matches';
 import {
@@ -25,7 +25,8 @@ const world = fileWorld();
 const soonIn = (state, players) =>
   matchIn(world, state, players, { startAt: world.in({ hours: 2 }) });
 const payouts = async (id) => (await switchStatuses(world, id)).payouts;
-const oversee = (action, id) => withMatch(world.ctx, id, null, (tx) => action(world.ctx, tx, id));
+const oversee = (action, id) =>
+  withLockedMatch(world.ctx, id, null, (tx) => action(world.ctx, tx, id));
 const attentionFor = async (id) =>
   (await listMoneyNeedingAttention(world.ctx)).items.find(({ matchId }) => matchId === id)?.reason;
 const refund = async (id) =>
@@ -95,12 +96,12 @@ describe('payouts', () => {
     const { id, slicer } = await completed(IBANS.refuses);
     expect(await slicer.get('/wallet')).toMatchObject({ payoutRefused: true, pendingCents: 850 });
     expect(await attentionFor(id)).toBe('payout_refused');
-    expect(await oversee(retryMoney, id)).toBe(true);
+    expect(await oversee(retryPayment, id)).toBe(true);
     expect(await payouts(id)).toEqual(['failed', 'failed']);
 
     await setUpPayouts(slicer);
     expect(await payouts(id)).toEqual(['failed', 'failed', 'success']);
-    expect(await oversee(retryMoney, id)).toBe(false);
+    expect(await oversee(retryPayment, id)).toBe(false);
     expect(await slicer.get('/wallet')).toMatchObject({ payoutRefused: false, paidCents: 850 });
   });
 

@@ -3,8 +3,7 @@ import { DAY } from '@tamis/shared/constants/durations';
 import { later } from '@tamis/shared/utils/time';
 import sql from 'sql-template-tag';
 import { SELECT_RECORDS } from '../../../server/database/queries/matches';
-import { matchAt, overdueSteps } from '../../../server/rules/match/life';
-import { preview } from '../../../server/rules/match/options';
+import { getMatchAt, listOverdueSteps, tryCommand } from '../../../server/rules/match/stateMachine';
 import { MATCH_COMMANDS } from './matchCommands';
 import { sendMatchCommand } from './matchSelection';
 
@@ -32,7 +31,7 @@ const TABLE_INPUTS = {
 function listAllowedCommands(match, now) {
   return Object.entries(TABLE_INPUTS).flatMap(([commandName, input]) =>
     [match.challengerId, match.slicerId, null].flatMap((actorId) => {
-      const rowName = preview(match, input, actorId, now)?.row.name;
+      const rowName = tryCommand(match, input, actorId, now)?.row.name;
       const senderId = actorId ?? match.slicerId;
       return rowName ? [{ rowName, commandName, matchId: match.id, senderId }] : [];
     }),
@@ -41,7 +40,7 @@ function listAllowedCommands(match, now) {
 
 /** Leaves `match` idle if it is the first that can reach a deadline's row in its current state. */
 function reserveForDeadline({ idleStates, reservedRowNames }, match, now) {
-  for (const { from, row } of overdueSteps(match, later(now, 30 * DAY))) {
+  for (const { from, row } of listOverdueSteps(match, later(now, 30 * DAY))) {
     if (from !== match.state || reservedRowNames.has(row.name)) continue;
     reservedRowNames.add(row.name);
     idleStates.set(match.id, match.state);
@@ -53,7 +52,7 @@ export async function sendGuidedCommand(simulation) {
   const { clock, db, idleStates, matches, players, random } = simulation;
   const now = clock.now();
   const records = await db.many(sql`${SELECT_RECORDS} order by m.id desc limit 25`);
-  const recentMatches = records.map((record) => matchAt(record, now));
+  const recentMatches = records.map((record) => getMatchAt(record, now));
   for (const match of recentMatches) reserveForDeadline(simulation, match, now);
 
   const events = [...matches.values()].flatMap((match) => match.events);

@@ -1,18 +1,24 @@
 import { DAY, HOUR } from '@tamis/shared/constants/durations';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { isOpen, isTransfer, succeeded, takings, unresolved } from '../facts';
-import { holdStatusAfter, outcomeOf, transferStatusAfter } from '../findings';
-import { transfersDue } from '../ledger';
-import { nextLook, nextStep } from '../nextStep';
-import { fundingOf, progressOf } from '../standing';
-import { factsWith, hold, operation } from './sketches';
+import {
+  findPendingOperation,
+  isOpen,
+  isTransfer,
+  listCapturedHolds,
+  listSucceeded,
+} from '../facts';
+import { listMissingTransfers } from '../ledger';
+import { getAuthorizationProgress, getFunding } from '../paymentStatus';
+import { getNextPollTime, planNextOperation } from '../planner';
+import { getNextHoldStatus, getNextTransferStatus, getOperationStatus } from '../statusTransitions';
+import { createFacts, hold, operation } from './fixtures';
 
 const GOOD_ANSWERS = { hold: 'held', release: 'ended', capture: 'captured' };
 
 /** A match's money under the rules alone, with a provider that answers as it is told to. */
 function startMatch(stepsSeen) {
-  const facts = factsWith({ payee: 'no_account' });
+  const facts = createFacts({ payee: 'no_account' });
   let now = 0;
 
   function addHold(source) {
@@ -22,32 +28,32 @@ function startMatch(stepsSeen) {
 
   function hear(subject, seen) {
     if (!subject) return;
-    subject.status = holdStatusAfter(subject.status, seen);
+    subject.status = getNextHoldStatus(subject.status, seen);
     if (subject.status === 'held') subject.term ??= { from: now, to: now + 4 * DAY };
-    const open = unresolved(facts);
+    const open = findPendingOperation(facts);
     if (open?.holdId === subject.id && !isTransfer(open))
-      open.status = outcomeOf(open.kind, subject.status);
+      open.status = getOperationStatus(open.kind, subject.status);
   }
 
   function answer(forHold, forTransfer) {
-    const open = unresolved(facts);
-    if (open && isTransfer(open)) open.status = transferStatusAfter(open.status, forTransfer);
+    const open = findPendingOperation(facts);
+    if (open && isTransfer(open)) open.status = getNextTransferStatus(open.status, forTransfer);
     else if (open) hear(facts.holds[open.holdId], forHold ?? GOOD_ANSWERS[open.kind]);
   }
 
   function plan() {
-    facts.funding = fundingOf(facts, now);
-    facts.ledger.push(...transfersDue(facts));
-    const step = nextStep(facts, now);
-    if ((nextLook(facts, now, step !== null) ?? Infinity) <= now)
+    facts.funding = getFunding(facts, now);
+    facts.ledger.push(...listMissingTransfers(facts));
+    const step = planNextOperation(facts, now);
+    if ((getNextPollTime(facts, now, step !== null) ?? Infinity) <= now)
       throw new Error('The sweep would spin');
     if (!step) return;
-    if (unresolved(facts)) throw new Error('Two operations at once');
-    if (step.kind === 'capture' && (facts.goal !== 'pay' || takings(facts).length > 0))
+    if (findPendingOperation(facts)) throw new Error('Two operations at once');
+    if (step.kind === 'capture' && (facts.goal !== 'pay' || listCapturedHolds(facts).length > 0))
       throw new Error('A needless capture');
     if (
       step.kind === 'payout' &&
-      (facts.goal !== 'pay' || facts.payoutHeld || takings(facts).length === 0)
+      (facts.goal !== 'pay' || facts.payoutHeld || listCapturedHolds(facts).length === 0)
     )
       throw new Error('An unearned payout');
 
@@ -61,7 +67,9 @@ function startMatch(stepsSeen) {
   const withStatus = (status) => facts.holds.find((each) => each.status === status);
   const events = {
     offerCard: () =>
-      facts.goal !== 'return' && progressOf(facts).status === 'none' && addHold('new'),
+      facts.goal !== 'return' &&
+      getAuthorizationProgress(facts).status === 'none' &&
+      addHold('new'),
     succeed: () => answer(undefined, 'succeeded'),
     refuse: () => answer('refused', 'failed'),
     dither: () => answer('waiting', 'pending'),
@@ -69,7 +77,7 @@ function startMatch(stepsSeen) {
     lapse: () => hear(withStatus('held'), 'ended'),
     holdLate: () => hear(withStatus('released'), 'held'),
     captureLate: () => hear(withStatus('refused'), 'captured'),
-    reverse: () => succeeded(facts, 'payout').forEach((each) => (each.status = 'reversed')),
+    reverse: () => listSucceeded(facts, 'payout').forEach((each) => (each.status = 'reversed')),
     retry: () =>
       facts.operations.forEach(
         (each) => (each.dismissed = ['failed', 'reversed'].includes(each.status)),
@@ -113,7 +121,7 @@ test('whatever happens, once faults stop the money has moved exactly once or not
     live(...history, 'complete', 'setUp', 'releasePayout', 'anHour');
     for (let round = 0; round < 20; round++) live('retry', 'succeed', 'offerCard');
 
-    expect(unresolved(facts)).toBeUndefined();
+    expect(findPendingOperation(facts)).toBeUndefined();
     expect(facts.holds.filter(isOpen)).toEqual([]);
     const totals = balances(facts.ledger);
     const paid = { card: -1000, commission: 150, paid_out: 850 };

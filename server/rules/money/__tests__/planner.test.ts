@@ -1,10 +1,10 @@
 import { DAY, HOUR, MINUTE, SECOND } from '@tamis/shared/constants/durations';
 import { describe, expect, test } from 'vitest';
-import { holdStatusAfter, transferStatusAfter } from '../findings';
-import { transfersDue } from '../ledger';
-import { nextLook, nextStep } from '../nextStep';
-import { attentionOf, fundingOf } from '../standing';
-import { factsWith, hold, operation } from './sketches';
+import { listMissingTransfers } from '../ledger';
+import { getAttentionReason, getFunding } from '../paymentStatus';
+import { getNextPollTime, planNextOperation } from '../planner';
+import { getNextHoldStatus, getNextTransferStatus } from '../statusTransitions';
+import { createFacts, hold, operation } from './fixtures';
 
 const term = { from: 0, to: 4 * DAY };
 const held = hold('a', 'held', { term });
@@ -81,43 +81,45 @@ describe('the next step', () => {
       null,
     ],
   ])('%s', (_, sketch, now, expected) => {
-    const step = nextStep(factsWith(sketch), now);
+    const step = planNextOperation(createFacts(sketch), now);
     expect(step && `${step.kind} ${step.hold.id}`).toBe(expected);
   });
 });
 
 test('a refused renewal becomes a lapse when the hold expires', () => {
-  const facts = factsWith({ holds: [held, refusedRenewal] });
-  expect(fundingOf(facts, 4 * DAY - 1)).toBe('renewal_refused');
-  expect(nextLook(facts, 3 * DAY, false)).toBe(4 * DAY);
-  expect(fundingOf(facts, 4 * DAY)).toBe('lapsed');
+  const facts = createFacts({ holds: [held, refusedRenewal] });
+  expect(getFunding(facts, 4 * DAY - 1)).toBe('renewal_refused');
+  expect(getNextPollTime(facts, 3 * DAY, false)).toBe(4 * DAY);
+  expect(getFunding(facts, 4 * DAY)).toBe('lapsed');
 });
 
 test('an unresolved operation is asked about less and less often, and then shown to the operator', () => {
-  const facts = factsWith({
+  const facts = createFacts({
     ...paid,
     operations: [operation('payout', 'pending', { error: 'down' })],
   });
-  const pauses = [0, MINUTE, DAY].map((now) => nextLook(facts, now, false) - now);
+  const pauses = [0, MINUTE, DAY].map((now) => getNextPollTime(facts, now, false) - now);
   expect(pauses).toEqual([15 * SECOND, MINUTE, HOUR]);
-  expect([HOUR - 1, HOUR].map((now) => attentionOf(facts, now))).toEqual([null, 'stalled']);
+  expect([HOUR - 1, HOUR].map((now) => getAttentionReason(facts, now))).toEqual([null, 'stalled']);
 });
 
 test('older word from the provider undoes nothing', () => {
-  const transferAfter = (...words) => words.reduce(transferStatusAfter, 'pending');
+  const transferAfter = (...words) => words.reduce(getNextTransferStatus, 'pending');
   expect(transferAfter('succeeded', 'reversed', 'pending', 'succeeded')).toBe('reversed');
   expect(transferAfter('succeeded', 'rejected')).toBe('succeeded');
 
-  const holdAfter = (...words) => words.reduce(holdStatusAfter, 'requested');
+  const holdAfter = (...words) => words.reduce(getNextHoldStatus, 'requested');
   expect(holdAfter('held', 'waiting', 'rejected')).toBe('held');
   expect(holdAfter('held', 'captured', 'held')).toBe('captured');
 });
 
 test('the platform bears a refund made after the payout', () => {
   const operations = [operation('payout', 'succeeded')];
-  const ledger = transfersDue(factsWith({ ...paid, operations }));
+  const ledger = listMissingTransfers(createFacts({ ...paid, operations }));
   operations.push(operation('refund', 'succeeded'));
-  expect(transfersDue(factsWith({ ...paid, goal: 'return', operations, ledger }))).toEqual([
+  expect(
+    listMissingTransfers(createFacts({ ...paid, goal: 'return', operations, ledger })),
+  ).toEqual([
     { from: 'card', to: 'escrow', amountCents: -1000 },
     { from: 'escrow', to: 'payable', amountCents: -850 },
     { from: 'escrow', to: 'commission', amountCents: -150 },

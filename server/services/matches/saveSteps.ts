@@ -1,22 +1,22 @@
-/** Stores steps and all that follows from them, in a fixed number of statements. */
+/** Stores steps with their history, payments and notifications, in a fixed number of statements. */
 import type { Db } from '../../database/connection';
 import { updateRecords } from '../../database/queries/matches';
 import { insertEvents } from '../../database/queries/matchEvents';
-import { addMarks } from '../../database/queries/playerRecords';
+import { incrementPlayerStats } from '../../database/queries/playerRecords';
 import { signal } from '../../database/queries/signals';
-import { nextDeadline, type Step } from '../../rules/match/life';
-import { marksOf } from '../../rules/match/marks';
+import { listStatIncrements } from '../../rules/match/playerStats';
 import { audienceOf, type MatchRecord } from '../../rules/match/record';
+import { getNextDeadlineStep, type Step } from '../../rules/match/stateMachine';
 import type { Context } from '../context';
-import { planMoney } from '../money/plan';
-import { announce } from './announce';
+import { planPayments } from '../money/planPayments';
+import { notifyPlayers } from './notifications';
 
-/** Writes locked matches with their next deadline, and has their players' apps read them again. */
+/** Updates the locked `matches` and their next deadline, and signals their players' apps. */
 export async function saveMatches(tx: Db, matches: readonly MatchRecord[]): Promise<void> {
   if (matches.length === 0) return;
   await updateRecords(
     tx,
-    matches.map((match) => ({ ...match, dueAt: nextDeadline(match)?.at ?? null })),
+    matches.map((match) => ({ ...match, dueAt: getNextDeadlineStep(match)?.at ?? null })),
   );
   await signal(
     tx,
@@ -40,7 +40,7 @@ export async function saveSteps(ctx: Context, tx: Db, steps: readonly Step[]): P
   );
 
   const paid = steps.filter(({ row, match }) => row.to && match.priceCents > 0);
-  if (paid.length > 0) await planMoney(ctx, tx, [...new Set(paid.map(({ match }) => match.id))]);
-  await announce(ctx, tx, steps);
-  await addMarks(tx, steps.flatMap(marksOf));
+  if (paid.length > 0) await planPayments(ctx, tx, [...new Set(paid.map(({ match }) => match.id))]);
+  await notifyPlayers(ctx, tx, steps);
+  await incrementPlayerStats(tx, steps.flatMap(listStatIncrements));
 }

@@ -1,42 +1,52 @@
-/** Puts what the provider says on record, and draws the consequences for the match. */
+/** Stores a result from the provider, then updates the match's funding and its payment. */
 import type { Db } from '../../database/connection';
 import { saveCard } from '../../database/queries/cards';
 import { setHoldStatus, setHoldTerm } from '../../database/queries/holds';
 import { noteError, setOperationStatus } from '../../database/queries/moneyOperations';
 import { readMoneyFacts, setDeclined } from '../../database/queries/payments';
 import type { HoldState, TransferState } from '../../ports/money';
-import { isTransfer, unresolved, type MoneyFacts } from '../../rules/money/facts';
-import { holdStatusAfter, outcomeOf, transferStatusAfter } from '../../rules/money/findings';
-import { fundingOf } from '../../rules/money/standing';
+import { findPendingOperation, isTransfer, type MoneyFacts } from '../../rules/money/facts';
+import { getFunding } from '../../rules/money/paymentStatus';
+import {
+  getNextHoldStatus,
+  getNextTransferStatus,
+  getOperationStatus,
+} from '../../rules/money/statusTransitions';
 import type { Context } from '../context';
-import { recordFunding, withMatch } from '../matches/life';
-import type { Finding } from './calls';
-import { forgetAtProvider } from './cards';
-import { updateBooks } from './plan';
+import { recordFunding } from '../matches/funding';
+import { withLockedMatch } from '../matches/locking';
+import { enqueueMethodDeletions } from './cards';
+import type { ProviderResult } from './executeOperation';
+import { updatePayments } from './planPayments';
 
 async function recordHold(
   ctx: Context,
   tx: Db,
   facts: MoneyFacts,
   id: string,
-  seen: HoldState,
+  reported: HoldState,
 ): Promise<void> {
   const hold = facts.holds.find((each) => each.id === id);
   if (!hold) return;
-  const status = holdStatusAfter(hold.status, seen.status);
-  await setHoldStatus(tx, [id], status, status === 'waiting' && 'url' in seen ? seen.url : null);
+  const status = getNextHoldStatus(hold.status, reported.status);
+  await setHoldStatus(
+    tx,
+    [id],
+    status,
+    status === 'waiting' && 'url' in reported ? reported.url : null,
+  );
 
-  const operation = unresolved(facts);
+  const operation = findPendingOperation(facts);
   if (operation?.holdId === id && !isTransfer(operation)) {
-    await setOperationStatus(tx, operation.id, outcomeOf(operation.kind, status));
+    await setOperationStatus(tx, operation.id, getOperationStatus(operation.kind, status));
   }
   if (status === hold.status) return;
 
   const byPayer = hold.source !== 'renewal';
-  if (status === 'held' && seen.status === 'held') {
-    const { card, expiresAt } = seen;
+  if (status === 'held' && reported.status === 'held') {
+    const { card, expiresAt } = reported;
     const isCardRemoved = hold.source === 'saved' && hold.cardId === null;
-    if (card && isCardRemoved) await forgetAtProvider(tx, [card.id]);
+    if (card && isCardRemoved) await enqueueMethodDeletions(tx, [card.id]);
     else if (card && byPayer) await saveCard(tx, facts.payerId, card);
     await setHoldTerm(tx, id, {
       cardId: card?.id ?? hold.cardId,
@@ -45,28 +55,29 @@ async function recordHold(
     });
   }
   // A capture is refused long after the payer has left, unless they are settling it right now.
-  const payerWaits = byPayer && (!hold.term || facts.funding === 'capture_refused');
-  if (status === 'refused' && payerWaits) await setDeclined(tx, facts.matchId, true);
+  const isPayerWaiting = byPayer && (!hold.term || facts.funding === 'capture_refused');
+  if (status === 'refused' && isPayerWaiting) await setDeclined(tx, facts.matchId, true);
 }
 
 async function recordTransfer(
   tx: Db,
   facts: MoneyFacts,
   id: string,
-  seen: TransferState,
+  reported: TransferState,
 ): Promise<void> {
   const operation = facts.operations.find((each) => each.id === id);
-  if (operation) await setOperationStatus(tx, id, transferStatusAfter(operation.status, seen));
+  if (operation)
+    await setOperationStatus(tx, id, getNextTransferStatus(operation.status, reported));
 }
 
 /** Records `outcome`, and returns true if that starts another operation. */
-export function conclude(
+export function recordResult(
   ctx: Context,
   matchId: string,
-  outcome: Finding | Error | undefined,
+  outcome: ProviderResult | Error | undefined,
   options: { afterPoll: boolean },
 ): Promise<boolean> {
-  return withMatch(ctx, matchId, null, async (tx) => {
+  return withLockedMatch(ctx, matchId, null, async (tx) => {
     if (outcome instanceof Error) await noteError(tx, matchId, outcome.message);
     else if (outcome) {
       for (const facts of await readMoneyFacts(tx, [matchId])) {
@@ -76,9 +87,9 @@ export function conclude(
     }
 
     for (const facts of await readMoneyFacts(tx, [matchId])) {
-      const funding = fundingOf(facts, ctx.clock.now().getTime());
+      const funding = getFunding(facts, ctx.clock.now().getTime());
       if (funding !== facts.funding) await recordFunding(ctx, tx, matchId, funding);
     }
-    return (await updateBooks(ctx, tx, [matchId], options)).length > 0;
+    return (await updatePayments(ctx, tx, [matchId], options)).length > 0;
   });
 }

@@ -1,13 +1,14 @@
-/** Carries out an operation at the provider. No transaction is open, and a repeat is harmless. */
+/** Executes one operation at the provider. It is idempotent, and runs outside any transaction. */
 import { findPayoutAccount } from '../../database/queries/payoutAccounts';
-import { readLocale } from '../../database/queries/payments';
+import { readLocale } from '../../database/queries/users';
 import type { HoldOrder, HoldState, TransferState } from '../../ports/money';
-import { netCents, type MoneyFacts, type Operation } from '../../rules/money/facts';
-import { CARD_PAGE_LIFE } from '../../rules/money/nextStep';
+import { getNetCents, type MoneyFacts, type Operation } from '../../rules/money/facts';
+import { CARD_PAGE_TIMEOUT } from '../../rules/money/planner';
 import type { Context } from '../context';
 
-/** What the provider says of one of our holds, payouts or refunds. */
-export type Finding = { id: string; hold: HoldState } | { id: string; transfer: TransferState };
+/** The provider's state of the hold, payout or refund `id`. */
+export type ProviderResult =
+  { id: string; hold: HoldState } | { id: string; transfer: TransferState };
 
 async function placeHold(ctx: Context, facts: MoneyFacts, id: string): Promise<HoldState> {
   const { matchId, payerId, priceCents, holds } = facts;
@@ -27,7 +28,7 @@ async function placeHold(ctx: Context, facts: MoneyFacts, id: string): Promise<H
   const visit = {
     locale: await readLocale(ctx.db, payerId),
     returnUrl: `${ctx.config.publicUrl}/payments/return/${id}`,
-    lastsMs: CARD_PAGE_LIFE,
+    lastsMs: CARD_PAGE_TIMEOUT,
   };
   return ctx.ports.payments.placeHold({ ...order, visit });
 }
@@ -43,32 +44,32 @@ async function payOut(ctx: Context, facts: MoneyFacts, id: string): Promise<Tran
     payeeId,
     accountId,
     holder,
-    amountCents: netCents(facts),
+    amountCents: getNetCents(facts),
   });
 }
 
-/** After a try whose outcome is unknown, reads by id before it asks again. */
-export async function carryOut(
+/** On a retry, reads the operation by its id before sending it again. */
+export async function executeOperation(
   ctx: Context,
   facts: MoneyFacts,
   operation: Operation,
-): Promise<Finding> {
+): Promise<ProviderResult> {
   const { payments } = ctx.ports;
   const { id, kind, holdId } = operation;
-  const tried = operation.tries > 0;
+  const isRetry = operation.tries > 0;
 
   if (kind === 'payout') {
-    const known = tried && (await payments.readPayout(id));
-    return { id, transfer: known || (await payOut(ctx, facts, id)) };
+    const existing = isRetry && (await payments.readPayout(id));
+    return { id, transfer: existing || (await payOut(ctx, facts, id)) };
   }
   if (kind === 'refund') {
-    const known = tried && (await payments.readRefund(id));
+    const existing = isRetry && (await payments.readRefund(id));
     const order = { id, holdId, matchId: facts.matchId, amountCents: facts.priceCents };
-    return { id, transfer: known || (await payments.refund(order)) };
+    return { id, transfer: existing || (await payments.refund(order)) };
   }
 
-  const known = tried && (await payments.readHold(holdId));
-  if (kind === 'hold') return { id, hold: known || (await placeHold(ctx, facts, id)) };
-  const ended = known && known.status !== 'held' && known.status !== 'waiting';
-  return { id: holdId, hold: ended ? known : await payments[kind](holdId) };
+  const existing = isRetry && (await payments.readHold(holdId));
+  if (kind === 'hold') return { id, hold: existing || (await placeHold(ctx, facts, id)) };
+  const ended = existing && existing.status !== 'held' && existing.status !== 'waiting';
+  return { id: holdId, hold: ended ? existing : await payments[kind](holdId) };
 }

@@ -1,6 +1,6 @@
-/** Facts about a 10 € match, with whatever a test changes. */
+/** Builders for the payment facts of a 10 € match. */
 
-export const factsWith = (sketch) => ({
+export const createFacts = (overrides) => ({
   goal: 'hold',
   funding: 'none',
   priceCents: 1000,
@@ -13,22 +13,22 @@ export const factsWith = (sketch) => ({
   holds: [],
   operations: [],
   ledger: [],
-  ...sketch,
+  ...overrides,
 });
 
-export const hold = (id, status, rest) => ({
+export const hold = (id, status, overrides) => ({
   id,
   status,
   source: 'new',
   createdAt: 0,
   term: null,
-  ...rest,
+  ...overrides,
 });
 
-export const operation = (kind, status, rest) => ({
+export const operation = (kind, status, overrides) => ({
   kind,
   status,
   holdId: 'a',
   createdAt: 0,
-  ...rest,
+  ...overrides,
 });

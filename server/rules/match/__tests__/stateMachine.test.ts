@@ -3,9 +3,15 @@ import { DAY, HOUR, MINUTE } from '@tamis/shared/constants/durations';
 import { later } from '@tamis/shared/utils/time';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { causeOf } from '../causes';
-import { decide, matchAt, nextDeadline, overdueSteps } from '../life';
-import { optionsOf, preview } from '../options';
+import { getPlayerOptions } from '../playerOptions';
+import { getStateCause } from '../stateCause';
+import {
+  applyCommand,
+  getMatchAt,
+  getNextDeadlineStep,
+  listOverdueSteps,
+  tryCommand,
+} from '../stateMachine';
 import { TRANSITIONS } from '../table';
 
 const START = new Date('2027-03-28T17:00:00Z');
@@ -51,7 +57,7 @@ function draft(facts) {
 }
 
 function act(match, actor, command, at = match.updatedAt) {
-  const step = decide(matchAt(match, at), command, actor, at);
+  const step = applyCommand(getMatchAt(match, at), command, actor, at);
   if (typeof step === 'string') throw new Error(step);
   return step.match;
 }
@@ -59,10 +65,10 @@ function act(match, actor, command, at = match.updatedAt) {
 const sent = (facts) => act(draft(facts), facts?.proposerId ?? ALICE, { event: 'send' });
 const accepted = (facts) => act(sent(facts), BRUNO, ACCEPT);
 const actions = (match, actor, at = match.updatedAt) =>
-  optionsOf(matchAt(match, at), actor, at).actions;
+  getPlayerOptions(getMatchAt(match, at), actor, at).actions;
 
 function answered(facts, alice, bruno) {
-  let match = matchAt(accepted(facts), END);
+  let match = getMatchAt(accepted(facts), END);
   if (alice) match = act(match, ALICE, says(alice));
   if (bruno) match = act(match, BRUNO, bruno === 'no_show' ? { event: bruno } : says(bruno));
   return match;
@@ -70,10 +76,10 @@ function answered(facts, alice, bruno) {
 
 describe('a challenge', () => {
   test('expires after 48 h, or at its start if that comes first', () => {
-    expect(nextDeadline(sent()).at).toEqual(later(SENT, 48 * HOUR));
+    expect(getNextDeadlineStep(sent()).at).toEqual(later(SENT, 48 * HOUR));
     const startAt = later(SENT, 3 * HOUR);
-    expect(matchAt(sent({ startAt }), later(startAt, -1)).state).toBe('proposed');
-    expect(matchAt(sent({ startAt }), startAt)).toMatchObject({
+    expect(getMatchAt(sent({ startAt }), later(startAt, -1)).state).toBe('proposed');
+    expect(getMatchAt(sent({ startAt }), startAt)).toMatchObject({
       state: 'expired',
       moneyGoal: 'return',
     });
@@ -87,7 +93,7 @@ describe('a challenge', () => {
 
   test('from the Slicer is accepted only with a hold', () => {
     const match = sent({ proposerId: BRUNO, funding: 'none' });
-    expect(decide(match, ACCEPT, ALICE, SENT)).toBe('hold_required');
+    expect(applyCommand(match, ACCEPT, ALICE, SENT)).toBe('hold_required');
     expect(actions(match, ALICE).slice(0, 2)).toEqual(['authorize', 'accept']);
   });
 });
@@ -101,7 +107,7 @@ describe('cancelling', () => {
     [BRUNO, -DAY, 0, true],
   ])('by the %s at start %i ms costs %i', (actor, offset, cancelFeeCents, cancelIsLate) => {
     const at = later(START, offset);
-    expect(optionsOf(matchAt(accepted(), at), actor, at)).toMatchObject({
+    expect(getPlayerOptions(getMatchAt(accepted(), at), actor, at)).toMatchObject({
       cancelFeeCents,
       cancelIsLate,
     });
@@ -111,7 +117,7 @@ describe('cancelling', () => {
   });
 
   test('counts elapsed hours across a change of the clocks', () => {
-    const { freeCancelUntil } = optionsOf(accepted(), ALICE, SENT);
+    const { freeCancelUntil } = getPlayerOptions(accepted(), ALICE, SENT);
     expect(freeCancelUntil).toEqual(new Date('2027-03-27T18:00:00+01:00'));
   });
 
@@ -128,7 +134,7 @@ describe('a lapsed hold', () => {
     [-HOUR, -HOUR],
   ])('at start %i ms cancels the match at start %i ms', (lapse, cancellation) => {
     const match = { ...accepted(), funding: 'lapsed', updatedAt: later(START, lapse) };
-    expect(matchAt(match, END)).toMatchObject({
+    expect(getMatchAt(match, END)).toMatchObject({
       reason: 'hold_lapsed',
       moneyGoal: 'return',
       stateSince: later(START, cancellation),
@@ -136,7 +142,7 @@ describe('a lapsed hold', () => {
   });
 
   test('leaves alone a match that has begun', () => {
-    expect(matchAt({ ...accepted(), funding: 'lapsed', updatedAt: START }, END).state).toBe(
+    expect(getMatchAt({ ...accepted(), funding: 'lapsed', updatedAt: START }, END).state).toBe(
       'awaiting_result',
     );
   });
@@ -157,16 +163,16 @@ describe('results', () => {
     ['free', 'played', 'not_played', 'disputed', 'none'],
   ])('%s, %s and %s: %s by 72 h', (kind, alice, bruno, state, moneyGoal) => {
     const match = answered(kind === 'free' && FREE, alice, bruno);
-    expect(matchAt(match, later(END, 72 * HOUR))).toMatchObject({ state, moneyGoal });
-    expect(matchAt(match, later(END, 72 * HOUR - 1)).state).toBe(
+    expect(getMatchAt(match, later(END, 72 * HOUR))).toMatchObject({ state, moneyGoal });
+    expect(getMatchAt(match, later(END, 72 * HOUR - 1)).state).toBe(
       alice && bruno ? state : 'awaiting_result',
     );
   });
 
   test('a free dispute closes after 7 days, and a paid one waits for the operator', () => {
-    const closing = nextDeadline(answered(EQUAL, 'played', 'not_played'));
-    expect([closing.at, causeOf(closing.match)]).toEqual([later(END, 7 * DAY), 'not_played']);
-    expect(nextDeadline(answered({}, 'played', 'not_played'))).toBeUndefined();
+    const closing = getNextDeadlineStep(answered(EQUAL, 'played', 'not_played'));
+    expect([closing.at, getStateCause(closing.match)]).toEqual([later(END, 7 * DAY), 'not_played']);
+    expect(getNextDeadlineStep(answered({}, 'played', 'not_played'))).toBeUndefined();
   });
 
   test.each([
@@ -177,9 +183,9 @@ describe('results', () => {
     ['not_played', 'no_show', 'no_show', 'not_played'],
     ['played', 'no_show', 'no_show', 'played'],
   ])('%s against %s: the Challenger concedes %s, the Slicer %s', (alice, bruno, ...causes) => {
-    const dispute = matchAt(answered({}, alice, bruno), later(END, 72 * HOUR));
+    const dispute = getMatchAt(answered({}, alice, bruno), later(END, 72 * HOUR));
     expect(
-      [ALICE, BRUNO].map((actor) => causeOf(act(dispute, actor, { event: 'concede' }))),
+      [ALICE, BRUNO].map((actor) => getStateCause(act(dispute, actor, { event: 'concede' }))),
     ).toEqual(causes);
   });
 });
@@ -232,23 +238,25 @@ describe('any history', () => {
       match.moneyGoal,
     );
     expect(before.moneyGoal).not.toBe('return');
-    expect(causeOf(match) !== null).toBe(ended || match.state === 'disputed');
+    expect(getStateCause(match) !== null).toBe(ended || match.state === 'disputed');
     expect(match.changeBy === null || match.state === 'accepted').toBe(true);
 
-    const leftAlone = matchAt(match, later(at, 60 * DAY));
+    const leftAlone = getMatchAt(match, later(at, 60 * DAY));
     expect(
       leftAlone.state in GOALS || (leftAlone.state === 'disputed' && match.priceCents > 0),
     ).toBe(true);
-    expect(matchAt(matchAt(match, later(at, 4 * DAY)), later(at, 60 * DAY))).toEqual(leftAlone);
+    expect(getMatchAt(getMatchAt(match, later(at, 4 * DAY)), later(at, 60 * DAY))).toEqual(
+      leftAlone,
+    );
   }
 
   /** A move waits for the next deadline, or picks one of the allowed commands. */
   function stepsOf(match, [kind, pick]) {
     const now = later(match.updatedAt, kind === 'wait' ? 0 : MINUTE);
-    if (kind === 'wait' || nextDeadline(match)?.at <= now)
-      return overdueSteps(match, nextDeadline(match)?.at ?? now);
+    if (kind === 'wait' || getNextDeadlineStep(match)?.at <= now)
+      return listOverdueSteps(match, getNextDeadlineStep(match)?.at ?? now);
     const allowed = [...BY_PLAYERS, ...BY_TAMIS]
-      .flatMap(([command, actor]) => preview(match, command, actor, now) ?? [])
+      .flatMap(([command, actor]) => tryCommand(match, command, actor, now) ?? [])
       .filter(({ row }) => kind === 'any' || !(row.to in GOALS));
     return allowed.length > 0 ? [allowed[pick % allowed.length]] : [];
   }

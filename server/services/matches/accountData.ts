@@ -1,39 +1,19 @@
-/** Matches as the operator, an export and the deletion of an account need them. */
+/** The match part of exporting and deleting an account. */
 import type { MatchState } from '@tamis/shared/api/matches';
 import { levelAt } from '@tamis/shared/utils/sports';
 import { readInBatches, type Batches } from '../../database/batches';
 import type { Db } from '../../database/connection';
-import { readTimeline, type TimelineEntry } from '../../database/queries/matchEvents';
 import { listAllRecords } from '../../database/queries/matchLists';
-import { causeOf } from '../../rules/match/causes';
-import { playersOf, roleOf, sidesOf, type MatchRecord } from '../../rules/match/record';
+import { roleOf, sidesOf, type MatchRecord } from '../../rules/match/record';
+import { getStateCause } from '../../rules/match/stateCause';
 import type { Context } from '../context';
-import { lockLiveMatches, lockMatch } from './life';
+import { lockLiveMatches } from './locking';
 
-export { eraseTexts as eraseMatchTexts } from '../../database/queries/matches';
-
-export interface MatchCase {
-  match: MatchRecord;
-  timeline: TimelineEntry[];
-  statements: { userId: string; body: string }[];
-}
-
-const UNFINISHED: MatchState[] = ['accepted', 'awaiting_result', 'disputed'];
+const UNFINISHED_STATES: MatchState[] = ['accepted', 'awaiting_result', 'disputed'];
 
 export async function hasUnfinishedMatch(ctx: Context, tx: Db, userId: string): Promise<boolean> {
   const matches = await lockLiveMatches(ctx, tx, userId);
-  return matches.some(({ state }) => UNFINISHED.includes(state));
-}
-
-export function readCase(ctx: Context, matchId: string): Promise<MatchCase> {
-  return ctx.db.transaction(async (tx) => {
-    const match = await lockMatch(ctx, tx, matchId);
-    const statements = playersOf(match).flatMap((userId) => {
-      const body = match[`${sidesOf(match, userId).mine}Statement`];
-      return body === null ? [] : [{ userId, body }];
-    });
-    return { match, timeline: await readTimeline(tx, matchId), statements };
-  });
+  return matches.some(({ state }) => UNFINISHED_STATES.includes(state));
 }
 
 function toExportedMatch(match: MatchRecord, userId: string): object {
@@ -52,7 +32,7 @@ function toExportedMatch(match: MatchRecord, userId: string): object {
     priceCents: match.priceCents,
     commissionCents: match.commissionCents,
     state: match.state,
-    cause: causeOf(match),
+    cause: getStateCause(match),
     result: match[`${mine}Result`],
     statement: match[`${mine}Statement`],
     levelAnswer: match[`${mine}LevelAnswer`],

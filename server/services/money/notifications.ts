@@ -1,25 +1,25 @@
-/** Tells both players when a match's money reaches another stage. */
+/** Notifies both players when a stage of their payment changes. */
 import { formatPrice } from '@tamis/shared/utils/money';
 import type { Db } from '../../database/connection';
-import { readNames } from '../../database/queries/payments';
 import { signal } from '../../database/queries/signals';
-import { netCents, type MoneyFacts, type Stages } from '../../rules/money/facts';
+import { readDisplayNames } from '../../database/queries/users';
+import { getNetCents, type MoneyFacts, type Stages } from '../../rules/money/facts';
 import { MONEY_PUSHES } from '../../texts/money';
 import type { Context } from '../context';
 import { getDisplayName } from '../playerDisplay';
 import { notify, type Notice } from '../push';
 
-const LINES = ['chargeStage', 'payoutStage', 'refundStage'] as const;
+const STAGE_FIELDS = ['chargeStage', 'payoutStage', 'refundStage'] as const;
 
-export async function announceStages(
+export async function notifyStageChanges(
   ctx: Context,
   tx: Db,
   plans: { facts: MoneyFacts; stages: Stages }[],
 ): Promise<void> {
   const changes = plans.flatMap(({ facts, stages }) =>
-    LINES.filter((line) => stages[line] !== facts[line]).map((line) => ({
+    STAGE_FIELDS.filter((field) => stages[field] !== facts[field]).map((field) => ({
       facts,
-      stage: stages[line],
+      stage: stages[field],
       userIds: [facts.payerId, facts.payeeId],
     })),
   );
@@ -32,7 +32,7 @@ export async function announceStages(
     MONEY_PUSHES.filter(({ stage }) => stage === change.stage).map((push) => ({ ...change, push })),
   );
   if (pushes.length === 0) return;
-  const names = await readNames(
+  const names = await readDisplayNames(
     tx,
     pushes.flatMap(({ userIds }) => userIds),
   );
@@ -41,7 +41,7 @@ export async function announceStages(
     const [userId, partnerId, cents] =
       push.to === 'payer'
         ? [facts.payerId, facts.payeeId, facts.priceCents]
-        : [facts.payeeId, facts.payerId, netCents(facts)];
+        : [facts.payeeId, facts.payerId, getNetCents(facts)];
     const partnerName = names.get(partnerId) ?? null;
     return {
       userId,

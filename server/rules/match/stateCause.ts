@@ -1,9 +1,9 @@
-/** Why a match ended or is in dispute, as its players are told. */
+/** Maps the transition that ended or disputed a match to the `cause` that the API reports. */
 import type { MatchCause } from '@tamis/shared/api/matches';
 import type { MatchRecord } from './record';
 import type { TransitionName } from './table';
 
-const ROWS: Record<MatchCause, TransitionName[]> = {
+const TRANSITIONS_BY_CAUSE: Record<MatchCause, TransitionName[]> = {
   unanswered: ['expired', 'draft_dropped'],
   declined: ['declined'],
   withdrawn: ['withdrawn', 'draft_abandoned'],
@@ -26,10 +26,12 @@ const ROWS: Record<MatchCause, TransitionName[]> = {
   refunded: ['match_refunded', 'fee_refunded'],
 };
 
-const CAUSES = new Map<string | null, MatchCause>(
-  Object.entries(ROWS).flatMap(([cause, rows]) => rows.map((row) => [row, cause as MatchCause])),
+const CAUSE_BY_TRANSITION = new Map<string | null, MatchCause>(
+  Object.entries(TRANSITIONS_BY_CAUSE).flatMap(([cause, rows]) =>
+    rows.map((row) => [row, cause as MatchCause]),
+  ),
 );
 
-export function causeOf(match: MatchRecord): MatchCause | null {
-  return CAUSES.get(match.reason) ?? null;
+export function getStateCause(match: MatchRecord): MatchCause | null {
+  return CAUSE_BY_TRANSITION.get(match.reason) ?? null;
 }

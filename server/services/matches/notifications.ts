@@ -1,8 +1,8 @@
-/** Tells the players what has happened to their matches, in the thread and by push. */
+/** Notifies the players of each step, with a system message and a push. */
 import type { Db } from '../../database/connection';
-import type { Step } from '../../rules/match/life';
 import { pushedTo, pushGroupOf, showsInThread } from '../../rules/match/notices';
 import { sidesOf } from '../../rules/match/record';
+import type { Step } from '../../rules/match/stateMachine';
 import { wordMatchPush, type EventDetails, type MatchEvent } from '../../texts/matches';
 import { postSystemMessages } from '../chat/system';
 import { openMatchThread } from '../chat/threads';
@@ -10,21 +10,21 @@ import type { Context } from '../context';
 import { getDisplayName } from '../playerDisplay';
 import { notify, type Notice } from '../push';
 
-interface News extends Step {
+interface Notification extends Step {
   event: MatchEvent;
   details: EventDetails;
 }
 
-function toNews(step: Step): News[] {
+function toNotifications(step: Step): Notification[] {
   const { row, match } = step;
   const startAt = (row.notice === 'move_asked' && match.changeStartAt) || match.startAt;
   const details = { startAt: startAt.toISOString() };
   return row.notice ? [{ ...step, event: row.notice, details }] : [];
 }
 
-function toPushes(news: News): Notice[] {
-  const { event, match, details } = news;
-  return pushedTo(event, news).map((userId) => {
+function toPushes(notification: Notification): Notice[] {
+  const { event, match, details } = notification;
+  return pushedTo(event, notification).map((userId) => {
     const partnerSide = sidesOf(match, userId).theirs;
     const storedName = match[`${partnerSide}Name`];
     return {
@@ -40,14 +40,14 @@ function toPushes(news: News): Notice[] {
   });
 }
 
-export async function announce(ctx: Context, tx: Db, steps: readonly Step[]): Promise<void> {
+export async function notifyPlayers(ctx: Context, tx: Db, steps: readonly Step[]): Promise<void> {
   const sent = steps.filter(({ row }) => row.event === 'send').map(({ match }) => match);
   if (sent.length > 0) await openMatchThread(tx, sent);
 
-  const news = steps.flatMap(toNews);
+  const notifications = steps.flatMap(toNotifications);
   await postSystemMessages(
     tx,
-    news
+    notifications
       .filter(({ event }) => showsInThread(event))
       .map(({ match, event, actorId, at, details }) => ({
         matchId: match.id,
@@ -58,7 +58,7 @@ export async function announce(ctx: Context, tx: Db, steps: readonly Step[]): Pr
       })),
   );
 
-  // After downtime a match passes several deadlines at once, and only the last is still news.
-  const latest = new Map(news.map((each) => [each.match.id, each]));
+  // After downtime a match passes several deadlines at once, and only the last is pushed.
+  const latest = new Map(notifications.map((each) => [each.match.id, each]));
   await notify(ctx, tx, [...latest.values()].flatMap(toPushes));
 }

@@ -1,29 +1,29 @@
-/** Money's part in deleting and exporting an account. */
+/** The payment part of exporting and deleting an account. */
 import { readInBatches } from '../../database/batches';
 import type { Db } from '../../database/connection';
 import { deleteCards } from '../../database/queries/cards';
+import { lockUnpaidMatches } from '../../database/queries/payments';
 import {
   deletePayoutAccount,
   deletePayoutLink,
   findPayoutAccount,
 } from '../../database/queries/payoutAccounts';
-import { lockUnpaidMatches } from '../../database/queries/payments';
 import { pageOfTransactions, type TransactionRow } from '../../database/queries/wallet';
 import type { Context } from '../context';
-import { forgetAtProvider, readSavedCard } from './cards';
-import { queueMoney } from './plan';
+import { enqueueMethodDeletions, readSavedCard } from './cards';
+import { enqueuePayments } from './planPayments';
 
 export { heldPayoutCents } from '../../database/queries/wallet';
 
-/** The ledger stays. What the player was still owed goes to the operator's attention. */
-export async function erasePayer(tx: Db, userId: string): Promise<void> {
+/** Keeps the ledger. Payouts that are still owed to `userId` are flagged for the operator. */
+export async function erasePaymentData(tx: Db, userId: string): Promise<void> {
   const unpaid = await lockUnpaidMatches(tx, userId);
   await deletePayoutLink(tx, userId);
-  await forgetAtProvider(tx, [
+  await enqueueMethodDeletions(tx, [
     ...(await deleteCards(tx, userId)),
     ...(await deletePayoutAccount(tx, userId)),
   ]);
-  await queueMoney(tx, unpaid);
+  await enqueuePayments(tx, unpaid);
 }
 
 export async function exportMoney(ctx: Context, userId: string): Promise<Record<string, unknown>> {

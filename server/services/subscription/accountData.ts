@@ -11,8 +11,8 @@ import {
 } from '../../database/queries/purchases';
 import { deletePrices, listPrices } from '../../database/queries/subscribers';
 
-/** The store that would go on billing after the account is deleted. */
-export async function renewingStore(db: Db, userId: string): Promise<StorePlatform | null> {
+/** Returns the store that would keep billing after the account is deleted. */
+export async function findRenewingStore(db: Db, userId: string): Promise<StorePlatform | null> {
   const purchases = await listPurchases(db, userId);
   return purchases.find(({ renews, state }) => renews && state !== 'ended')?.platform ?? null;
 }

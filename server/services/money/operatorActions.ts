@@ -1,4 +1,4 @@
-/** What an operator sees of the money, and does to it. Changes expect the match to be locked. */
+/** An operator's reads and changes of payments. A change requires the match to be locked. */
 import { randomUUID } from 'node:crypto';
 import type { Held } from '@tamis/shared/api/endpoint';
 import { id, instant, type Page } from '@tamis/shared/api/fields';
@@ -10,42 +10,42 @@ import { insertHolds, listHolds } from '../../database/queries/holds';
 import { listTransfers } from '../../database/queries/ledger';
 import { dismissFailures, listOperations } from '../../database/queries/moneyOperations';
 import { listAttention, readMoneyFacts, setPayoutHeld } from '../../database/queries/payments';
-import { isOpen, unresolved } from '../../rules/money/facts';
+import { findPendingOperation, isOpen } from '../../rules/money/facts';
 import { readCursor, toPage } from '../../rules/paging';
 import type { Context } from '../context';
-import { planMoney, queueMoney, updateBooks } from './plan';
+import { enqueuePayments, planPayments, updatePayments } from './planPayments';
 
 const attentionKey = z.tuple([instant, id]);
 
 export async function holdPayout(ctx: Context, tx: Db, matchId: string): Promise<void> {
   await setPayoutHeld(tx, matchId, true);
-  await planMoney(ctx, tx, [matchId]);
+  await planPayments(ctx, tx, [matchId]);
 }
 
 export async function releasePayout(ctx: Context, tx: Db, matchId: string): Promise<void> {
   await setPayoutHeld(tx, matchId, false);
-  await planMoney(ctx, tx, [matchId]);
+  await planPayments(ctx, tx, [matchId]);
 }
 
 /**
- * Sends a failed payout or refund anew, tries the saved card for a refused charge, or asks again
- * about what is unresolved. Gives false when there is nothing of the kind.
+ * Retries a failed payout or refund, a refused charge on the saved card, or a pending operation.
+ * Returns false if there is nothing to retry.
  */
-export async function retryMoney(ctx: Context, tx: Db, matchId: string): Promise<boolean> {
+export async function retryPayment(ctx: Context, tx: Db, matchId: string): Promise<boolean> {
   const [facts] = await readMoneyFacts(tx, [matchId]);
   if (!facts) return false;
   const unsettled = facts.chargeStage === 'card_refused' && !facts.holds.some(isOpen);
   const card = unsettled && (await findSavedCard(tx, facts.payerId));
   const failed = facts.payoutStage === 'bank_refused' || facts.refundStage === 'refund_delayed';
-  if (!card && !failed && !unresolved(facts)) return false;
+  if (!card && !failed && !findPendingOperation(facts)) return false;
 
   if (card) {
     const hold = { id: randomUUID(), matchId, source: 'renewal', cardId: card.id } as const;
     await insertHolds(tx, [hold], ctx.clock.now());
   }
   await dismissFailures(tx, [matchId], ['payout', 'refund']);
-  await updateBooks(ctx, tx, [matchId]);
-  await queueMoney(tx, [matchId]);
+  await updatePayments(ctx, tx, [matchId]);
+  await enqueuePayments(tx, [matchId]);
   return true;
 }
 

@@ -1,4 +1,4 @@
-/** What can be asked of a match, and the facts that each request writes into it. */
+/** The commands of a match, and the fields that each one updates. */
 import type { LevelAnswer, MatchResult } from '@tamis/shared/api/matches';
 import { sidesOf, type MatchRecord } from './record';
 
@@ -14,7 +14,7 @@ export type Command =
   | { event: 'close' | 'stop' | 'rule_pay' | 'rule_refund' | 'refund' }
   | { event: 'time' | 'lapse' };
 
-/** A command on its way to a match. A deadline or Tamis itself has no actor. */
+/** A command to apply to `match`. `actorId` is null for a deadline or an operator. */
 export interface Attempt {
   match: MatchRecord;
   command: Command;
@@ -22,11 +22,11 @@ export interface Attempt {
   at: Date;
 }
 
-export const NO_CHANGE = { changeBy: null, changeStartAt: null };
+export const NO_PENDING_CHANGE = { changeBy: null, changeStartAt: null };
 
-export function factsOf({ match, command, actorId, at }: Attempt): Partial<MatchRecord> {
+export function getUpdatedFields({ match, command, actorId, at }: Attempt): Partial<MatchRecord> {
   const { mine } = sidesOf(match, actorId);
-  const asking = { changeBy: actorId, [`${mine}Changes`]: match[`${mine}Changes`] + 1 };
+  const changeRequest = { changeBy: actorId, [`${mine}Changes`]: match[`${mine}Changes`] + 1 };
 
   switch (command.event) {
     case 'send':
@@ -38,14 +38,14 @@ export function factsOf({ match, command, actorId, at }: Attempt): Partial<Match
     case 'book_court':
       return { courtBookerId: actorId };
     case 'ask_move':
-      return { ...asking, changeStartAt: command.startAt };
+      return { ...changeRequest, changeStartAt: command.startAt };
     case 'ask_call_off':
-      return asking;
+      return changeRequest;
     case 'agree':
-      return { ...NO_CHANGE, startAt: match.changeStartAt ?? match.startAt };
+      return { ...NO_PENDING_CHANGE, startAt: match.changeStartAt ?? match.startAt };
     case 'disagree':
     case 'lapse':
-      return NO_CHANGE;
+      return NO_PENDING_CHANGE;
     case 'result':
       return { [`${mine}Result`]: command.result };
     case 'no_show':
