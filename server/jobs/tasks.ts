@@ -1,7 +1,7 @@
 /** The handler of each kind of queued job. */
 import type { Context } from '../services/context';
 import type { TaskName } from '../services/jobQueues';
-import { deletePaymentMethod } from '../services/money/cards';
+import { deletePaymentMethod, eraseAllPaymentMethods } from '../services/money/methodDeletion';
 import { processPayment } from '../services/money/processPayment';
 import { reconcilePayment } from '../services/money/webhooks';
 import { mailDecision } from '../services/operator/notifications';
@@ -15,6 +15,7 @@ export const TASKS: Record<TaskName, Task> = {
   processPayment: (ctx, { matchId }: { matchId: string }) => processPayment(ctx, matchId),
   reconcilePayment,
   deletePaymentMethod,
+  eraseAllPaymentMethods,
   push: deliverPush,
   decisionMail: mailDecision,
   revokeIdentity,

@@ -70,7 +70,8 @@ export interface PaymentProvider {
   readPayout(id: string): Promise<TransferState | null>;
   /** Gives the account's id, or null if the provider will not take it. */
   saveBankAccount(payeeId: string, iban: string, holder: AccountHolder): Promise<string | null>;
-  /** Deletes a card or a bank account. */
+  /** Returns the ids of the cards and bank accounts that are stored for `userId`. */
+  listPaymentMethods(userId: string): Promise<string[]>;
   deletePaymentMethod(id: string): Promise<void>;
   /** Returns null for an invalid signature. Throws a Refusal if a signed `body` is malformed. */
   readWebhook(body: Buffer, header: (name: string) => string | undefined): Mention[] | null;

@@ -69,3 +69,5 @@ export const savedMethods = z.object({
     paymentMethod.extend({ payment_token: z.string(), requires_cvv: z.boolean() }),
   ),
 });
+
+export type SavedMethod = z.output<typeof savedMethods>['customer_payment_methods'][number];

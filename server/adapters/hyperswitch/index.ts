@@ -1,7 +1,13 @@
 /** Payments through the v1 REST API of Hyperswitch, an open-source switch that the operator runs. */
 import { DAY, SECOND } from '@tamis/shared/constants/durations';
 import type { HoldOrder, HoldState, PaymentProvider, TransferState } from '../../ports/money';
-import { paymentMethod, savedMethods, toHoldState, toTransferState } from './answers';
+import {
+  paymentMethod,
+  savedMethods,
+  toHoldState,
+  toTransferState,
+  type SavedMethod,
+} from './answers';
 import { createCall, isRefusal, NOT_FOUND, nullOn, orReadBack } from './client';
 import { bankAccountRequest, paymentRequest, payoutRequest, refundRequest } from './requests';
 import { readWebhook } from './webhook';
@@ -35,12 +41,16 @@ export function createHyperswitch(options: HyperswitchOptions): PaymentProvider 
     await call('POST /customers', { customer_id: customerId }).catch(nullOn(CUSTOMER_EXISTS));
   }
 
+  async function readSavedMethods(customerId: string): Promise<SavedMethod[]> {
+    const response = await call(`GET /customers/${customerId}/payment_methods`);
+    return savedMethods.parse(response).customer_payment_methods;
+  }
+
   /** A card whose security code must be typed again can only be used on the card page. */
   async function tokenFor({ payerId, cardId }: HoldOrder): Promise<string | undefined> {
-    const saved = savedMethods.parse(await call(`GET /customers/${payerId}/payment_methods`));
-    return saved.customer_payment_methods.find(
-      (method) => method.payment_method_id === cardId && !method.requires_cvv,
-    )?.payment_token;
+    const methods = await readSavedMethods(payerId);
+    return methods.find((method) => method.payment_method_id === cardId && !method.requires_cvv)
+      ?.payment_token;
   }
 
   async function endHold(id: string, action: 'capture' | 'cancel'): Promise<HoldState> {
@@ -85,6 +95,11 @@ export function createHyperswitch(options: HyperswitchOptions): PaymentProvider 
         if (isRefusal(error)) return null;
         throw error;
       }
+    },
+
+    async listPaymentMethods(userId) {
+      const methods = await readSavedMethods(userId).catch(nullOn(NOT_FOUND));
+      return methods?.map((method) => method.payment_method_id) ?? [];
     },
 
     async deletePaymentMethod(id) {

@@ -10,6 +10,7 @@ export const QUEUE_BY_TASK = {
   processPayment: 'queue_payments',
   reconcilePayment: 'queue_payments',
   deletePaymentMethod: 'queue_payments',
+  eraseAllPaymentMethods: 'queue_payments',
   push: 'queue_pushes',
   decisionMail: 'queue_accounts',
   revokeIdentity: 'queue_accounts',

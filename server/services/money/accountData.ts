@@ -10,10 +10,9 @@ import {
 } from '../../database/queries/payoutAccounts';
 import { pageOfTransactions, type TransactionRow } from '../../database/queries/wallet';
 import type { Context } from '../context';
-import { enqueueMethodDeletions, readSavedCard } from './cards';
+import { readSavedCard } from './cards';
+import { enqueueMethodDeletions, enqueueMethodErasure } from './methodDeletion';
 import { enqueuePayments } from './planPayments';
-
-export { heldPayoutCents } from '../../database/queries/wallet';
 
 /** Keeps the ledger. Payouts that are still owed to `userId` are flagged for the operator. */
 export async function erasePaymentData(tx: Db, userId: string): Promise<void> {
@@ -23,6 +22,7 @@ export async function erasePaymentData(tx: Db, userId: string): Promise<void> {
     ...(await deleteCards(tx, userId)),
     ...(await deletePayoutAccount(tx, userId)),
   ]);
+  await enqueueMethodErasure(tx, userId);
   await enqueuePayments(tx, unpaid);
 }
 

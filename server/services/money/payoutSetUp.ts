@@ -19,7 +19,7 @@ import { readBankForm, type BankFaults } from '../../rules/money/bankForm';
 import { hashSecret, newSecret } from '../../rules/secrets';
 import type { Caller } from '../callers';
 import type { Context } from '../context';
-import { enqueueMethodDeletions } from './cards';
+import { enqueueMethodDeletions } from './methodDeletion';
 import { planPayments } from './planPayments';
 import { assertReturnsToApp } from './returnUrl';
 

@@ -4,6 +4,7 @@ import { saveCard } from '../../database/queries/cards';
 import { setHoldStatus, setHoldTerm } from '../../database/queries/holds';
 import { noteError, setOperationStatus } from '../../database/queries/moneyOperations';
 import { readMoneyFacts, setDeclined } from '../../database/queries/payments';
+import { isUserDeleted } from '../../database/queries/users';
 import type { HoldState, TransferState } from '../../ports/money';
 import { findPendingOperation, isTransfer, type MoneyFacts } from '../../rules/money/facts';
 import { getFunding } from '../../rules/money/paymentStatus';
@@ -15,8 +16,8 @@ import {
 import type { Context } from '../context';
 import { recordFunding } from '../matches/funding';
 import { withLockedMatch } from '../matches/locking';
-import { enqueueMethodDeletions } from './cards';
 import type { ProviderResult } from './executeOperation';
+import { enqueueMethodDeletions, enqueueMethodErasure } from './methodDeletion';
 import { updatePayments } from './planPayments';
 
 async function recordHold(
@@ -54,6 +55,11 @@ async function recordHold(
       expiresAt,
     });
   }
+  // A card page can outlive its account, and the provider saves any card that is entered on it.
+  const wasCardPageOpen = byPayer && !hold.term;
+  if (wasCardPageOpen && (await isUserDeleted(tx, facts.payerId)))
+    await enqueueMethodErasure(tx, facts.payerId);
+
   // A capture is refused long after the payer has left, unless they are settling it right now.
   const isPayerWaiting = byPayer && (!hold.term || facts.funding === 'capture_refused');
   if (status === 'refused' && isPayerWaiting) await setDeclined(tx, facts.matchId, true);

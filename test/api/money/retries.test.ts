@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import { afterEach, describe, expect, test } from 'vitest';
 import { list } from '../../../dev/standIns/money/books';
 import { SWITCH_KEYS } from '../../../dev/standIns/money/switch';
-import { deletePaymentMethod } from '../../../server/services/money/cards';
+import { deletePaymentMethod } from '../../../server/services/money/methodDeletion';
 import { fileWorld } from '../../support/fileWorld';
 import { challenge, matchIn, pair } from '../../support/matches';
 import { BANK_DETAILS, IBANS, postForm, setUpPayouts, switchStatuses } from '../../support/money';
