@@ -6,7 +6,7 @@ import type { Context } from '../../server/services/context';
 import { LOGINS, OPERATOR_TOKEN } from '../demo/logins';
 import { devSettings } from '../settings';
 import { TEST_CARDS, TEST_IBANS } from '../standIns/money/testCards';
-import { readPushes } from '../standIns/push/phones';
+import { readPushes } from '../standIns/push/devices';
 import { readInbox } from '../standIns/signIn/inbox';
 
 const SHOWN = 6;

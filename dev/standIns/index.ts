@@ -4,7 +4,7 @@ import type { Ports } from '../../server/ports';
 import { startMoneyStandIns } from './money';
 import { startPushStandIns } from './push';
 import { startSignInStandIns } from './signIn';
-import type { StandIn, Surroundings } from './standIn';
+import type { StandIn, StandInOptions } from './standIn';
 import { startStoreStandIns } from './stores';
 
 export interface StandIns extends StandIn<Ports> {
@@ -14,12 +14,12 @@ export interface StandIns extends StandIn<Ports> {
   stores: Awaited<ReturnType<typeof startStoreStandIns>>;
 }
 
-export async function startStandIns(around: Surroundings): Promise<StandIns> {
+export async function startStandIns(options: StandInOptions): Promise<StandIns> {
   const all = await Promise.all([
-    startSignInStandIns(around),
-    startMoneyStandIns(around),
-    startPushStandIns(around),
-    startStoreStandIns(around),
+    startSignInStandIns(options),
+    startMoneyStandIns(options),
+    startPushStandIns(options),
+    startStoreStandIns(options),
   ]);
   const [signIn, money, push, stores] = all;
   return {

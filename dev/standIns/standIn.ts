@@ -1,10 +1,10 @@
-/** A stand-in plays an outside service on loopback, and the real adapter talks to it. */
+/** A stand-in simulates an external service on loopback, and the real adapter connects to it. */
 import type { Router } from 'express';
 import type { Database } from '../../server/database/connection';
 import type { Clock } from '../../server/ports/clock';
 import type { Config } from '../../server/services/context';
 
-export interface Surroundings {
+export interface StandInOptions {
   /** Has a `dev` schema, for what a stand-in keeps across restarts. */
   db: Database;
   clock: Clock;

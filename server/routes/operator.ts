@@ -11,7 +11,7 @@ import {
   retryCase,
 } from '../services/operator/cases';
 import { deletePlayer } from '../services/operator/deletion';
-import { findPlayers, readPlayerFile } from '../services/operator/playerFiles';
+import { findPlayersByContact, readPlayerDetails } from '../services/operator/players';
 import { closeReport, listReports, openReport } from '../services/operator/reports';
 import {
   correctPlayerLevel,
@@ -41,8 +41,8 @@ export const operatorRoutes: Handlers<typeof operatorApi> = {
   'GET /admin/reports/:id': ({ ctx, params, locale }) => openReport(ctx, params.id, locale),
   'POST /admin/reports/:id/close': (call) => closeReport(call.ctx, order(call)),
 
-  'GET /admin/players': ({ ctx, query }) => findPlayers(ctx, query.contact),
-  'GET /admin/players/:id': ({ ctx, params }) => readPlayerFile(ctx, params.id),
+  'GET /admin/players': ({ ctx, query }) => findPlayersByContact(ctx, query.contact),
+  'GET /admin/players/:id': ({ ctx, params }) => readPlayerDetails(ctx, params.id),
   'POST /admin/players/:id/suspend': (call) => suspendPlayer(call.ctx, order(call)),
   'POST /admin/players/:id/reinstate': (call) => reinstatePlayer(call.ctx, order(call)),
   'POST /admin/players/:id/remove-photo': (call) => removePlayerPhoto(call.ctx, order(call)),

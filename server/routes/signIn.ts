@@ -2,10 +2,10 @@
 import type { signInApi } from '@tamis/shared/api/signIn';
 import type { Locale } from '@tamis/shared/constants/locales';
 import { renderSignInFailedPage } from '../pages/signInFailed';
-import { beginBrowserStep, endBrowserStep, redeemCode } from '../services/signIn/browserStep';
 import { sendCode, signInWithCode } from '../services/signIn/codes';
 import { signInWithIdToken } from '../services/signIn/identities';
 import { listMethods } from '../services/signIn/methods';
+import { finishOAuthFlow, redeemCode, startOAuthFlow } from '../services/signIn/oauthFlow';
 import { byMail, bySms } from '../services/signIn/recipients';
 import { refreshSession, signOut } from '../services/signIn/sessions';
 import type { Document, Handlers } from './handler';
@@ -25,12 +25,12 @@ export const signInRoutes: Handlers<typeof signInApi> = {
   'POST /auth/sms/verify': ({ ctx, body, locale }) =>
     signInWithCode(ctx, bySms(ctx, body.phone), body.code, locale),
   'GET /auth/oauth/:provider/authorize': async ({ ctx, params, query }) => ({
-    redirect: await beginBrowserStep(ctx, params.provider, query),
+    redirect: await startOAuthFlow(ctx, params.provider, query),
   }),
   'GET /auth/oauth/callback': async ({ ctx, query, locale }) =>
-    backToApp(await endBrowserStep(ctx, query), locale),
+    backToApp(await finishOAuthFlow(ctx, query), locale),
   'POST /auth/oauth/callback': async ({ ctx, body, locale }) =>
-    backToApp(await endBrowserStep(ctx, body), locale),
+    backToApp(await finishOAuthFlow(ctx, body), locale),
   'POST /auth/oauth/token': ({ ctx, body }) => redeemCode(ctx, body.code, body.code_verifier),
   'POST /auth/oauth': ({ ctx, body, locale }) =>
     signInWithIdToken(ctx, body.provider, body.idToken, locale),

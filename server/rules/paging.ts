@@ -1,9 +1,12 @@
 /** Keyset paging behind an opaque cursor. */
-import type { Page } from '@tamis/shared/api/fields';
-import type { z } from 'zod';
+import { id, instant, type Page } from '@tamis/shared/api/fields';
+import { z } from 'zod';
 import { Refusal } from './refusal';
 
 export const PAGE_SIZE = 20;
+
+/** The cursor of a list that is ordered by a timestamp, then by id. */
+export const timeAndIdKey = z.tuple([instant, id]);
 
 export function writeCursor(key: unknown): string {
   return Buffer.from(JSON.stringify(key)).toString('base64url');

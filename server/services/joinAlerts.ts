@@ -10,7 +10,7 @@ import {
   takeArrival,
 } from '../database/queries/joinAlerts';
 import { signal } from '../database/queries/signals';
-import { arrivalPush } from '../texts/players';
+import { formatArrivalPush } from '../texts/suggestions';
 import type { Context } from './context';
 import { notify } from './push';
 
@@ -60,7 +60,7 @@ export function announceArrival(ctx: Context): Promise<void> {
         group: 'suggestions',
         target: { screen: 'player', playerId: arrival.playerId },
         text: (reader) =>
-          arrivalPush({ displayName, level: levelAt(arrival.sport, ladderIndex) }, reader),
+          formatArrivalPush({ displayName, level: levelAt(arrival.sport, ladderIndex) }, reader),
       })),
     );
     await signal(

@@ -14,10 +14,15 @@ import {
   saveDismissal,
   zonesOfActive,
 } from '../database/queries/suggestions';
-import { chooseProposals, INACTIVE_AFTER, SKIPPED_FOR, type Proposal } from '../rules/proposals';
 import { Refusal } from '../rules/refusal';
 import type { Diary } from '../rules/sharedTimes';
-import { proposalReasons } from '../texts/players';
+import {
+  chooseSuggestions,
+  INACTIVE_AFTER,
+  SKIPPED_FOR,
+  type Suggestion,
+} from '../rules/suggestions';
+import { formatSuggestionReasons } from '../texts/suggestions';
 import type { Caller } from './callers';
 import type { Context } from './context';
 import { PAST_SUBSCRIBERS, searchPlayers, type Found } from './search';
@@ -43,7 +48,11 @@ async function searchAround(
   return [...byId.values()].filter(({ candidate }) => !skipped.has(candidate.id));
 }
 
-export async function propose(ctx: Context, userId: string, sport: Sport): Promise<Proposal[]> {
+export async function findSuggestions(
+  ctx: Context,
+  userId: string,
+  sport: Sport,
+): Promise<Suggestion[]> {
   const now = ctx.clock.now();
   const [[me], skipped] = await Promise.all([
     findPlayers(ctx.db, userId, [userId], now),
@@ -66,7 +75,7 @@ export async function propose(ctx: Context, userId: string, sport: Sport): Promi
     if (!timeZone || candidate.sharedSlots.length === 0) return [];
     return { candidate, score, diary: { slots, timeZone, taken: takenBy(candidate.id) } };
   });
-  return chooseProposals(prospects, { ...me, taken: takenBy(userId) }, now);
+  return chooseSuggestions(prospects, { ...me, taken: takenBy(userId) }, now);
 }
 
 export async function listSuggestions(
@@ -74,10 +83,10 @@ export async function listSuggestions(
   caller: Caller,
   sport: Sport,
 ): Promise<Page<Held<typeof suggestion>>> {
-  const proposals = await propose(ctx, caller.id, sport);
-  const items = proposals.map(({ score, ...proposal }) => ({
+  const suggestions = await findSuggestions(ctx, caller.id, sport);
+  const items = suggestions.map(({ score, ...proposal }) => ({
     ...proposal,
-    reasons: proposalReasons(proposal, caller),
+    reasons: formatSuggestionReasons(proposal, caller),
   }));
   return { items, nextCursor: null };
 }

@@ -8,10 +8,10 @@ import {
   type DuePush,
 } from '../database/queries/weeklyPushes';
 import { GIVE_UP_AFTER, pushMoment, WEEK } from '../rules/weeklyPush';
-import { proposalPush } from '../texts/players';
+import { formatSuggestionPush } from '../texts/suggestions';
 import type { Context } from './context';
 import { notify } from './push';
-import { propose } from './suggestions';
+import { findSuggestions } from './suggestions';
 
 const SHARE = 25;
 
@@ -30,7 +30,7 @@ function toTurn(due: DuePush, now: Date): Turn {
 
 async function pushBest(ctx: Context, { userId, sports, lastPlayerId }: DuePush): Promise<void> {
   const proposals = [];
-  for (const sport of sports) proposals.push(...(await propose(ctx, userId, sport)));
+  for (const sport of sports) proposals.push(...(await findSuggestions(ctx, userId, sport)));
   const [best] = proposals
     .filter(({ player }) => player.id !== lastPlayerId)
     .sort((a, b) => b.score - a.score);
@@ -44,7 +44,7 @@ async function pushBest(ctx: Context, { userId, sports, lastPlayerId }: DuePush)
         mentionedUserId: best.player.id,
         group: 'suggestions',
         target: { screen: 'suggestions', sport: best.player.level.sport },
-        text: (reader) => proposalPush(best, reader),
+        text: (reader) => formatSuggestionPush(best, reader),
       },
     ]);
   });

@@ -8,12 +8,12 @@ import {
   loggedAction,
   matchCase,
   outcome,
-  playerFile,
-  playerRecord,
+  playerDetails,
+  playerSummary,
   report,
   reportCase,
   verdict,
-} from './operatorFiles';
+} from './operatorResponses';
 
 const noted = z.object({ note: requiredText(2000) });
 /** `changed` is false for a repeat, which does nothing. */
@@ -24,7 +24,7 @@ export const closing = noted.extend({ verdict, outcome: outcome.optional() });
 const queue = { access: 'operator', query: z.object({ cursor }) } as const;
 const one = { access: 'operator', params: idParams } as const;
 const onMatch = { ...one, body: noted, response: caseSummary.extend(done) };
-const onPlayer = { ...one, body: noted, response: playerRecord.extend(done) };
+const onPlayer = { ...one, body: noted, response: playerSummary.extend(done) };
 
 export const operatorApi = {
   'GET /admin/disputes': {
@@ -77,12 +77,12 @@ export const operatorApi = {
     summary: 'Finds a player by email address or phone number',
     access: 'operator',
     query: z.object({ contact: requiredText(254) }),
-    response: page(playerRecord),
+    response: page(playerSummary),
   },
   'GET /admin/players/:id': {
     ...one,
     summary: 'A player’s record, with their latest matches, reports and sanctions',
-    response: playerFile,
+    response: playerDetails,
   },
   'POST /admin/players/:id/suspend': {
     ...onPlayer,

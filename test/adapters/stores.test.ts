@@ -11,7 +11,7 @@ const appStore = (options) => createAppStore({ ...local().apple.options, ...opti
 const playStore = (options) => createPlayStore({ ...local().google.options, ...options });
 
 async function buy(platform, terms) {
-  const sale = await local().books.sell(platform, `test:month:${randomUUID()}`, terms);
+  const sale = await local().sales.sell(platform, `test:month:${randomUUID()}`, terms);
   return { sale, receipt: platform === 'ios' ? await local().apple.receiptFor(sale) : sale.id };
 }
 
@@ -52,7 +52,7 @@ describe.each([
 
   test('a receipt kept from before a refund gives an ended purchase', async () => {
     const { sale, receipt } = await buy(platform);
-    await local().books.steer(sale, 'refunded');
+    await local().sales.steer(sale, 'refunded');
     expect(await open().readReceipt(receipt)).toMatchObject({ state: 'ended' });
   });
 

@@ -18,7 +18,7 @@ async function withPhone(platform) {
   const pushes = await pushInbox(world, pair.bruno, { platform, token });
   const bodies = async () => (await pushes()).map(({ body }) => body);
   async function say(body, fault) {
-    if (fault) world.standIns.push.phones.failNext(token, fault);
+    if (fault) world.standIns.push.devices.failNext(token, fault);
     await a.say(matchId, body, body.slice(0, 20));
     return bodies();
   }
@@ -134,7 +134,7 @@ describe('the adapters', () => {
 
   it('FCM keeps quiet for as long as it is asked to', async () => {
     const fcm = createFcm(world.standIns.push.fcm.options);
-    world.standIns.push.phones.failNext(push.token, 'throttled');
+    world.standIns.push.devices.failNext(push.token, 'throttled');
     await expect(fcm.send(push)).rejects.toThrow('429');
     await expect(fcm.send(push)).rejects.toThrow('pause');
   });

@@ -14,7 +14,7 @@ const world = fileWorld();
 async function queuePush(recipient, causePush) {
   const token = randomUUID();
   const listPushes = await pushInbox(world, recipient, { token });
-  world.standIns.push.phones.failNext(token, 'outage');
+  world.standIns.push.devices.failNext(token, 'outage');
   await causePush();
   expect(await listPushes()).toEqual([]);
   return listPushes;

@@ -1,5 +1,5 @@
 import { afterEach, describe, expect, test } from 'vitest';
-import { recordPurchase } from '../../server/services/subscription/record';
+import { recordPurchase } from '../../server/services/subscription/recordPurchase';
 import { fileWorld } from '../support/fileWorld';
 import { matchIn, pair } from '../support/matches';
 import { pushInbox } from '../support/pushes';
@@ -7,7 +7,7 @@ import { steerSale, subscribe, testReceipt } from '../support/subscription';
 
 const world = fileWorld();
 const local = () => world.standIns.stores;
-const sell = ({ platform, receipt }, terms) => local().books.sell(platform, receipt, terms);
+const sell = ({ platform, receipt }, terms) => local().sales.sell(platform, receipt, terms);
 const tryVerify = (player, bought) => player.try.post('/subscription/verify', bought);
 const refusal = (status, code) => ({ status, body: { code } });
 const isSubscriber = async (player) => (await player.get('/me')).subscriber;
@@ -162,9 +162,9 @@ test('a Google purchase is acknowledged, also when the first try fails', async (
   local().disturb({ answer: 503, path: /acknowledge/ });
   expect(await subscribe(await world.player(), bought)).toMatchObject({ status: 'active' });
   local().disturb();
-  expect(await local().books.find('android', id)).toMatchObject({ acknowledged: false });
+  expect(await local().sales.find('android', id)).toMatchObject({ acknowledged: false });
   await world.advance({ minutes: 10 });
-  expect(await local().books.find('android', id)).toMatchObject({ acknowledged: true });
+  expect(await local().sales.find('android', id)).toMatchObject({ acknowledged: true });
 });
 
 test('an unpaid Google purchase gives nothing until it is paid', async () => {

@@ -1,7 +1,7 @@
 /** Compares the stored data with the acknowledged writes and with the switch's own records. */
 import assert from 'node:assert/strict';
 import sql from 'sql-template-tag';
-import { list } from '../../dev/standIns/money/books';
+import { listRecords } from '../../dev/standIns/money/records';
 
 const EXPECTED_SWITCH_RECORDS = {
   paid: ['payment 1000 succeeded', 'payout 850 success'],
@@ -30,7 +30,7 @@ async function verifyMessages({ id, expected, slicer, messages }) {
 async function verifySwitchRecords({ switchDb }, matches) {
   const recordsByMatch = {};
   for (const kind of ['payment', 'payout', 'refund']) {
-    for (const { details, status } of await list(switchDb, kind)) {
+    for (const { details, status } of await listRecords(switchDb, kind)) {
       recordsByMatch[details.metadata.match_id] ??= [];
       recordsByMatch[details.metadata.match_id].push(`${kind} ${details.amount} ${status}`);
     }

@@ -2,15 +2,15 @@
 import { hash } from 'node:crypto';
 import { DAY } from '@tamis/shared/constants/durations';
 import { later } from '@tamis/shared/utils/time';
-import type { Course } from './books';
+import type { StatusSchedule } from './records';
 import type { Switch } from './switch';
 import type { TestCard } from './testCards';
 
 const HOLD_LIFE = 7 * DAY;
 
-export const REFUSED: Course = { status: 'failed' };
+export const REFUSED: StatusSchedule = { status: 'failed' };
 
-export function granted({ clock }: Switch): Course {
+export function granted({ clock }: Switch): StatusSchedule {
   return {
     status: 'requires_capture',
     nextStatus: 'expired',
@@ -18,7 +18,7 @@ export function granted({ clock }: Switch): Course {
   };
 }
 
-export function verdictOn(at: Switch, card: TestCard, payerPresent: boolean): Course {
+export function verdictOn(at: Switch, card: TestCard, payerPresent: boolean): StatusSchedule {
   if (card === 'refused' || (card === 'refusedRenewal' && !payerPresent)) return REFUSED;
   return card === 'bankCheck' && payerPresent
     ? { status: 'requires_customer_action' }

@@ -1,9 +1,9 @@
 /** The switch's routes for customers, and the cards and bank accounts that they have saved. */
 import { Router } from 'express';
 import { methodIdOf } from './bank';
-import { add, get, list, removeMethod } from './books';
 import { SwitchRefusal } from './errors';
 import { TOKEN_PREFIX } from './payments';
+import { getRecord, insertRecord, listRecords, removeMethod } from './records';
 import { bankAccountRequest, customerRequest } from './requests';
 import type { Switch } from './switch';
 import { nameOf, TEST_IBANS } from './testCards';
@@ -12,7 +12,7 @@ export function customerRoutes({ db }: Switch): Router {
   return Router()
     .post('/customers', async (request, response) => {
       const { customer_id: id } = customerRequest.parse(request.body);
-      const added = await add(db, {
+      const added = await insertRecord(db, {
         kind: 'customer',
         id,
         ownerId: id,
@@ -23,8 +23,8 @@ export function customerRoutes({ db }: Switch): Router {
       response.json({ customer_id: id });
     })
     .get('/customers/:id/payment_methods', async (request, response) => {
-      const customer = await get(db, 'customer', request.params.id);
-      const methods = (await list(db, 'method', customer.id)).map(({ id, details }) => ({
+      const customer = await getRecord(db, 'customer', request.params.id);
+      const methods = (await listRecords(db, 'method', customer.id)).map(({ id, details }) => ({
         payment_method_id: id,
         payment_token: TOKEN_PREFIX + id,
         payment_method: details.card ? 'card' : 'bank_transfer',
@@ -36,10 +36,10 @@ export function customerRoutes({ db }: Switch): Router {
       const { customer_id: ownerId, bank_transfer: account } = bankAccountRequest.parse(
         request.body,
       );
-      await get(db, 'customer', ownerId);
+      await getRecord(db, 'customer', ownerId);
       const id = methodIdOf(ownerId, account.iban);
       const details = { bank: nameOf(TEST_IBANS, account.iban) ?? 'pays' };
-      await add(db, { kind: 'method', id, ownerId, status: 'active', details });
+      await insertRecord(db, { kind: 'method', id, ownerId, status: 'active', details });
       response.json({ payment_method_id: id, customer_id: ownerId });
     })
     .delete('/payment_methods/:id', async (request, response) => {

@@ -2,9 +2,9 @@
 import { Router } from 'express';
 import { createHyperswitch } from '../../../server/adapters/hyperswitch';
 import type { MoneyPorts } from '../../../server/ports/money';
-import type { StandIn, Surroundings } from '../standIn';
-import { list } from './books';
+import type { StandIn, StandInOptions } from '../standIn';
 import { pageRoutes } from './pages';
+import { listRecords } from './records';
 import { serveSwitch, type RunningSwitch } from './serve';
 import { catchUp, SWITCH_KEYS, type Switch } from './switch';
 
@@ -13,7 +13,7 @@ export interface MoneyStandIns extends StandIn<MoneyPorts> {
 }
 
 async function rowsOf({ db }: Switch, kind: 'payment' | 'payout' | 'refund'): Promise<object[]> {
-  return (await list(db, kind)).map(({ status, details }) => ({
+  return (await listRecords(db, kind)).map(({ status, details }) => ({
     matchId: details.metadata?.match_id,
     amountCents: details.amount,
     status,
@@ -24,7 +24,7 @@ export async function startMoneyStandIns({
   db,
   clock,
   config,
-}: Surroundings): Promise<MoneyStandIns> {
+}: StandInOptions): Promise<MoneyStandIns> {
   const running = await serveSwitch({
     db,
     clock,

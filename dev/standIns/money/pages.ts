@@ -5,12 +5,18 @@ import { z } from 'zod';
 import { html } from '../../../server/pages/html';
 import { renderPage } from '../../../server/pages/layout';
 import { granted, methodIdOf, REFUSED, verdictOn } from './bank';
-import { add, get, movePayment, type Course, type Entry } from './books';
 import { answerRefusals } from './errors';
+import {
+  getRecord,
+  insertRecord,
+  transitionPayment,
+  type StatusSchedule,
+  type SwitchRecord,
+} from './records';
 import { announce, type Switch } from './switch';
 import { nameOf, TEST_CARDS, type TestCard } from './testCards';
 
-type Payment = Entry<'payment'>;
+type Payment = SwitchRecord<'payment'>;
 
 const NEEDS_CARD = 'requires_payment_method';
 const NEEDS_CHECK = 'requires_customer_action';
@@ -47,14 +53,28 @@ function bankPage({ details }: Payment): string {
 }
 
 /** A card is saved once a hold on it is granted. Nothing changes if the payment has moved on. */
-async function decide(at: Switch, payment: Payment, card: TestCard, course: Course): Promise<void> {
+async function decide(
+  at: Switch,
+  payment: Payment,
+  card: TestCard,
+  course: StatusSchedule,
+): Promise<void> {
   const { id, ownerId, status } = payment;
   const moved = await at.db.transaction(async (tx) => {
     const saves = course.status === 'requires_capture';
     const methodId = saves ? methodIdOf(ownerId, TEST_CARDS[card].number) : undefined;
-    const entry = await movePayment(tx, id, [status], { ...course, details: { card, methodId } });
+    const entry = await transitionPayment(tx, id, [status], {
+      ...course,
+      details: { card, methodId },
+    });
     if (entry && methodId) {
-      await add(tx, { kind: 'method', id: methodId, ownerId, status: 'active', details: { card } });
+      await insertRecord(tx, {
+        kind: 'method',
+        id: methodId,
+        ownerId,
+        status: 'active',
+        details: { card },
+      });
     }
     return entry;
   });
@@ -63,7 +83,7 @@ async function decide(at: Switch, payment: Payment, card: TestCard, course: Cour
 
 export function pageRoutes(at: Switch): Router {
   async function sendOn(id: string, response: Response): Promise<void> {
-    const { status, details } = await get(at.db, 'payment', id);
+    const { status, details } = await getRecord(at.db, 'payment', id);
     const page = { [NEEDS_CARD]: 'card', [NEEDS_CHECK]: 'bank' }[status];
     const back = `${details.returnUrl}?status=${status}`;
     response.redirect(303, page ? `${at.pagesUrl}/${page}/${id}` : back);
@@ -71,24 +91,24 @@ export function pageRoutes(at: Switch): Router {
 
   return Router()
     .get('/card/:id', async (request, response) => {
-      const payment = await get(at.db, 'payment', request.params.id);
+      const payment = await getRecord(at.db, 'payment', request.params.id);
       if (payment.status === NEEDS_CARD) response.send(cardPage(payment));
       else await sendOn(payment.id, response);
     })
     .post('/card/:id', express.urlencoded(), async (request, response) => {
-      const payment = await get(at.db, 'payment', request.params.id);
+      const payment = await getRecord(at.db, 'payment', request.params.id);
       const card = nameOf(TEST_CARDS, form.parse(request.body).card?.replace(/\D/g, '') ?? '');
       if (!card) return void response.status(400).send(cardPage(payment, true));
       if (payment.status === NEEDS_CARD) await decide(at, payment, card, verdictOn(at, card, true));
       await sendOn(payment.id, response);
     })
     .get('/bank/:id', async (request, response) => {
-      const payment = await get(at.db, 'payment', request.params.id);
+      const payment = await getRecord(at.db, 'payment', request.params.id);
       if (payment.status === NEEDS_CHECK) response.send(bankPage(payment));
       else await sendOn(payment.id, response);
     })
     .post('/bank/:id', express.urlencoded(), async (request, response) => {
-      const payment = await get(at.db, 'payment', request.params.id);
+      const payment = await getRecord(at.db, 'payment', request.params.id);
       const course = form.parse(request.body).answer === 'reject' ? REFUSED : granted(at);
       if (payment.status === NEEDS_CHECK) await decide(at, payment, 'bankCheck', course);
       await sendOn(payment.id, response);

@@ -1,4 +1,4 @@
--- The stand-in switch's books. A record with a `due_at` takes its `next_status` at that time.
+-- The stand-in switch's records. A record with a `due_at` takes its `next_status` at that time.
 
 create table if not exists dev.switch_records (
   kind text not null,

@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Database } from '../../../server/database/connection';
 import type { Clock } from '../../../server/ports/clock';
-import { moveDue, type Entry } from './books';
+import { applyDueTransitions, type SwitchRecord } from './records';
 import { TEST_CARDS } from './testCards';
 
 export const SWITCH_KEYS = { apiKey: 'dev_switch_key', webhookSecret: 'dev_switch_webhooks' };
@@ -22,7 +22,7 @@ export interface Switch {
   emit: (event: SwitchEvent) => Promise<void>;
 }
 
-type Movement = Entry<'payment' | 'refund' | 'payout'>;
+type Movement = SwitchRecord<'payment' | 'refund' | 'payout'>;
 
 const EVENT_TYPES: Record<string, string | null> = {
   payment_requires_payment_method: null,
@@ -65,5 +65,5 @@ export async function announce(at: Switch, entry: Movement): Promise<object> {
 
 /** Lapses holds and ends slow payouts whose time has come on the clock. */
 export async function catchUp(at: Switch): Promise<void> {
-  for (const entry of await moveDue(at.db, at.clock.now())) await announce(at, entry);
+  for (const entry of await applyDueTransitions(at.db, at.clock.now())) await announce(at, entry);
 }

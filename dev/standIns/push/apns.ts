@@ -6,7 +6,7 @@ import { jwtVerify } from 'jose';
 import { z } from 'zod';
 import type { ApnsOptions } from '../../../server/adapters/apns';
 import { listen } from '../../network';
-import type { Fault, Phones } from './phones';
+import type { Devices, Fault } from './devices';
 
 type Rejection = [status: number, reason: string];
 
@@ -33,7 +33,7 @@ export interface ApnsStandIn {
   stop(): Promise<void>;
 }
 
-export async function startApns(phones: Phones): Promise<ApnsStandIn> {
+export async function startApns(devices: Devices): Promise<ApnsStandIn> {
   const { publicKey, privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
   const sessions = new Set<ServerHttp2Session>();
 
@@ -55,7 +55,7 @@ export async function startApns(phones: Phones): Promise<ApnsStandIn> {
     if (bytes.length > MAX_PAYLOAD_BYTES) return [413, 'PayloadTooLarge'];
 
     const { aps, body: data } = payload.parse(JSON.parse(bytes.toString()));
-    const fault = await phones.deliver({ token: decodeURIComponent(token), ...aps.alert, data });
+    const fault = await devices.deliver({ token: decodeURIComponent(token), ...aps.alert, data });
     return fault && REJECTIONS[fault];
   }
 

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { FCM_SCOPE, type FcmOptions } from '../../../server/adapters/fcm';
 import { listen } from '../../network';
 import { startGoogleAuth, type GoogleAuthStandIn } from '../googleAuth';
-import type { Fault, Phones } from './phones';
+import type { Devices, Fault } from './devices';
 
 type Rejection = [code: number, status: string, errorCode?: string];
 
@@ -36,7 +36,7 @@ export interface FcmStandIn {
   stop(): Promise<void>;
 }
 
-export async function startFcm(phones: Phones): Promise<FcmStandIn> {
+export async function startFcm(devices: Devices): Promise<FcmStandIn> {
   const google = await startGoogleAuth();
 
   async function receive(request: Request): Promise<Rejection | undefined> {
@@ -47,7 +47,7 @@ export async function startFcm(phones: Phones): Promise<FcmStandIn> {
 
     const { title, message: body, body: json } = message.data;
     const data: unknown = JSON.parse(json);
-    const fault = await phones.deliver({ token: message.token, title, body, data });
+    const fault = await devices.deliver({ token: message.token, title, body, data });
     return fault && REJECTIONS[fault];
   }
 

@@ -4,24 +4,24 @@ import { Router } from 'express';
 import { createApns } from '../../../server/adapters/apns';
 import { createFcm } from '../../../server/adapters/fcm';
 import type { PushPorts } from '../../../server/ports/push';
-import type { StandIn, Surroundings } from '../standIn';
+import type { StandIn, StandInOptions } from '../standIn';
 import { startApns, type ApnsStandIn } from './apns';
+import { createDevices, readPushes, type Devices } from './devices';
 import { startFcm, type FcmStandIn } from './fcm';
-import { createPhones, readPushes, type Phones } from './phones';
 
 interface PushStandIns extends StandIn<PushPorts> {
-  phones: Phones;
+  devices: Devices;
   apns: ApnsStandIn;
   fcm: FcmStandIn;
 }
 
-export async function startPushStandIns({ db, config }: Surroundings): Promise<PushStandIns> {
-  const phones = createPhones(db);
-  const [apns, fcm] = await Promise.all([startApns(phones), startFcm(phones)]);
+export async function startPushStandIns({ db, config }: StandInOptions): Promise<PushStandIns> {
+  const devices = createDevices(db);
+  const [apns, fcm] = await Promise.all([startApns(devices), startFcm(devices)]);
   const fromTheApp = cors({ origin: config.corsOrigins });
 
   return {
-    phones,
+    devices,
     apns,
     fcm,
     ports: { push: { ios: createApns(apns.options), android: createFcm(fcm.options) } },

@@ -13,7 +13,7 @@ import {
 } from 'jose';
 import { z } from 'zod';
 import { listen } from '../../network';
-import type { Surroundings } from '../standIn';
+import type { StandInOptions } from '../standIn';
 import type { Dialect } from './identityDialects';
 import { accountPage, formPostPage } from './identityPages';
 
@@ -36,7 +36,7 @@ export interface IdentityServer {
 
 export async function startIdentityServer(
   dialect: Dialect,
-  { clock, config, host }: Omit<Surroundings, 'db'>,
+  { clock, config, host }: Omit<StandInOptions, 'db'>,
 ): Promise<IdentityServer> {
   const redirectUri = `${config.publicUrl}/auth/oauth/callback`;
   const codes = new Map<string, { claims: JWTPayload; expiresAt: Date }>();

@@ -4,7 +4,7 @@ import { createAppleIdentity } from '../../../server/adapters/identity/apple';
 import { createGoogleIdentity } from '../../../server/adapters/identity/google';
 import { createSmtpMail } from '../../../server/adapters/smtpMail';
 import type { SignInPorts } from '../../../server/ports/signIn';
-import type { StandIn, Surroundings } from '../standIn';
+import type { StandIn, StandInOptions } from '../standIn';
 import { APPLE, APPLE_CLIENT, GOOGLE, GOOGLE_CLIENT } from './identityDialects';
 import { startIdentityServer, type IdentityServer } from './identityServer';
 import { inboxRoutes, keepInInbox } from './inbox';
@@ -16,7 +16,7 @@ interface SignInStandIns extends StandIn<SignInPorts> {
   google: IdentityServer;
 }
 
-export async function startSignInStandIns(around: Surroundings): Promise<SignInStandIns> {
+export async function startSignInStandIns(around: StandInOptions): Promise<SignInStandIns> {
   const { db, clock } = around;
   const [mail, sms, apple, google] = await Promise.all([
     startMailServer((message) => keepInInbox(db, 'mail', message)),

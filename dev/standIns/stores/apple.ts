@@ -5,7 +5,7 @@ import { jwtVerify } from 'jose';
 import type { AppStoreOptions } from '../../../server/adapters/appStore';
 import type { Clock } from '../../../server/ports/clock';
 import { makeAppleChain } from './appleChain';
-import type { Books, Sale } from './books';
+import type { Sale, Sales } from './sales';
 
 const APP = { bundleId: 'app.tamis', appAppleId: 1 };
 const ISSUER = 'local-issuer';
@@ -19,7 +19,7 @@ export interface LocalApple {
   notificationFor: (sale: Sale, notificationType: string) => Promise<{ signedPayload: string }>;
 }
 
-export function createLocalApple(books: Books, clock: Clock, url: string): LocalApple {
+export function createLocalApple(sales: Sales, clock: Clock, url: string): LocalApple {
   const chain = makeAppleChain();
   const apiKey = generateKeyPairSync('ec', { namedCurve: 'P-256' });
   const environmentOf = (sale: Sale): string => (sale.sandbox ? 'Sandbox' : 'Production');
@@ -69,7 +69,7 @@ export function createLocalApple(books: Books, clock: Clock, url: string): Local
     async (request, response) => {
       if (!(await isAuthorized(request.get('authorization')))) return response.sendStatus(401);
       const { environment, id } = request.params;
-      const sale = await books.find('ios', id);
+      const sale = await sales.find('ios', id);
       if (!sale || environmentOf(sale) !== environment)
         return response
           .status(404)

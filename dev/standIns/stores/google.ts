@@ -1,6 +1,6 @@
 /** A local Google Play: reading a subscription by its token, and acknowledging it. */
 import { Router, type Response } from 'express';
-import type { Books, Sale } from './books';
+import type { Sale, Sales } from './sales';
 
 export const PACKAGE_NAME = 'app.tamis';
 
@@ -38,7 +38,7 @@ function refuse(response: Response, code: number, status: string): Response {
   return response.status(code).json({ error: { code, status } });
 }
 
-export function localGoogleApi(books: Books, isAuthorized: (header?: string) => boolean): Router {
+export function localGoogleApi(sales: Sales, isAuthorized: (header?: string) => boolean): Router {
   const purchases = Router()
     .use((request, response, next) =>
       isAuthorized(request.get('authorization'))
@@ -46,19 +46,19 @@ export function localGoogleApi(books: Books, isAuthorized: (header?: string) => 
         : refuse(response, 401, 'UNAUTHENTICATED'),
     )
     .get('/subscriptionsv2/tokens/:token', async ({ params }, response) => {
-      const sale = await books.find('android', params.token);
+      const sale = await sales.find('android', params.token);
       return sale ? response.json(describe(sale)) : refuse(response, 400, 'INVALID_ARGUMENT');
     })
     .post('/subscriptions/:productId/tokens/:call', async ({ params }, response) => {
       const [token = '', verb] = params.call.split(':');
-      const sale = await books.find('android', token);
+      const sale = await sales.find('android', token);
       if (
         verb !== 'acknowledge' ||
         sale?.productId !== params.productId ||
         sale.standing === 'unpaid'
       )
         return refuse(response, 400, 'INVALID_ARGUMENT');
-      await books.acknowledge(sale);
+      await sales.acknowledge(sale);
       return response.sendStatus(204);
     });
   return Router().use(`/androidpublisher/v3/applications/${PACKAGE_NAME}/purchases`, purchases);

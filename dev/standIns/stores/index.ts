@@ -11,43 +11,43 @@ import {
 import type { Store, StorePorts } from '../../../server/ports/stores';
 import { listen } from '../../network';
 import { startGoogleAuth } from '../googleAuth';
-import type { StandIn, Surroundings } from '../standIn';
+import type { StandIn, StandInOptions } from '../standIn';
 import { createLocalApple, type LocalApple } from './apple';
-import { openBooks, type Books } from './books';
 import { localGoogleApi, PACKAGE_NAME } from './google';
-import { tillRoutes } from './till';
+import { createStoreRoutes } from './routes';
+import { createSales, type Sales } from './sales';
 
 interface StoreStandIns extends StandIn<StorePorts> {
-  books: Books;
+  sales: Sales;
   apple: LocalApple;
   google: { options: PlayStoreOptions; revokeTokens: () => void };
   /** Calls whose path matches get this status, or no answer. With no trouble, the stores mend. */
   disturb: (trouble?: { answer: number | 'silence'; path?: RegExp }) => void;
 }
 
-export async function startStoreStandIns(around: Surroundings): Promise<StoreStandIns> {
-  const books = openBooks(around);
+export async function startStoreStandIns(around: StandInOptions): Promise<StoreStandIns> {
+  const sales = createSales(around);
   const googleAuth = await startGoogleAuth();
   let trouble: Parameters<StoreStandIns['disturb']>[0];
 
   const app = express();
   const server = createServer(app);
   const url = `http://127.0.0.1:${await listen(server)}`;
-  const apple = createLocalApple(books, around.clock, url);
+  const apple = createLocalApple(sales, around.clock, url);
   const play = { packageName: PACKAGE_NAME, serviceAccount: googleAuth.account, apiUrl: url };
   app.use((request, response, next) => {
     if (!trouble || trouble.path?.test(request.path) === false) next();
     else if (trouble.answer !== 'silence') response.sendStatus(trouble.answer);
   });
   app.use(apple.api);
-  app.use(localGoogleApi(books, (header) => googleAuth.grants(header, PLAY_SCOPE)));
+  app.use(localGoogleApi(sales, (header) => googleAuth.grants(header, PLAY_SCOPE)));
 
   /** Turns a test receipt into a sale, and hands the adapter what a phone would have got for it. */
   function takingTestReceipts<Real extends Store>(platform: StorePlatform, store: Real): Real {
     return {
       ...store,
       async readReceipt(receipt) {
-        const sale = await books.sell(platform, receipt);
+        const sale = await sales.sell(platform, receipt);
         if (!sale) return store.readReceipt(receipt);
         return store.readReceipt(platform === 'ios' ? await apple.receiptFor(sale) : sale.id);
       },
@@ -61,8 +61,8 @@ export async function startStoreStandIns(around: Surroundings): Promise<StoreSta
         android: takingTestReceipts('android', createPlayStore(play)),
       },
     },
-    routes: Router().use('/stores', tillRoutes(books, apple, around.config)),
-    books,
+    routes: Router().use('/stores', createStoreRoutes(sales, apple, around.config)),
+    sales,
     apple,
     google: { options: play, revokeTokens: () => googleAuth.revokeAll() },
     disturb: (next) => void (trouble = next),

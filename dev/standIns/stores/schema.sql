@@ -1,4 +1,4 @@
--- The books of the local App Store and Google Play.
+-- The sales of the local App Store and Google Play.
 
 create table if not exists dev.store_sales (
   id text primary key,

@@ -1,15 +1,15 @@
 /** Payments through the v1 REST API of Hyperswitch, an open-source switch that the operator runs. */
 import { DAY, SECOND } from '@tamis/shared/constants/durations';
 import type { HoldOrder, HoldState, PaymentProvider, TransferState } from '../../ports/money';
+import { createCall, isRefusal, NOT_FOUND, nullOn, orReadBack } from './client';
+import { bankAccountRequest, paymentRequest, payoutRequest, refundRequest } from './requests';
 import {
   paymentMethod,
   savedMethods,
   toHoldState,
   toTransferState,
   type SavedMethod,
-} from './answers';
-import { createCall, isRefusal, NOT_FOUND, nullOn, orReadBack } from './client';
-import { bankAccountRequest, paymentRequest, payoutRequest, refundRequest } from './requests';
+} from './responses';
 import { readWebhook } from './webhook';
 
 export interface HyperswitchOptions {

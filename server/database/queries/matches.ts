@@ -25,6 +25,10 @@ export const SELECT_RECORDS = sql`
 export const IS_LIVE = sql`(funding = 'capture_refused'
   or state in ('draft', 'proposed', 'equal_level', 'accepted', 'awaiting_result', 'disputed'))`;
 
+/** A condition on `matches`: the match was sent, and has not reached a final state. */
+export const IS_IN_PROGRESS = sql`
+  state in ('proposed', 'equal_level', 'accepted', 'awaiting_result', 'disputed')`;
+
 /** A player's live matches, to select from. The player is an id or a column. */
 export function liveMatchesOf(userId: Sql | string): Sql {
   return sql`(

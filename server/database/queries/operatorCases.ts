@@ -1,6 +1,6 @@
 /** Matches, as the operator lists them. */
 import type { Held } from '@tamis/shared/api/endpoint';
-import type { caseSummary } from '@tamis/shared/api/operatorFiles';
+import type { caseSummary } from '@tamis/shared/api/operatorResponses';
 import sql, { empty, type Sql } from 'sql-template-tag';
 import { PAGE_SIZE } from '../../rules/paging';
 import type { Db } from '../connection';

@@ -1,16 +1,17 @@
 /** Accounts, as the operator looks them up and suspends them. */
 import type { Held } from '@tamis/shared/api/endpoint';
-import type { playerRecord } from '@tamis/shared/api/operatorFiles';
+import type { playerSummary } from '@tamis/shared/api/operatorResponses';
 import type { Locale } from '@tamis/shared/constants/locales';
 import type { Sport } from '@tamis/shared/constants/sports';
 import sql from 'sql-template-tag';
 import type { Db } from '../connection';
 import { latestMatches } from './operatorCases';
+import { USER_LEVELS } from './profile';
 
 const RECENT_MATCHES = 50;
 
 interface AccountRow extends Omit<
-  Held<typeof playerRecord>,
+  Held<typeof playerSummary>,
   'photoUrl' | 'levels' | 'levelChanges' | 'conduct'
 > {
   photoId: string | null;
@@ -21,9 +22,7 @@ export function findAccount(db: Db, userId: string): Promise<AccountRow | undefi
   return db.maybe(sql`
     select id, display_name, email, phone, photo_id, district_label, created_at, last_active_at,
       suspended_at, deleted_at,
-      (select coalesce(json_agg(level), '[]') from (
-         select sport, ladder_index as "ladderIndex" from sport_levels
-         where user_id = u.id order by sport) level) as levels,
+      ${USER_LEVELS} as levels,
       (select count(*) from ${latestMatches(userId, RECENT_MATCHES)} m where exists (
          select from match_events where match_id = m.id and to_state = 'disputed')) as recent_disputes,
       received.*,

@@ -1,6 +1,6 @@
 /** Reports, as the operator reads and closes them. */
 import type { Held } from '@tamis/shared/api/endpoint';
-import type { report } from '@tamis/shared/api/operatorFiles';
+import type { report } from '@tamis/shared/api/operatorResponses';
 import sql, { empty } from 'sql-template-tag';
 import { PAGE_SIZE } from '../../rules/paging';
 import type { Db } from '../connection';

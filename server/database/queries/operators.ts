@@ -1,6 +1,6 @@
 /** Operators, and the log of their actions. */
 import type { Held } from '@tamis/shared/api/endpoint';
-import type { loggedAction } from '@tamis/shared/api/operatorFiles';
+import type { loggedAction } from '@tamis/shared/api/operatorResponses';
 import sql, { empty } from 'sql-template-tag';
 import type { Db } from '../connection';
 

@@ -1,8 +1,8 @@
 /** Looks places up by name and by position. */
 import type { Point } from '@tamis/shared/api/fields';
 import sql, { type Sql } from 'sql-template-tag';
-import type { Namesake } from '../../rules/places/choice';
 import type { Reading } from '../../rules/places/query';
+import type { Namesake } from '../../rules/places/ranking';
 import type { Db } from '../connection';
 
 export interface PlaceRow extends Point {

@@ -5,6 +5,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import type { LevelChange } from '../../rules/trust';
 import type { Db } from '../connection';
 import { hasBlockBetween } from './blocks';
+import { USER_SLOTS } from './profile';
 
 export interface PlayerRow {
   id: string;
@@ -40,10 +41,7 @@ export function findPlayers(
                                       'customPriceCents', amount_cents)
              from sport_levels left join custom_prices using (user_id, sport)
              where user_id = u.id order by sport)) as levels,
-           to_json(array(
-             select json_build_object('weekday', weekday, 'startMinute', start_minute,
-                                      'endMinute', end_minute)
-             from slots where user_id = u.id order by weekday, start_minute)) as slots
+           to_json(${USER_SLOTS}) as slots
     from users u
     where u.id = any(${playerIds}) and ${isVisibleTo(viewerId)}
       and (u.paused_at is null or u.id = ${viewerId} or ${hasMet(viewerId)})`);

@@ -20,17 +20,24 @@ export interface ProfileChanges {
   paused?: boolean;
 }
 
+/** An expression on `users u`, of type `LevelRow[]`. */
+export const USER_LEVELS = sql`array(
+  select json_build_object('sport', sport, 'ladderIndex', ladder_index)
+  from sport_levels where user_id = u.id order by sport)`;
+
+/** An expression on `users u`, of type `Slot[]`. */
+export const USER_SLOTS = sql`array(
+  select json_build_object('weekday', weekday, 'startMinute', start_minute, 'endMinute', end_minute)
+  from slots where user_id = u.id order by weekday, start_minute)`;
+
 export function findProfile(db: Db, userId: string, now: Date): Promise<ProfileRow> {
   return db.one(sql`
     select id, email, phone, display_name, photo_id, time_zone, radius_km, locale, created_at,
            case when home_lat is not null then
              json_build_object('lat', home_lat, 'lng', home_lng, 'districtLabel', district_label)
            end as home,
-           array(select json_build_object('sport', sport, 'ladderIndex', ladder_index)
-                 from sport_levels where user_id = u.id order by sport) as levels,
-           array(select json_build_object('weekday', weekday, 'startMinute', start_minute,
-                                          'endMinute', end_minute)
-                 from slots where user_id = u.id order by weekday, start_minute) as slots,
+           ${USER_LEVELS} as levels,
+           ${USER_SLOTS} as slots,
            terms_accepted_at is not null as terms_accepted,
            onboarded_at is not null as onboarded,
            coalesce(subscribed_until > ${now}, false) as subscriber,

@@ -1,12 +1,13 @@
 /** Who is worth proposing, and who has been turned down. */
 import sql, { type Sql } from 'sql-template-tag';
 import type { Db } from '../connection';
+import { IS_IN_PROGRESS } from './matches';
 
 function spokenFor(mine: Sql, theirs: Sql, userId: string, declinedSince: Date): Sql {
   return sql`
     select ${theirs} from matches
     where ${mine} = ${userId}
-      and state in ('proposed', 'equal_level', 'accepted', 'awaiting_result', 'disputed')
+      and ${IS_IN_PROGRESS}
     union
     select ${theirs} from matches
     where ${mine} = ${userId} and state = 'declined' and listed_at > ${declinedSince}`;

@@ -3,6 +3,7 @@ import type { Reader } from '@tamis/shared/constants/locales';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Db } from '../connection';
 import { hasBlockBetween } from './blocks';
+import { IS_IN_PROGRESS } from './matches';
 
 /** A condition on `threads t`: it goes by this id, or did before a match adopted it. */
 export function goesBy(id: Sql | string): Sql {
@@ -40,7 +41,7 @@ export function findAcquaintance(
              (select id from matches
               where ((challenger_id = ${userId} and slicer_id = p.id)
                      or (challenger_id = p.id and slicer_id = ${userId}))
-                and state in ('proposed', 'equal_level', 'accepted', 'awaiting_result', 'disputed')
+                and ${IS_IN_PROGRESS}
               order by state in ('awaiting_result', 'disputed'), start_at limit 1),
              (select thread_id from introductions
               where ${introduces(sql`${userId}::uuid`, sql`p.id`)})) as match_id,

@@ -1,7 +1,7 @@
 /** Lists a user's chats and their messages, and tracks the unread ones. */
 import { seq, type chat } from '@tamis/shared/api/chat';
 import type { Held } from '@tamis/shared/api/endpoint';
-import { id, instant, type Page } from '@tamis/shared/api/fields';
+import type { Page } from '@tamis/shared/api/fields';
 import { z } from 'zod';
 import {
   countUnreadThreads,
@@ -15,7 +15,7 @@ import {
 import { findMessages } from '../../database/queries/messages';
 import { signal } from '../../database/queries/signals';
 import { getMessagePage, type SeqBounds } from '../../rules/messagePaging';
-import { PAGE_SIZE, readCursor, toPage, writeCursor } from '../../rules/paging';
+import { PAGE_SIZE, readCursor, timeAndIdKey, toPage, writeCursor } from '../../rules/paging';
 import { Refusal } from '../../rules/refusal';
 import type { Caller } from '../callers';
 import type { Context } from '../context';
@@ -27,7 +27,6 @@ type Chat = Held<typeof chat>;
 /** The badge shows "99+" from this count. */
 const MAX_UNREAD_COUNT = 100;
 
-const inboxKey = z.tuple([instant, id]);
 const historyKey = z.object({ after: seq.optional(), before: seq.optional() });
 
 function toChat(ctx: Context, row: InboxRow, caller: Caller): Chat {
@@ -55,7 +54,7 @@ export async function listChats(
   caller: Caller,
   cursor: string | undefined,
 ): Promise<Page<Chat>> {
-  const rows = await findInbox(ctx.db, caller.id, readCursor(cursor, inboxKey), PAGE_SIZE + 1);
+  const rows = await findInbox(ctx.db, caller.id, readCursor(cursor, timeAndIdKey), PAGE_SIZE + 1);
   const { items, nextCursor } = toPage(rows, (last) => [last.lastAt, last.threadId]);
   return { items: items.map((row) => toChat(ctx, row, caller)), nextCursor };
 }

@@ -1,4 +1,4 @@
-/** Executes the commands of players and operators on a match. */
+/** Executes a player's commands on a match. */
 import type { Locale } from '@tamis/shared/constants/locales';
 import type { Db } from '../../database/connection';
 import { readSlicerSubscription } from '../../database/queries/matches';
@@ -6,7 +6,6 @@ import type { Command } from '../../rules/match/commands';
 import { getCancellationFee } from '../../rules/match/playerOptions';
 import { changeNumberOf, pays, type MatchRecord } from '../../rules/match/record';
 import { applyCommand, listOverdueSteps, type Step } from '../../rules/match/stateMachine';
-import { TRANSITIONS } from '../../rules/match/table';
 import { commissionOn } from '../../rules/price';
 import { Refusal } from '../../rules/refusal';
 import type { Context } from '../context';
@@ -24,18 +23,13 @@ export interface MatchCall {
   params: { id: string };
 }
 
-export interface Ruling {
-  match: MatchRecord;
-  changed: boolean;
-}
-
 interface CheckedCommand {
   command: Command;
   /** Throws to reject the step, for a condition that the transition table cannot check. */
   check?: (step: Step) => Promise<void> | void;
 }
 
-async function executeCommand(
+export async function executeCommand(
   ctx: Context,
   tx: Db,
   match: MatchRecord,
@@ -135,25 +129,4 @@ export function answerChange(
       if (row.name === 'moved') await assertNoClash(tx, match, call.caller.id);
     },
   }));
-}
-
-export async function resolveDispute(
-  ctx: Context,
-  tx: Db,
-  match: MatchRecord,
-  outcome: 'pay' | 'refund',
-): Promise<Ruling> {
-  const event = `rule_${outcome}` as const;
-  const repeated = TRANSITIONS.some((row) => row.name === match.reason && row.event === event);
-  if (repeated) return { match, changed: false };
-  return {
-    match: await executeCommand(ctx, tx, match, null, { command: { event } }),
-    changed: true,
-  };
-}
-
-export async function refundMatch(ctx: Context, tx: Db, match: MatchRecord): Promise<Ruling> {
-  if (match.state === 'refunded') return { match, changed: false };
-  const command = { event: 'refund' } as const;
-  return { match: await executeCommand(ctx, tx, match, null, { command }), changed: true };
 }

@@ -1,9 +1,8 @@
 /** An operator's reads and changes of payments. A change requires the match to be locked. */
 import { randomUUID } from 'node:crypto';
 import type { Held } from '@tamis/shared/api/endpoint';
-import { id, instant, type Page } from '@tamis/shared/api/fields';
+import type { Page } from '@tamis/shared/api/fields';
 import type { matchMoney, moneyAttention } from '@tamis/shared/api/money';
-import { z } from 'zod';
 import type { Db } from '../../database/connection';
 import { findSavedCard } from '../../database/queries/cards';
 import { insertHolds, listHolds } from '../../database/queries/holds';
@@ -11,11 +10,9 @@ import { listTransfers } from '../../database/queries/ledger';
 import { dismissFailures, listOperations } from '../../database/queries/moneyOperations';
 import { listAttention, readMoneyFacts, setPayoutHeld } from '../../database/queries/payments';
 import { findPendingOperation, isOpen } from '../../rules/money/facts';
-import { readCursor, toPage } from '../../rules/paging';
+import { readCursor, timeAndIdKey, toPage } from '../../rules/paging';
 import type { Context } from '../context';
 import { enqueuePayments, planPayments, updatePayments } from './planPayments';
-
-const attentionKey = z.tuple([instant, id]);
 
 export async function holdPayout(ctx: Context, tx: Db, matchId: string): Promise<void> {
   await setPayoutHeld(tx, matchId, true);
@@ -53,7 +50,7 @@ export async function listMoneyNeedingAttention(
   ctx: Context,
   cursor?: string,
 ): Promise<Page<Held<typeof moneyAttention>>> {
-  const rows = await listAttention(ctx.db, readCursor(cursor, attentionKey));
+  const rows = await listAttention(ctx.db, readCursor(cursor, timeAndIdKey));
   return toPage(rows, ({ since, matchId }) => [since, matchId]);
 }
 

@@ -1,24 +1,23 @@
 /** Disputes and refunds: reading a case, and ruling on it. */
 import type { Held } from '@tamis/shared/api/endpoint';
-import { id, instant, type Page } from '@tamis/shared/api/fields';
-import type { matchCase } from '@tamis/shared/api/operatorFiles';
+import type { Page } from '@tamis/shared/api/fields';
+import type { matchCase } from '@tamis/shared/api/operatorResponses';
 import type { Locale } from '@tamis/shared/constants/locales';
-import { z } from 'zod';
 import type { Db } from '../../database/connection';
 import { readTimeline, type TimelineEntry } from '../../database/queries/matchEvents';
 import { findCase, pageOfDisputes, type CaseSummary } from '../../database/queries/operatorCases';
 import { reportsOnMatch } from '../../database/queries/operatorReports';
 import { findActions, type NewAction } from '../../database/queries/operators';
 import { playersOf, sidesOf, type MatchRecord } from '../../rules/match/record';
-import { PAGE_SIZE, readCursor, toPage } from '../../rules/paging';
+import { PAGE_SIZE, readCursor, timeAndIdKey, toPage } from '../../rules/paging';
 import { Refusal } from '../../rules/refusal';
 import { readTranscript } from '../chat/transcripts';
 import type { Context } from '../context';
-import { refundMatch, resolveDispute } from '../matches/commands';
 import { lockMatch, withLockedMatch } from '../matches/locking';
+import { refundMatch, resolveDispute } from '../matches/rulings';
 import { readMatchMoney, retryPayment } from '../money/operatorActions';
 import { logAction, type Order } from './actionLog';
-import { readRecord } from './playerFiles';
+import { readPlayerSummary } from './players';
 
 type Ruling = CaseSummary & { changed: boolean };
 
@@ -49,7 +48,7 @@ export async function listDisputes(
   ctx: Context,
   cursor: string | undefined,
 ): Promise<Page<CaseSummary>> {
-  const rows = await pageOfDisputes(ctx.db, readCursor(cursor, z.tuple([instant, id])));
+  const rows = await pageOfDisputes(ctx.db, readCursor(cursor, timeAndIdKey));
   return toPage(rows, (last) => [last.stateSince, last.id]);
 }
 
@@ -61,8 +60,8 @@ export async function openCase(
   const { match, timeline, statements } = await readMatchHistory(ctx, matchId);
   return {
     ...(await readSummary(ctx, matchId)),
-    challenger: await readRecord(ctx, match.challengerId),
-    slicer: await readRecord(ctx, match.slicerId),
+    challenger: await readPlayerSummary(ctx, match.challengerId),
+    slicer: await readPlayerSummary(ctx, match.slicerId),
     timeline,
     statements,
     chat: await readTranscript(ctx.db, matchId, { locale, timeZone: 'UTC' }),

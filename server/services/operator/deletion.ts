@@ -4,12 +4,12 @@ import { lockUsers } from '../../database/queries/users';
 import { eraseAccount } from '../account/deletion';
 import type { Context } from '../context';
 import { logAction, type Order } from './actionLog';
-import { readRecord, type PlayerRecord } from './playerFiles';
+import { readPlayerSummary, type PlayerSummary } from './players';
 
 export async function deletePlayer(
   ctx: Context,
   order: Order,
-): Promise<PlayerRecord & { changed: boolean }> {
+): Promise<PlayerSummary & { changed: boolean }> {
   const playerId = order.id;
   const changed = await ctx.db.transaction(async (tx) => {
     await lockUsers(tx, [playerId]);
@@ -18,5 +18,5 @@ export async function deletePlayer(
     await logAction(ctx, tx, order, { action: 'delete_account', playerId });
     return true;
   });
-  return { ...(await readRecord(ctx, playerId)), changed };
+  return { ...(await readPlayerSummary(ctx, playerId)), changed };
 }

@@ -2,7 +2,7 @@
 import type { Held } from '@tamis/shared/api/endpoint';
 import { id, type Page } from '@tamis/shared/api/fields';
 import type { closing } from '@tamis/shared/api/operator';
-import type { reportCase } from '@tamis/shared/api/operatorFiles';
+import type { reportCase } from '@tamis/shared/api/operatorResponses';
 import type { Locale } from '@tamis/shared/constants/locales';
 import { z } from 'zod';
 import type { Db } from '../../database/connection';
@@ -20,12 +20,12 @@ import { readCursor, toPage } from '../../rules/paging';
 import { Refusal } from '../../rules/refusal';
 import { readTranscript } from '../chat/transcripts';
 import type { Context } from '../context';
-import { refundMatch } from '../matches/commands';
 import { lockMatch } from '../matches/locking';
+import { refundMatch } from '../matches/rulings';
 import { releasePayout } from '../money/operatorActions';
 import { logAction, type Order } from './actionLog';
 import { notifyDecision } from './notifications';
-import { readRecord } from './playerFiles';
+import { readPlayerSummary } from './players';
 
 async function readReport(db: Db, reportId: string): Promise<Report> {
   const report = await findReport(db, reportId);
@@ -51,8 +51,8 @@ export async function openReport(
   );
   return {
     ...report,
-    reporter: await readRecord(ctx, report.reporter.id),
-    reported: await readRecord(ctx, report.reported.id),
+    reporter: await readPlayerSummary(ctx, report.reporter.id),
+    reported: await readPlayerSummary(ctx, report.reported.id),
     chat: chats.flat().sort((a, b) => a.sentAt.getTime() - b.sentAt.getTime()),
   };
 }

@@ -14,9 +14,9 @@ import { correctLevel } from '../profile/levels';
 import { removePhoto } from '../profile/photos';
 import { logAction, type Order } from './actionLog';
 import { notifyDecision } from './notifications';
-import { readRecord, type PlayerRecord } from './playerFiles';
+import { readPlayerSummary, type PlayerSummary } from './players';
 
-type Sanctioned = PlayerRecord & { changed: boolean };
+type Sanctioned = PlayerSummary & { changed: boolean };
 type Effect = Pick<NewAction, 'action' | 'details'> & { decision: Decision };
 
 /** `apply` gives false when there was nothing left to do. */
@@ -36,7 +36,7 @@ async function act(
     await notifyDecision(ctx, tx, playerId, decision);
     return true;
   });
-  return { ...(await readRecord(ctx, playerId)), changed };
+  return { ...(await readPlayerSummary(ctx, playerId)), changed };
 }
 
 /** Sign-ins stay, so that the player can still read why, export their data or leave. */

@@ -3,19 +3,19 @@ import type { Page, Point } from '@tamis/shared/api/fields';
 import type { FoundPlace, Place } from '@tamis/shared/api/places';
 import type { Locale } from '@tamis/shared/constants/locales';
 import {
-  findNamedNear,
-  type Named,
   findLargestAround,
   findMisspelt,
+  findNamedNear,
   findNamesakes,
   findNearest,
+  type Named,
   type NearbyRow,
   type PlaceRow,
 } from '../../database/queries/places';
 import { snapToGrid } from '../../rules/grid';
-import { isFirm, rankNamesakes, rankSurroundings } from '../../rules/places/choice';
 import { placeKey } from '../../rules/places/keys';
 import { readPlaceQuery } from '../../rules/places/query';
+import { isFirm, rankNamesakes, rankSurroundings } from '../../rules/places/ranking';
 import { Refusal } from '../../rules/refusal';
 import type { Context } from '../context';
 

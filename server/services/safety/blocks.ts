@@ -1,8 +1,7 @@
 /** Blocks. Search, profiles, chat and matches each read them; nobody is told of one. */
 import type { Held } from '@tamis/shared/api/endpoint';
-import { id, instant, type Page } from '@tamis/shared/api/fields';
+import type { Page } from '@tamis/shared/api/fields';
 import type { blockedPlayer, blockStatus } from '@tamis/shared/api/safety';
-import { z } from 'zod';
 import type { Db } from '../../database/connection';
 import {
   countBlocks,
@@ -14,7 +13,7 @@ import {
 } from '../../database/queries/blocks';
 import { signal } from '../../database/queries/signals';
 import { isPlayer, lockUsers } from '../../database/queries/users';
-import { readCursor, toPage } from '../../rules/paging';
+import { readCursor, timeAndIdKey, toPage } from '../../rules/paging';
 import { Refusal } from '../../rules/refusal';
 import type { Caller } from '../callers';
 import type { Context } from '../context';
@@ -83,7 +82,7 @@ export async function listBlockedPlayers(
   caller: Caller,
   cursor: string | undefined,
 ): Promise<Page<Held<typeof blockedPlayer>>> {
-  const rows = await pageOfBlocks(ctx.db, caller.id, readCursor(cursor, z.tuple([instant, id])));
+  const rows = await pageOfBlocks(ctx.db, caller.id, readCursor(cursor, timeAndIdKey));
   const players = rows.map((row) => ({
     ...toPartner(ctx, row, caller.locale),
     blockedAt: row.blockedAt,

@@ -12,7 +12,7 @@ import {
 import type { StorePorts } from '../../ports/stores';
 import { Refusal } from '../../rules/refusal';
 import type { Context } from '../context';
-import { recordPurchase } from './record';
+import { recordPurchase } from './recordPurchase';
 import { readSubscription, type Subscription } from './status';
 
 const CHECKS_AT_ONCE = 8;

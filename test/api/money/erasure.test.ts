@@ -1,7 +1,7 @@
 /** Deleting an account deletes every payment method that the provider stores for it. */
 import sql from 'sql-template-tag';
 import { afterEach, expect, test } from 'vitest';
-import { list } from '../../../dev/standIns/money/books';
+import { listRecords } from '../../../dev/standIns/money/records';
 import { fileWorld } from '../../support/fileWorld';
 import { challenge, pair } from '../../support/matches';
 import { CARDS, postForm } from '../../support/money';
@@ -12,7 +12,7 @@ const world = fileWorld();
 const injectFault = (fault) => void (world.standIns.money.switch.intercept = fault);
 afterEach(() => injectFault(undefined));
 
-const listProviderMethods = (player) => list(world.db, 'method', player.id);
+const listProviderMethods = (player) => listRecords(world.db, 'method', player.id);
 
 async function openCardPage() {
   const { challenger, slicer } = await pair(world);
@@ -52,7 +52,7 @@ test('a card entered after the account was deleted is deleted too', async () => 
   await postForm(url, { card: CARDS.holds });
   await retryCancellations();
 
-  const [payment] = await list(world.db, 'payment', challenger.id);
+  const [payment] = await listRecords(world.db, 'payment', challenger.id);
   expect(payment.details.card).toBeDefined();
   expect(await listProviderMethods(challenger)).toEqual([]);
 });

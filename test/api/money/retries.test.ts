@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import { afterEach, describe, expect, test } from 'vitest';
-import { list } from '../../../dev/standIns/money/books';
+import { listRecords } from '../../../dev/standIns/money/records';
 import { SWITCH_KEYS } from '../../../dev/standIns/money/switch';
 import { deletePaymentMethod } from '../../../server/services/money/methodDeletion';
 import { fileWorld } from '../../support/fileWorld';
@@ -13,7 +13,7 @@ const world = fileWorld();
 const injectFault = (fault) => void (world.standIns.money.switch.intercept = fault);
 afterEach(() => injectFault(undefined));
 
-const listProviderMethods = (player) => list(world.db, 'method', player.id);
+const listProviderMethods = (player) => listRecords(world.db, 'method', player.id);
 
 /** A draft whose hold on the saved card is unresolved, because `fault` hit the request. */
 async function createDraftWithPendingHold(fault) {
@@ -69,7 +69,7 @@ test('a hold that is retried after the cancellation never reaches the card', asy
   injectFault(undefined);
   await world.advance({ hours: 1 });
 
-  const payment = (await list(world.db, 'payment', challenger.id)).at(-1);
+  const payment = (await listRecords(world.db, 'payment', challenger.id)).at(-1);
   expect(payment).toMatchObject({ status: 'cancelled', details: { metadata: { match_id: id } } });
   expect(payment.details.card).toBeUndefined();
 });

@@ -1,6 +1,5 @@
 /** Rules for the routes that require no bearer token. */
-import { createHmac } from 'node:crypto';
-import { SWITCH_KEYS } from '../../../dev/standIns/money/switch';
+import { signWebhook } from '../../../dev/standIns/money/webhooks';
 import { writePhoto } from '../../../server/database/queries/photos';
 import { openSession } from '../../../server/services/signIn/sessions';
 import { createImage } from '../../support/images';
@@ -57,7 +56,7 @@ async function buildRefreshTokenRequest({ db, callers, clock }) {
 }
 
 function signWebhookBody(bytes) {
-  const signature = createHmac('sha512', SWITCH_KEYS.webhookSecret).update(bytes).digest('hex');
+  const signature = signWebhook(bytes);
   return { 'x-webhook-signature-512': signature };
 }
 
@@ -72,7 +71,7 @@ async function buildPayoutPageRequest(world, body) {
 }
 
 async function buildAppStoreWebhookRequest({ standIns: { stores } }) {
-  const sale = await stores.books.sell('ios', testReceipt().receipt);
+  const sale = await stores.sales.sell('ios', testReceipt().receipt);
   return { body: await stores.apple.notificationFor(sale, 'SUBSCRIBED') };
 }
 

@@ -1,9 +1,8 @@
 /** Jobs, sweeps and webhooks: the server's own handlers, run in the order that the seed picks. */
-import { createHmac } from 'node:crypto';
 import { MINUTE } from '@tamis/shared/constants/durations';
 import { later } from '@tamis/shared/utils/time';
 import { Logger, runTaskListOnce } from 'graphile-worker';
-import { SWITCH_KEYS } from '../../../dev/standIns/money/switch';
+import { signWebhook } from '../../../dev/standIns/money/webhooks';
 import { SWEEPS } from '../../../server/jobs/sweeps';
 import { TASKS } from '../../../server/jobs/tasks';
 import { receiveWebhook } from '../../../server/services/money/webhooks';
@@ -70,7 +69,7 @@ export function deliverWebhook({ cluster, faults, paymentSwitch: { pendingWebhoo
   const event = random.removeItem(pendingWebhooks);
   if (faults.shouldInject('repeatedWebhook')) pendingWebhooks.push(event);
   const body = Buffer.from(JSON.stringify(event));
-  const signature = createHmac('sha512', SWITCH_KEYS.webhookSecret).update(body).digest('hex');
+  const signature = signWebhook(body);
   return cluster.startWork(
     `webhook ${event.event_type} ${event.content.object.metadata.match_id}`,
     (ctx) => receiveWebhook(ctx, body, { get: () => signature }),

@@ -2,7 +2,7 @@
 import { HOUR, MINUTE } from '@tamis/shared/constants/durations';
 import { later } from '@tamis/shared/utils/time';
 import { Router } from 'express';
-import { list, movePayment } from '../../../dev/standIns/money/books';
+import { listRecords, transitionPayment } from '../../../dev/standIns/money/records';
 import { announce } from '../../../dev/standIns/money/switch';
 
 export function injectProcessorFaults({ faults, random }, { db, clock }) {
@@ -10,7 +10,7 @@ export function injectProcessorFaults({ faults, random }, { db, clock }) {
   function delayOutcome(finalStatuses) {
     return async (request, _response, next) => {
       if (faults.shouldInject('processorDelay')) {
-        await movePayment(db, request.params.id, ['requires_capture'], {
+        await transitionPayment(db, request.params.id, ['requires_capture'], {
           status: 'processing',
           nextStatus: random.pickItem(finalStatuses),
           dueAt: later(clock.now(), random.drawInteger(MINUTE, 3 * HOUR)),
@@ -34,8 +34,13 @@ export function injectProcessorFaults({ faults, random }, { db, clock }) {
 
 /** Expires one hold before the date that the server expects. */
 export async function lapseHold({ db, paymentSwitch, random }) {
-  const holds = (await list(db, 'payment')).filter(({ status }) => status === 'requires_capture');
+  const holds = (await listRecords(db, 'payment')).filter(
+    ({ status }) => status === 'requires_capture',
+  );
   if (holds.length === 0) return;
   const { id, status } = random.pickItem(holds);
-  await announce(paymentSwitch.standIn, await movePayment(db, id, [status], { status: 'expired' }));
+  await announce(
+    paymentSwitch.standIn,
+    await transitionPayment(db, id, [status], { status: 'expired' }),
+  );
 }

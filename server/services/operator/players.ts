@@ -1,7 +1,7 @@
-/** What the operator knows of a player. */
+/** Looks up players for an operator, with their history. */
 import type { Held } from '@tamis/shared/api/endpoint';
 import type { Page } from '@tamis/shared/api/fields';
-import type { playerFile, playerRecord } from '@tamis/shared/api/operatorFiles';
+import type { playerDetails, playerSummary } from '@tamis/shared/api/operatorResponses';
 import { levelAt } from '@tamis/shared/utils/sports';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
 import { latestCasesOf } from '../../database/queries/operatorCases';
@@ -15,9 +15,9 @@ import type { Context } from '../context';
 import { getPhotoUrl } from '../playerDisplay';
 import { exportLevelChanges } from '../profile/levels';
 
-export type PlayerRecord = Held<typeof playerRecord>;
+export type PlayerSummary = Held<typeof playerSummary>;
 
-export async function readRecord(ctx: Context, userId: string): Promise<PlayerRecord> {
+export async function readPlayerSummary(ctx: Context, userId: string): Promise<PlayerSummary> {
   const found = await findAccount(ctx.db, userId);
   if (!found) throw new Refusal('player_not_found');
   const { photoId, levels, ...account } = found;
@@ -30,12 +30,12 @@ export async function readRecord(ctx: Context, userId: string): Promise<PlayerRe
   };
 }
 
-export async function readPlayerFile(
+export async function readPlayerDetails(
   ctx: Context,
   playerId: string,
-): Promise<Held<typeof playerFile>> {
+): Promise<Held<typeof playerDetails>> {
   const [record, matches, reports, actions] = await Promise.all([
-    readRecord(ctx, playerId),
+    readPlayerSummary(ctx, playerId),
     latestCasesOf(ctx.db, playerId),
     reportsOnPlayer(ctx.db, playerId),
     findActions(ctx.db, { playerId }, PAGE_SIZE),
@@ -43,7 +43,10 @@ export async function readPlayerFile(
   return { ...record, matches, reports, actions };
 }
 
-export async function findPlayers(ctx: Context, contact: string): Promise<Page<PlayerRecord>> {
+export async function findPlayersByContact(
+  ctx: Context,
+  contact: string,
+): Promise<Page<PlayerSummary>> {
   // In a query string, a bare "+" arrives as a space.
   const email = contact.toLowerCase().replaceAll(' ', '+');
   const phone = parsePhoneNumberFromString(
@@ -51,5 +54,8 @@ export async function findPlayers(ctx: Context, contact: string): Promise<Page<P
     ctx.ports.sms?.countries[0],
   );
   const users = await findByContact(ctx.db, email, phone?.number);
-  return { items: await Promise.all(users.map(({ id }) => readRecord(ctx, id))), nextCursor: null };
+  return {
+    items: await Promise.all(users.map(({ id }) => readPlayerSummary(ctx, id))),
+    nextCursor: null,
+  };
 }

@@ -1,4 +1,4 @@
-/** The reasons for a proposal, and the pushes that bring a partner. */
+/** The reasons for a suggestion, and the pushes about a suggested or newly joined player. */
 import type { Candidate } from '@tamis/shared/api/search';
 import type { Reader } from '@tamis/shared/constants/locales';
 import { formatPrice } from '@tamis/shared/utils/money';
@@ -61,7 +61,7 @@ interface Push {
   body: string;
 }
 
-export function proposalReasons({ player, startAt }: Proposed, reader: Reader): string[] {
+export function formatSuggestionReasons({ player, startAt }: Proposed, reader: Reader): string[] {
   const words = WORDS[reader.locale];
   const start = DateTime.fromJSDate(startAt, { zone: reader.timeZone }).setLocale(reader.locale);
   const daytime = start.hour < 12 ? words.morning : words.afternoon;
@@ -83,7 +83,7 @@ function stake({ myRole, priceCents, commissionCents }: Candidate, { locale }: R
     : WORDS[locale].pay(formatPrice(priceCents, locale));
 }
 
-export function proposalPush({ player, startAt }: Proposed, reader: Reader): Push {
+export function formatSuggestionPush({ player, startAt }: Proposed, reader: Reader): Push {
   const words = WORDS[reader.locale];
   const invitation = words.proposalBody(
     withLevel(player, reader),
@@ -95,7 +95,7 @@ export function proposalPush({ player, startAt }: Proposed, reader: Reader): Pus
   };
 }
 
-export function arrivalPush(player: Named, reader: Reader): Push {
+export function formatArrivalPush(player: Named, reader: Reader): Push {
   const words = WORDS[reader.locale];
   return {
     title: words.arrivalTitle(sportName(player.level.sport, reader.locale)),

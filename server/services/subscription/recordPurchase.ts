@@ -1,4 +1,4 @@
-/** Writes down what a store says of a purchase, for the one account that it belongs to. */
+/** Stores a purchase as its store reports it, for the one account that owns it. */
 import { id as userIdField } from '@tamis/shared/api/fields';
 import type { StorePlatform } from '@tamis/shared/constants/plans';
 import type { Db } from '../../database/connection';
@@ -19,7 +19,7 @@ import { renewalFailed } from '../../texts/subscription';
 import type { Context } from '../context';
 import { notify } from '../push';
 
-export interface Reading {
+export interface PurchaseReport {
   platform: StorePlatform;
   purchase: Purchase;
   /** When the store was asked, so that a slow answer never overwrites a later one. */
@@ -28,17 +28,21 @@ export interface Reading {
   claimantId?: string;
 }
 
-async function write(ctx: Context, tx: Db, reading: Reading): Promise<string | undefined> {
-  const { platform, purchase: told, readAt, claimantId } = reading;
-  const key = { platform, id: told.id };
+async function savePurchaseReport(
+  ctx: Context,
+  tx: Db,
+  report: PurchaseReport,
+): Promise<string | undefined> {
+  const { platform, purchase: reported, readAt, claimantId } = report;
+  const key = { platform, id: reported.id };
   await lockPurchase(tx, key);
   const known = await findPurchase(tx, key);
-  const former = told.replaces
-    ? await findPurchase(tx, { platform, id: told.replaces })
+  const former = reported.replaces
+    ? await findPurchase(tx, { platform, id: reported.replaces })
     : undefined;
 
   // The buyer that the store names comes first, then the present holder, then whoever asks.
-  const buyerId = userIdField.safeParse(told.accountId).data;
+  const buyerId = userIdField.safeParse(reported.accountId).data;
   const candidates = [buyerId, known?.userId, claimantId].filter((id) => id !== undefined);
   await lockUsers(tx, former ? [...candidates, former.userId] : candidates);
   const userId = await firstLivingUser(tx, candidates);
@@ -46,7 +50,9 @@ async function write(ctx: Context, tx: Db, reading: Reading): Promise<string | u
   if (known && known.readAt > readAt) return known.userId;
 
   const now = ctx.clock.now();
-  const purchase: Purchase = (await isReplaced(tx, key)) ? { ...told, state: 'ended' } : told;
+  const purchase: Purchase = (await isReplaced(tx, key))
+    ? { ...reported, state: 'ended' }
+    : reported;
   await savePurchase(tx, {
     ...purchase,
     ...entitlementOf(purchase, now),
@@ -74,12 +80,15 @@ async function write(ctx: Context, tx: Db, reading: Reading): Promise<string | u
   return userId;
 }
 
-/** Gives the account that holds the purchase, if any does. */
-export async function recordPurchase(ctx: Context, reading: Reading): Promise<string | undefined> {
-  const holderId = await ctx.db.transaction((tx) => write(ctx, tx, reading));
+/** Returns the id of the user who owns the purchase, if any. */
+export async function recordPurchase(
+  ctx: Context,
+  report: PurchaseReport,
+): Promise<string | undefined> {
+  const holderId = await ctx.db.transaction((tx) => savePurchaseReport(ctx, tx, report));
   if (holderId) {
     // Until this goes through, the purchase is checked again every few minutes.
-    await reading.purchase
+    await report.purchase
       .acknowledge?.()
       .catch((err: unknown) => ctx.log.warn({ err }, 'purchase not acknowledged'));
   }

@@ -1,4 +1,4 @@
-/** The phones behind the stand-in push services, and the trouble that a test can put in the way. */
+/** Stores the pushes that the stand-in services deliver, and injects delivery faults. */
 import sql from 'sql-template-tag';
 import type { Db } from '../../../server/database/connection';
 
@@ -11,13 +11,13 @@ export interface DeliveredPush {
 
 export type Fault = 'uninstalled' | 'bad_token' | 'expired_credentials' | 'throttled' | 'outage';
 
-export interface Phones {
+export interface Devices {
   /** The next push to this token meets the fault. */
   failNext(token: string, fault: Fault): void;
   deliver(push: DeliveredPush): Promise<Fault | undefined>;
 }
 
-export function createPhones(db: Db): Phones {
+export function createDevices(db: Db): Devices {
   const faults = new Map<string, Fault>();
   return {
     failNext: (token, fault) => void faults.set(token, fault),
@@ -31,7 +31,7 @@ export function createPhones(db: Db): Phones {
   };
 }
 
-/** Newest first: all that one phone got, or else the latest of every phone's. */
+/** Newest first: all the pushes to `token`, or without it the latest 50. */
 export function readPushes(db: Db, token?: string): Promise<DeliveredPush[]> {
   return db.many(
     token === undefined

@@ -1,11 +1,11 @@
-/** What the local stores have sold. A sale's standing follows from its course and the clock. */
+/** The sales of the stand-in stores. A sale's state is derived from its `course` and the clock. */
 import { hash } from 'node:crypto';
 import { DAY } from '@tamis/shared/constants/durations';
 import { PLAN_MONTHS, PLANS, PRODUCT_IDS, type StorePlatform } from '@tamis/shared/constants/plans';
 import { later } from '@tamis/shared/utils/time';
 import { DateTime } from 'luxon';
 import sql from 'sql-template-tag';
-import type { Surroundings } from '../standIn';
+import type { StandInOptions } from '../standIn';
 
 /** What happens to a sale: the first three say how its period ends. */
 export const COURSES = ['lapses', 'renews', 'renewal_fails', 'unpaid', 'refunded'] as const;
@@ -35,7 +35,7 @@ export interface Sale extends SaleRow {
 
 type Terms = Partial<Omit<SaleRow, 'id' | 'platform' | 'months' | 'acknowledged'>>;
 
-export interface Books {
+export interface Sales {
   /** Sells `test:<plan>:<any id>`, once. Any other receipt sells nothing. */
   sell: (platform: StorePlatform, receipt: string, terms?: Terms) => Promise<Sale | undefined>;
   find: (platform: StorePlatform, id: string) => Promise<Sale | undefined>;
@@ -44,7 +44,7 @@ export interface Books {
 }
 
 /** Sixteen digits, which pass for Apple's transaction id and for Google's token. */
-export function saleIdOf(platform: StorePlatform, receipt: string): string {
+export function getSaleId(platform: StorePlatform, receipt: string): string {
   return String(2e15 + hash('sha256', platform + receipt, 'buffer').readUIntBE(0, 6));
 }
 
@@ -68,7 +68,7 @@ function asOf(stored: SaleRow, now: Date): Sale {
   return { ...row, standing, autoRenews, graceEndsAt: later(row.expiresAt, GRACE) };
 }
 
-export function openBooks({ db, clock }: Surroundings): Books {
+export function createSales({ db, clock }: StandInOptions): Sales {
   async function find(platform: StorePlatform, id: string): Promise<Sale | undefined> {
     const row = await db.maybe<SaleRow>(sql`
       select * from dev.store_sales where id = ${id} and platform = ${platform}`);
@@ -81,7 +81,7 @@ export function openBooks({ db, clock }: Surroundings): Books {
       const plan = PLANS.find((name) => receipt.startsWith(`test:${name}:`));
       if (!plan) return undefined;
       const { productId = PRODUCT_IDS[plan], course = 'lapses', sandbox = false } = terms;
-      const [id, months] = [saleIdOf(platform, receipt), PLAN_MONTHS[plan]];
+      const [id, months] = [getSaleId(platform, receipt), PLAN_MONTHS[plan]];
       const { expiresAt = monthsAfter(clock.now(), months) } = terms;
       await db.run(sql`
         insert into dev.store_sales

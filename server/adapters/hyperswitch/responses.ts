@@ -1,4 +1,4 @@
-/** The switch's answers, in the port's words. A status that is not final there is not final here. */
+/** Parses the switch's responses. An unknown status maps to a state that is not final. */
 import { z } from 'zod';
 import type { HoldState, TransferState } from '../../ports/money';
 
@@ -16,20 +16,20 @@ const payment = z.object({
   capture_before: z.coerce.date().nullish(),
 });
 
-export function toHoldState(answer: unknown, holdLifeMs: number): HoldState {
-  const said = payment.parse(answer);
-  switch (said.status) {
+export function toHoldState(response: unknown, holdLifeMs: number): HoldState {
+  const parsed = payment.parse(response);
+  switch (parsed.status) {
     case 'requires_payment_method':
-      return { status: 'waiting', url: said.payment_link?.link ?? null };
+      return { status: 'waiting', url: parsed.payment_link?.link ?? null };
     case 'requires_customer_action':
       return {
         status: 'waiting',
-        url: said.next_action?.redirect_to_url ?? said.payment_link?.link ?? null,
+        url: parsed.next_action?.redirect_to_url ?? parsed.payment_link?.link ?? null,
       };
     case 'requires_capture': {
-      const id = said.payment_method_id;
-      const { card_network: brand = null, last4 = null } = said.payment_method_data?.card ?? {};
-      const expiresAt = said.capture_before ?? new Date(said.created.getTime() + holdLifeMs);
+      const id = parsed.payment_method_id;
+      const { card_network: brand = null, last4 = null } = parsed.payment_method_data?.card ?? {};
+      const expiresAt = parsed.capture_before ?? new Date(parsed.created.getTime() + holdLifeMs);
       return { status: 'held', card: id ? { id, brand, last4 } : null, expiresAt };
     }
     case 'succeeded':
@@ -58,8 +58,8 @@ const TRANSFER_STATES = new Map<string, TransferState>([
 const transfer = z.object({ status: z.string() });
 
 /** For refunds and payouts alike. */
-export function toTransferState(answer: unknown): TransferState {
-  return TRANSFER_STATES.get(transfer.parse(answer).status) ?? 'pending';
+export function toTransferState(response: unknown): TransferState {
+  return TRANSFER_STATES.get(transfer.parse(response).status) ?? 'pending';
 }
 
 export const paymentMethod = z.object({ payment_method_id: z.string() });

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { chooseProposals } from '../proposals';
+import { chooseSuggestions } from '../suggestions';
 
 const MONDAY_MORNING = new Date('2027-03-01T08:00Z');
 const slot = (weekday, from, to) => ({ weekday, startMinute: from * 60, endMinute: to * 60 });
@@ -15,7 +15,7 @@ function prospect(id, myRole, score, { slots = EVENINGS, sport = 'tennis', ...mo
   };
 }
 const choose = (prospects, slots = EVENINGS) =>
-  chooseProposals(prospects, diary(slots), MONDAY_MORNING);
+  chooseSuggestions(prospects, diary(slots), MONDAY_MORNING);
 const ids = (prospects) => choose(prospects).map(({ player }) => player.id);
 const several = (name, myRole, count, more) =>
   Array.from({ length: count }, (_, rank) => prospect(`${name}${rank}`, myRole, 90 - rank, more));

@@ -17,55 +17,63 @@ interface Details {
   payout: Money;
 }
 
-export type Kind = keyof Details;
+export type RecordKind = keyof Details;
 
-/** A status, and the one that follows it by itself. */
-export interface Course {
+/** A status, and the `nextStatus` that replaces it at `dueAt`. */
+export interface StatusSchedule {
   status: string;
   nextStatus?: string;
   dueAt?: Date;
 }
 
 /** A refund's owner is its payment; any other's is a customer. */
-export type Entry<K extends Kind = Kind> = {
+export type SwitchRecord<K extends RecordKind = RecordKind> = {
   [Each in K]: { kind: Each; id: string; ownerId: string; status: string; details: Details[Each] };
 }[K];
 
 const COLUMNS = sql`kind, id, owner_id, status, details`;
 
-/** Gives nothing when the id is taken. */
-export function add<K extends Kind>(
+/** Returns undefined if the id already exists. */
+export function insertRecord<K extends RecordKind>(
   db: Db,
-  entry: Entry<K> & Course,
-): Promise<Entry<K> | undefined> {
+  record: SwitchRecord<K> & StatusSchedule,
+): Promise<SwitchRecord<K> | undefined> {
   return db.maybe(sql`
     insert into dev.switch_records (${COLUMNS}, next_status, due_at)
-    values (${entry.kind}, ${entry.id}, ${entry.ownerId}, ${entry.status}, ${entry.details},
-            ${entry.nextStatus}, ${entry.dueAt})
+    values (${record.kind}, ${record.id}, ${record.ownerId}, ${record.status}, ${record.details},
+            ${record.nextStatus}, ${record.dueAt})
     on conflict do nothing returning ${COLUMNS}`);
 }
 
 /** Inside a transaction, the record stays locked. */
-export async function get<K extends Kind>(db: Db, kind: K, id: string): Promise<Entry<K>> {
-  const entry = await db.maybe<Entry<K>>(sql`
+export async function getRecord<K extends RecordKind>(
+  db: Db,
+  kind: K,
+  id: string,
+): Promise<SwitchRecord<K>> {
+  const record = await db.maybe<SwitchRecord<K>>(sql`
     select ${COLUMNS} from dev.switch_records where kind = ${kind} and id = ${id} for update`);
-  if (!entry) throw new SwitchRefusal('HE_02');
-  return entry;
+  if (!record) throw new SwitchRefusal('HE_02');
+  return record;
 }
 
-export function list<K extends Kind>(db: Db, kind: K, ownerId?: string): Promise<Entry<K>[]> {
+export function listRecords<K extends RecordKind>(
+  db: Db,
+  kind: K,
+  ownerId?: string,
+): Promise<SwitchRecord<K>[]> {
   return db.many(sql`
     select ${COLUMNS} from dev.switch_records
     where kind = ${kind} and ${ownerId ? sql`owner_id = ${ownerId}` : sql`true`} order by seq`);
 }
 
-/** Gives nothing unless the payment is in one of the statuses `from`. */
-export function movePayment(
+/** Returns undefined unless the payment's status is in `from`. */
+export function transitionPayment(
   db: Db,
   id: string,
   from: string[],
-  to: Course & { details?: Partial<Details['payment']> },
-): Promise<Entry<'payment'> | undefined> {
+  to: StatusSchedule & { details?: Partial<Details['payment']> },
+): Promise<SwitchRecord<'payment'> | undefined> {
   return db.maybe(sql`
     update dev.switch_records
     set status = ${to.status}, next_status = ${to.nextStatus}, due_at = ${to.dueAt},
@@ -73,7 +81,10 @@ export function movePayment(
     where kind = 'payment' and id = ${id} and status = any(${from}) returning ${COLUMNS}`);
 }
 
-export function moveDue(db: Db, now: Date): Promise<Entry<'payment' | 'payout'>[]> {
+export function applyDueTransitions(
+  db: Db,
+  now: Date,
+): Promise<SwitchRecord<'payment' | 'payout'>[]> {
   return db.many(sql`
     update dev.switch_records set status = next_status, next_status = null, due_at = null
     where due_at <= ${now} returning ${COLUMNS}`);

@@ -1,4 +1,4 @@
-/** What an operator reads: cases, reports, players' files and the action log. */
+/** The response schemas of the operator routes: cases, reports, players and the action log. */
 import { z } from 'zod';
 import { message } from './chat';
 import { cents, duration, id, instant, level, sport } from './fields';
@@ -67,7 +67,7 @@ export const loggedAction = z.object({
   at: instant,
 });
 
-export const playerRecord = named.extend({
+export const playerSummary = named.extend({
   email: z.string().nullable(),
   phone: z.string().nullable(),
   photoUrl: z.string().nullable(),
@@ -99,8 +99,8 @@ export const playerRecord = named.extend({
 });
 
 export const matchCase = caseSummary.extend({
-  challenger: playerRecord,
-  slicer: playerRecord,
+  challenger: playerSummary,
+  slicer: playerSummary,
   timeline: z.array(
     z.object({
       event: z.string(),
@@ -118,14 +118,14 @@ export const matchCase = caseSummary.extend({
 });
 
 export const reportCase = report.extend({
-  reporter: playerRecord,
-  reported: playerRecord,
+  reporter: playerSummary,
+  reported: playerSummary,
   /** The chat of the report's match and the pair's latest ones, oldest message first. */
   chat: z.array(message),
 });
 
 /** Each list holds the latest 20. */
-export const playerFile = playerRecord.extend({
+export const playerDetails = playerSummary.extend({
   matches: z.array(caseSummary),
   reports: z.array(report),
   actions: z.array(loggedAction),

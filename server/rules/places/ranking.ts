@@ -1,4 +1,4 @@
-/** Which of the places that fit a typed name, or lie near a position, is the one meant. */
+/** Ranks the places that match a typed name, or that are near a position. */
 import type { Reading } from './query';
 
 /** How a name fits what was typed: whole, by its first words, by its first letters, or misspelt. */

@@ -1,4 +1,4 @@
-/** Which of the players found to propose, in what order, and for when. */
+/** Chooses the partners to suggest among the search results, and a time for each. */
 import type { Role } from '@tamis/shared/api/fields';
 import type { Candidate } from '@tamis/shared/api/search';
 import { DAY, HOUR, MINUTE } from '@tamis/shared/constants/durations';
@@ -6,15 +6,15 @@ import { FREE_CANCEL_NOTICE } from '@tamis/shared/constants/limits';
 import { DateTime } from 'luxon';
 import { sharedTimes, type Diary, type Time } from './sharedTimes';
 
-/** How long each of these keeps a player out of the proposals. */
+/** How long a decline or a dismissal excludes a player from the suggestions. */
 export const SKIPPED_FOR = { decline: 30 * DAY, dismissal: 60 * DAY };
 export const INACTIVE_AFTER = 30 * DAY;
 
-/** Whose turn it is at each place. A kind that has run out leaves its places to the others. */
-const TURNS: readonly Role[] = ['challenger', 'slicer', 'equal', 'challenger', 'slicer'];
+/** The user's role in each suggestion. A role with no candidate left is skipped. */
+const ROLE_ORDER: readonly Role[] = ['challenger', 'slicer', 'equal', 'challenger', 'slicer'];
 const PLAYING_HOURS = { from: 8, to: 22 };
-/** Time for the other to answer before cancelling starts to cost. */
-const GOOD_NOTICE = FREE_CANCEL_NOTICE + 4 * HOUR;
+/** Leaves the partner time to answer before free cancellation ends. */
+const PREFERRED_NOTICE = FREE_CANCEL_NOTICE + 4 * HOUR;
 const NEAR_FUTURE = 9 * DAY;
 
 export interface Prospect {
@@ -23,13 +23,15 @@ export interface Prospect {
   diary: Diary;
 }
 
-export interface Proposal extends Time {
+export interface Suggestion extends Time {
   player: Candidate;
   score: number;
 }
 
-/** By score, behind the best subscriber: in a city, all of them first would leave room for no other. */
-function queueFor(kind: Role, prospects: readonly Prospect[]): Prospect[] {
+/**
+ * Sorts by score, with only the best subscriber first, so that subscribers cannot fill the list.
+ */
+function rankProspects(kind: Role, prospects: readonly Prospect[]): Prospect[] {
   const queue = prospects
     .filter(({ candidate }) => (candidate.priceCents > 0 ? candidate.myRole : 'equal') === kind)
     .sort((a, b) => b.score - a.score);
@@ -37,12 +39,15 @@ function queueFor(kind: Role, prospects: readonly Prospect[]): Prospect[] {
   return leader ? [...new Set([leader, ...queue])] : queue;
 }
 
-function clash(a: Time, b: Time): boolean {
+function isOverlapping(a: Time, b: Time): boolean {
   const minutesApart = (b.startAt.getTime() - a.startAt.getTime()) / MINUTE;
   return -b.durationMin < minutesApart && minutesApart < a.durationMin;
 }
 
-/** The soonest comfortable time; if it costs only a few days, one that no other proposal has. */
+/**
+ * Returns the earliest convenient time, preferring one within `NEAR_FUTURE` that `others` leave
+ * free.
+ */
 function pickTime(
   times: readonly Time[],
   others: readonly Time[],
@@ -50,30 +55,30 @@ function pickTime(
   now: Date,
 ): Time | undefined {
   const notice = ({ startAt }: Time): number => startAt.getTime() - now.getTime();
-  const comfortable = (time: Time): boolean => {
-    if (notice(time) < GOOD_NOTICE) return false;
+  const isConvenient = (time: Time): boolean => {
+    if (notice(time) < PREFERRED_NOTICE) return false;
     const { hour } = DateTime.fromJSDate(time.startAt, { zone });
     return PLAYING_HOURS.from <= hour && hour < PLAYING_HOURS.to;
   };
   const unclaimed = times.filter(
-    (time) => notice(time) < NEAR_FUTURE && !others.some((other) => clash(time, other)),
+    (time) => notice(time) < NEAR_FUTURE && !others.some((other) => isOverlapping(time, other)),
   );
-  return unclaimed.find(comfortable) ?? times.find(comfortable) ?? times[0];
+  return unclaimed.find(isConvenient) ?? times.find(isConvenient) ?? times[0];
 }
 
-export function chooseProposals(
+export function chooseSuggestions(
   prospects: readonly Prospect[],
   mine: Diary,
   now: Date,
-): Proposal[] {
+): Suggestion[] {
   const queues = {
-    challenger: queueFor('challenger', prospects),
-    slicer: queueFor('slicer', prospects),
-    equal: queueFor('equal', prospects),
+    challenger: rankProspects('challenger', prospects),
+    slicer: rankProspects('slicer', prospects),
+    equal: rankProspects('equal', prospects),
   };
-  const chosen: Proposal[] = [];
+  const chosen: Suggestion[] = [];
 
-  function proposeNext(queue: Prospect[]): void {
+  function suggestNext(queue: Prospect[]): void {
     for (let next = queue.shift(); next; next = queue.shift()) {
       const time = pickTime(sharedTimes(mine, next.diary, now), chosen, mine.timeZone, now);
       if (!time) continue;
@@ -89,7 +94,7 @@ export function chooseProposals(
     }
   }
 
-  for (const kind of TURNS.flatMap(() => TURNS))
-    if (chosen.length < TURNS.length) proposeNext(queues[kind]);
+  for (const kind of ROLE_ORDER.flatMap(() => ROLE_ORDER))
+    if (chosen.length < ROLE_ORDER.length) suggestNext(queues[kind]);
   return chosen;
 }

@@ -1,4 +1,4 @@
-/** Apple and Google return only to https, so their answer reaches the app through this server. */
+/** The OAuth flow. Apple and Google redirect only to https, so the server relays to the app. */
 import type { AuthorizationRequest, ProviderAnswer } from '@tamis/shared/api/signIn';
 import { MINUTE } from '@tamis/shared/constants/durations';
 import { PROVIDERS, type Provider } from '@tamis/shared/constants/signIn';
@@ -12,13 +12,13 @@ import { hashSecret, newSecret } from '../../rules/secrets';
 import type { Context } from '../context';
 import { identityProvider } from './methods';
 
-const STEP_LIFE = 30 * MINUTE;
-const GRANT_LIFE = 5 * MINUTE;
-/** Google's word for it, and Apple's. */
-const CANCELLED = ['access_denied', 'user_cancelled_authorize'];
+const FLOW_TIMEOUT = 30 * MINUTE;
+const GRANT_LIFETIME = 5 * MINUTE;
+/** Google's error code, then Apple's. */
+const CANCELLATION_ERRORS = ['access_denied', 'user_cancelled_authorize'];
 
-/** Travels sealed as the provider's `state`, so beginning a step stores nothing. */
-const stepSchema = z.object({
+/** Encrypted into the `state` parameter, so starting a flow stores nothing. */
+const flowSchema = z.object({
   provider: z.enum(PROVIDERS),
   returnUrl: z.string(),
   appState: z.string(),
@@ -26,88 +26,88 @@ const stepSchema = z.object({
   nonce: z.string(),
   expiresAt: z.coerce.date(),
 });
-type Step = z.output<typeof stepSchema>;
+type Flow = z.output<typeof flowSchema>;
 
-function callbackUrl({ config }: Context): string {
+function getCallbackUrl({ config }: Context): string {
   return `${config.publicUrl}/auth/oauth/callback`;
 }
 
-/** Gives the address of the provider's page. */
-export async function beginBrowserStep(
+/** Returns the provider's authorization URL. */
+export async function startOAuthFlow(
   ctx: Context,
   provider: Provider,
   request: AuthorizationRequest,
 ): Promise<string> {
   if (!leadsToApp(request.redirect_uri, ctx.config.appUrls))
     throw new Refusal('invalid_redirect_uri');
-  const step: Step = {
+  const flow: Flow = {
     provider,
     returnUrl: request.redirect_uri,
     appState: request.state,
     codeChallenge: request.code_challenge,
     nonce: newSecret(),
-    expiresAt: later(ctx.clock.now(), STEP_LIFE),
+    expiresAt: later(ctx.clock.now(), FLOW_TIMEOUT),
   };
   return identityProvider(ctx, provider).authorizationUrl({
-    callbackUrl: callbackUrl(ctx),
-    state: await seal(JSON.stringify(step), ctx.config.secretKey),
-    nonce: step.nonce,
+    callbackUrl: getCallbackUrl(ctx),
+    state: await seal(JSON.stringify(flow), ctx.config.secretKey),
+    nonce: flow.nonce,
   });
 }
 
-/** Keeps the provider's tokens, and gives the one-time code that stands for them. */
-async function grant(ctx: Context, step: Step, providerCode: string): Promise<string> {
+/** Stores the provider's tokens, and returns a one-time code for them. */
+async function createGrant(ctx: Context, flow: Flow, providerCode: string): Promise<string> {
   const { secretKey } = ctx.config;
-  const provider = identityProvider(ctx, step.provider);
-  const { idToken, refreshToken } = await provider.exchangeCode(providerCode, callbackUrl(ctx));
-  if ((await provider.verify(idToken))?.nonce !== step.nonce)
-    throw new Error('The ID token is not valid for this browser step');
+  const provider = identityProvider(ctx, flow.provider);
+  const { idToken, refreshToken } = await provider.exchangeCode(providerCode, getCallbackUrl(ctx));
+  if ((await provider.verify(idToken))?.nonce !== flow.nonce)
+    throw new Error('The ID token is not valid for this OAuth flow');
 
   const code = newSecret();
   const isFirst = await insertGrant(ctx.db, {
-    nonce: step.nonce,
+    nonce: flow.nonce,
     codeHash: hashSecret(code),
-    codeChallenge: step.codeChallenge,
+    codeChallenge: flow.codeChallenge,
     sealedIdToken: await seal(idToken, secretKey),
     sealedRefreshToken: refreshToken ? await seal(refreshToken, secretKey) : null,
-    expiresAt: later(ctx.clock.now(), GRANT_LIFE),
+    expiresAt: later(ctx.clock.now(), GRANT_LIFETIME),
   });
-  if (!isFirst) throw new Error('The browser step has already ended');
+  if (!isFirst) throw new Error('The OAuth flow has already ended');
   return code;
 }
 
-async function conclude(
+async function getCallbackResult(
   ctx: Context,
-  step: Step,
+  flow: Flow,
   { code, error = '' }: ProviderAnswer,
 ): Promise<{ code: string } | { error: string }> {
-  if (CANCELLED.includes(error)) return { error: 'access_denied' };
-  if (!code || ctx.clock.now() >= step.expiresAt) return { error: 'invalid_request' };
+  if (CANCELLATION_ERRORS.includes(error)) return { error: 'access_denied' };
+  if (!code || ctx.clock.now() >= flow.expiresAt) return { error: 'invalid_request' };
   try {
-    return { code: await grant(ctx, step, code) };
+    return { code: await createGrant(ctx, flow, code) };
   } catch (cause) {
-    ctx.log.warn({ err: cause, provider: step.provider }, 'browser step failed');
+    ctx.log.warn({ err: cause, provider: flow.provider }, 'OAuth flow failed');
     return { error: 'server_error' };
   }
 }
 
-/** Gives the address that tells the app how the step went, or nothing if we never began it. */
-export async function endBrowserStep(
+/** Returns the app's URL with the result, or undefined if `state` is invalid. */
+export async function finishOAuthFlow(
   ctx: Context,
   answer: ProviderAnswer,
 ): Promise<string | undefined> {
-  const step = await unseal(answer.state ?? '', ctx.config.secretKey)
-    .then((json) => stepSchema.parse(JSON.parse(json)))
+  const flow = await unseal(answer.state ?? '', ctx.config.secretKey)
+    .then((json) => flowSchema.parse(JSON.parse(json)))
     .catch(() => undefined);
-  if (!step) return undefined;
+  if (!flow) return undefined;
 
-  const result = await conclude(ctx, step, answer);
-  const address = new URL(step.returnUrl);
-  address.search = new URLSearchParams({ ...result, state: step.appState }).toString();
-  return address.href;
+  const result = await getCallbackResult(ctx, flow, answer);
+  const url = new URL(flow.returnUrl);
+  url.search = new URLSearchParams({ ...result, state: flow.appState }).toString();
+  return url.href;
 }
 
-/** Another app may catch the link that carries the code, but it lacks the verifier (PKCE). */
+/** Requires the PKCE `verifier`, because another app could intercept `code`. */
 export async function redeemCode(
   ctx: Context,
   code: string,
