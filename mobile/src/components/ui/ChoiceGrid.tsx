@@ -1,8 +1,10 @@
 /** Short choices, such as levels or days, as a grid of keys. */
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Row, Text, Touchable } from '.';
 import { radius, space, themedStyles, TOUCH } from '../../constants/theme';
+import { Row } from './Flex';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface Props {
   label: string;
