@@ -2,7 +2,7 @@
 import type { LegalPage } from '@tamis/shared/constants/legalPages';
 import { openBrowserAsync } from 'expo-web-browser';
 import { useServices } from '../contexts/RuntimeContext';
-import { useLocale } from './useReader';
+import { useLocale } from './useLocale';
 
 export function useLegalPages(): { openLegalPage: (page: LegalPage) => void } {
   const { apiUrl } = useServices();

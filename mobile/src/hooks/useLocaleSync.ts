@@ -3,7 +3,7 @@ import type { Me } from '@tamis/shared/api/profile';
 import { useEffect } from 'react';
 import { useApiMutation } from '../api/hooks';
 import { useRuntime } from '../contexts/RuntimeContext';
-import { useLocale } from './useReader';
+import { useLocale } from './useLocale';
 import { useStore } from './useStore';
 
 export function useLocaleSync(me: Me | undefined): void {

@@ -8,7 +8,7 @@ import { useState } from 'react';
 import type { ApiError } from '../api/errors';
 import { useApiMutation } from '../api/hooks';
 import { useShowSubscription } from './useBilling';
-import { useLocale } from './useReader';
+import { useLocale } from './useLocale';
 
 interface PriceForm {
   typed: string;

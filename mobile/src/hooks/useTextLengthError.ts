@@ -2,7 +2,7 @@
 import { generalProblems } from '@tamis/shared/problems/general';
 import { wordProblem } from '@tamis/shared/problems/problem';
 import { characterCount, tidyText } from '@tamis/shared/utils/text';
-import { useLocale } from './useReader';
+import { useLocale } from './useLocale';
 
 /** Returns null if `text`, once normalized, has at most `maxLength` code points. */
 export function useTextLengthError(text: string, maxLength: number): string | null {

@@ -11,7 +11,7 @@ import { SignOut } from '../../../src/components/settings/SignOut';
 import { Button, LinkRow, RowGroup, Screen, Text } from '../../../src/components/ui';
 import { appVersion } from '../../../src/config/build';
 import { useMe } from '../../../src/contexts/MeContext';
-import { useLocale } from '../../../src/hooks/useReader';
+import { useLocale } from '../../../src/hooks/useLocale';
 
 export { ErrorBoundary } from '../../../src/components/shell/ErrorBoundary';
 

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api/hooks';
 import { useMe } from '../../contexts/MeContext';
-import { useLocale } from '../../hooks/useReader';
+import { useLocale } from '../../hooks/useLocale';
 import { InfoRow, Loaded, Notice, RowGroup, Screen, type ButtonProps } from '../ui';
 import { DeleteAccountButton } from './DeleteAccountButton';
 import { DeletionWarnings } from './DeletionWarnings';

@@ -3,7 +3,7 @@ import type { DeletionOutlook } from '@tamis/shared/api/account';
 import { formatAmount } from '@tamis/shared/utils/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLocale } from '../../hooks/useReader';
+import { useLocale } from '../../hooks/useLocale';
 import { Notice, type ButtonProps } from '../ui';
 
 interface Props {

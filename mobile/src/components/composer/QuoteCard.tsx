@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { radius, themedStyles } from '../../constants/theme';
 import { useMe } from '../../contexts/MeContext';
-import { useLocale } from '../../hooks/useReader';
+import { useLocale } from '../../hooks/useLocale';
 import { OPPOSITE_ROLES } from '../../utils/quote';
 import { Avatar, Card, Column, Pill, Row, Text } from '../ui';
 

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { radius, space, themedStyles } from '../../constants/theme';
 import { useMe } from '../../contexts/MeContext';
-import { useLocale } from '../../hooks/useReader';
+import { useLocale } from '../../hooks/useLocale';
 import { Button, ChoiceRow, Icon, Row, RowGroup, Sheet, Text, Touchable } from '../ui';
 
 interface Props {

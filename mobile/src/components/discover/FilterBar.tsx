@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { space, themedStyles } from '../../constants/theme';
 import { useMe } from '../../contexts/MeContext';
-import { useLocale } from '../../hooks/useReader';
+import { useLocale } from '../../hooks/useLocale';
 import { useWeekdayNames } from '../../hooks/useWeekdayNames';
 import { Button, Chip, ChipStrip, ChoiceRow, RowGroup, Sheet } from '../ui';
 import type { Filters } from './filters';

@@ -4,7 +4,7 @@ import { levelName, type Level } from '@tamis/shared/utils/sports';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useLocale } from '../../hooks/useReader';
+import { useLocale } from '../../hooks/useLocale';
 import { Button, Chip, ChipWrap, ChoiceGrid, Row, Sheet, Text } from '../ui';
 import { tapLevel, type LevelRange } from './filters';
 

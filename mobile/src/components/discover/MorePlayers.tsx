@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../contexts/MeContext';
 import { useServices } from '../../contexts/RuntimeContext';
-import { useLocale } from '../../hooks/useReader';
+import { useLocale } from '../../hooks/useLocale';
 import { LinkRow, RowGroup } from '../ui';
 import { JoinAlertRow } from './JoinAlertRow';
 import { WiderRadiusRows } from './WiderRadiusRows';

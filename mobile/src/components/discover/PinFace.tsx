@@ -12,7 +12,7 @@ import {
   useColors,
   type ColorName,
 } from '../../constants/theme';
-import { useLocale } from '../../hooks/useReader';
+import { useLocale } from '../../hooks/useLocale';
 import type { Cluster } from '../../utils/mapGeometry';
 import { Icon, Row, Text } from '../ui';
 

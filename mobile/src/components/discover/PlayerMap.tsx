@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { radius, space, themedStyles } from '../../constants/theme';
 import { useServices } from '../../contexts/RuntimeContext';
-import { useLocale } from '../../hooks/useReader';
+import { useLocale } from '../../hooks/useLocale';
 import type { Disc, MapPin } from '../../services/map';
 import { cluster, spanOf, viewOver, type Cluster } from '../../utils/mapGeometry';
 import { uniqueBy } from '../../utils/uniqueBy';

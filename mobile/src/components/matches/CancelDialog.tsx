@@ -3,8 +3,8 @@ import type { Match } from '@tamis/shared/api/matches';
 import { formatPrice } from '@tamis/shared/utils/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../hooks/useLocale';
 import { useMatchCommand } from '../../hooks/useMatchCommand';
-import { useLocale } from '../../hooks/useReader';
 import { Dialog, Notice } from '../ui';
 
 export function CancelDialog({ match, onClose }: { match: Match; onClose: () => void }): ReactNode {

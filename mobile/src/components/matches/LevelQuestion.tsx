@@ -3,8 +3,8 @@ import type { LevelAnswer, Match } from '@tamis/shared/api/matches';
 import { levelName } from '@tamis/shared/utils/sports';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../hooks/useLocale';
 import { useMatchCommand } from '../../hooks/useMatchCommand';
-import { useLocale } from '../../hooks/useReader';
 import { Button, Column, ErrorNotice, Text } from '../ui';
 import { ActionRow, inRow } from './ActionRow';
 

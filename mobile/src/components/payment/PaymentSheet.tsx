@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useApiQuery } from '../../api/hooks';
-import { useLocale } from '../../hooks/useReader';
+import { useLocale } from '../../hooks/useLocale';
 import { Button, ChoiceRow, ErrorNotice, Notice, RowGroup, Sheet, Text } from '../ui';
 import { cardName } from './cardName';
 import { HoldSteps } from './HoldSteps';

@@ -4,7 +4,7 @@ import { levelName } from '@tamis/shared/utils/sports';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { radius, themedStyles } from '../../constants/theme';
-import { useLocale } from '../../hooks/useReader';
+import { useLocale } from '../../hooks/useLocale';
 import { Avatar, Text } from '../ui';
 
 const SIZE = 56;

@@ -4,7 +4,7 @@ import { formatPrice } from '@tamis/shared/utils/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useLocale } from '../../hooks/useReader';
+import { useLocale } from '../../hooks/useLocale';
 import { Row, Text } from '../ui';
 import { StakePill } from './StakePill';
 

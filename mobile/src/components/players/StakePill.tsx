@@ -3,7 +3,7 @@ import type { Quote } from '@tamis/shared/api/players';
 import { formatPrice } from '@tamis/shared/utils/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLocale } from '../../hooks/useReader';
+import { useLocale } from '../../hooks/useLocale';
 import { getStakeCents } from '../../utils/quote';
 import { Pill } from '../ui';
 

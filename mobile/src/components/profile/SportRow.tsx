@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { space, themedStyles } from '../../constants/theme';
 import { useLevelGroups } from '../../hooks/profile/useLevelGroups';
-import { useLocale } from '../../hooks/useReader';
+import { useLocale } from '../../hooks/useLocale';
 import { Button, Card, Column, Icon, Row, Sheet, Text } from '../ui';
 import { LevelPicker } from './LevelPicker';
 import { SportIcon } from './SportIcon';

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../api/hooks';
 import { TOPICS_OF_A_BLOCK, useBlock } from '../../hooks/useBlock';
-import { useLocale } from '../../hooks/useReader';
+import { useLocale } from '../../hooks/useLocale';
 import { useReportDraft } from '../../hooks/useReportDraft';
 import { feelFailure, feelSuccess } from '../../utils/haptics';
 import { Button, Notice, Sheet } from '../ui';

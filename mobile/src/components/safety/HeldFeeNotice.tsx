@@ -4,7 +4,7 @@ import { formatPrice } from '@tamis/shared/utils/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api/hooks';
-import { useLocale } from '../../hooks/useReader';
+import { useLocale } from '../../hooks/useLocale';
 import { Notice } from '../ui';
 
 export function HeldFeeNotice({ match }: { match: Match }): ReactNode {

@@ -6,8 +6,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../contexts/MeContext';
 import { useUpdateProfile } from '../../hooks/profile/useUpdateProfile';
+import { useLocale } from '../../hooks/useLocale';
 import { useOffline } from '../../hooks/useOffline';
-import { useLocale } from '../../hooks/useReader';
 import { useWeekdayNames } from '../../hooks/useWeekdayNames';
 import { ErrorNotice, LinkRow, RowGroup, SwitchRow } from '../ui';
 

@@ -8,7 +8,7 @@ import { router } from 'expo-router';
 import { use, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RecipientContext } from '../../contexts/RecipientContext';
-import { useLocale } from '../../hooks/useReader';
+import { useLocale } from '../../hooks/useLocale';
 import { useSendCode } from '../../hooks/useSignIn';
 import { Button, ErrorNotice, Field } from '../ui';
 

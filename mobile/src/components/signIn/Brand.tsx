@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import mark from '../../../assets/mark-on-white.png';
 import { radius, themedStyles } from '../../constants/theme';
-import { useLocale } from '../../hooks/useReader';
+import { useLocale } from '../../hooks/useLocale';
 import { Column, Row, Text } from '../ui';
 
 /** On a lower screen, a stacked logo would push the form's last buttons out of sight. */

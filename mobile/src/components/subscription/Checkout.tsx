@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../contexts/MeContext';
 import { getActiveReceipt, useRedemption } from '../../hooks/useBilling';
-import { useLocale } from '../../hooks/useReader';
+import { useLocale } from '../../hooks/useLocale';
 import type { PlanOffer } from '../../services/billing';
 import { feelFailure, feelSuccess } from '../../utils/haptics';
 import { Button, ErrorNotice, Text } from '../ui';

@@ -4,7 +4,7 @@ import { formatAmount } from '@tamis/shared/utils/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { radius, space, themedStyles } from '../../constants/theme';
-import { useLocale } from '../../hooks/useReader';
+import { useLocale } from '../../hooks/useLocale';
 import type { PlanOffer } from '../../services/billing';
 import { Column, Icon, Pill, Row, Text, Touchable } from '../ui';
 

@@ -3,8 +3,8 @@ import { formatPrice } from '@tamis/shared/utils/money';
 import { levelName, sportName, type Level } from '@tamis/shared/utils/sports';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLocale } from '../../hooks/useLocale';
 import { usePriceForm } from '../../hooks/usePriceForm';
-import { useLocale } from '../../hooks/useReader';
 import {
   Button,
   Chip,

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
-import { useLocale } from '../../hooks/useReader';
+import { useLocale } from '../../hooks/useLocale';
 import { Notice } from '../ui';
 
 interface Props {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { space, themedStyles } from '../../constants/theme';
 import { MeContext } from '../../contexts/MeContext';
 import { useRuntime } from '../../contexts/RuntimeContext';
-import { useLocale } from '../../hooks/useReader';
+import { useLocale } from '../../hooks/useLocale';
 import { useStore } from '../../hooks/useStore';
 import { Row } from './Flex';
 import { Icon } from './Icon';

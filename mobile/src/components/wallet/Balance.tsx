@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useApiMutation } from '../../api/hooks';
 import { space } from '../../constants/theme';
-import { useLocale } from '../../hooks/useReader';
+import { useLocale } from '../../hooks/useLocale';
 import { getReturnUrl, openBrowserSession } from '../../utils/browserSession';
 import { Button, Column, ErrorNotice, Hero, InfoRow, Notice, Row, RowGroup, Text } from '../ui';
 

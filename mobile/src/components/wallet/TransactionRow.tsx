@@ -8,7 +8,8 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '../../constants/theme';
-import { useLocale, useReader } from '../../hooks/useReader';
+import { useLocale } from '../../hooks/useLocale';
+import { useReader } from '../../hooks/useReader';
 import { Card, Column, IconTile, Row, Text } from '../ui';
 
 const LOOKS = {

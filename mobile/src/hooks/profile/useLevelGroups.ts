@@ -2,7 +2,7 @@
 import { LADDER_GROUPS, LADDERS, type Sport } from '@tamis/shared/constants/sports';
 import { levelName } from '@tamis/shared/utils/sports';
 import { LEVEL_GROUP_TEXTS } from '../../i18n/texts/levelGroups';
-import { useLocale } from '../useReader';
+import { useLocale } from '../useLocale';
 
 interface LevelGroup {
   title: string;
