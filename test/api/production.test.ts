@@ -40,7 +40,7 @@ test('it refuses a development database', async () => {
 test('it prepares an empty database, serves, logs no secret, and stops gracefully', async () => {
   const database = await createDatabase({ empty: true });
   const mails = [];
-  let accepted;
+  let accepted = Promise.resolve();
   const mail = await startMailServer(async (message) => {
     mails.push(message);
     await accepted;
