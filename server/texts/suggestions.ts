@@ -72,11 +72,14 @@ export function formatSuggestionReasons({ player, startAt }: Proposed, reader: R
   ];
 }
 
-function withLevel({ displayName, level }: Named, { locale }: Reader): string {
+function formatNameWithLevel({ displayName, level }: Named, { locale }: Reader): string {
   return `${displayName} (${levelName(level.label, locale)})`;
 }
 
-function stake({ myRole, priceCents, commissionCents }: Candidate, { locale }: Reader): string {
+function formatStake(
+  { myRole, priceCents, commissionCents }: Candidate,
+  { locale }: Reader,
+): string {
   if (priceCents === 0) return WORDS[locale].free;
   return myRole === 'slicer'
     ? WORDS[locale].earn(formatPrice(priceCents - commissionCents, locale))
@@ -86,12 +89,12 @@ function stake({ myRole, priceCents, commissionCents }: Candidate, { locale }: R
 export function formatSuggestionPush({ player, startAt }: Proposed, reader: Reader): Push {
   const words = WORDS[reader.locale];
   const invitation = words.proposalBody(
-    withLevel(player, reader),
+    formatNameWithLevel(player, reader),
     formatDayAndTime(startAt, reader),
   );
   return {
     title: words.proposalTitle(sportName(player.level.sport, reader.locale)),
-    body: `${invitation} ${stake(player, reader)}`,
+    body: `${invitation} ${formatStake(player, reader)}`,
   };
 }
 
@@ -99,6 +102,6 @@ export function formatArrivalPush(player: Named, reader: Reader): Push {
   const words = WORDS[reader.locale];
   return {
     title: words.arrivalTitle(sportName(player.level.sport, reader.locale)),
-    body: words.arrivalBody(withLevel(player, reader)),
+    body: words.arrivalBody(formatNameWithLevel(player, reader)),
   };
 }

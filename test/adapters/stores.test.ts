@@ -52,7 +52,7 @@ describe.each([
 
   test('a receipt kept from before a refund gives an ended purchase', async () => {
     const { sale, receipt } = await buy(platform);
-    await local().sales.steer(sale, 'refunded');
+    await local().sales.setCourse(sale, 'refunded');
     expect(await open().readReceipt(receipt)).toMatchObject({ state: 'ended' });
   });
 

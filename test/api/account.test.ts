@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { findWordsInDatabase } from '../support/databaseSearch';
 import { fileWorld } from '../support/fileWorld';
 import { uploadPhoto } from '../support/images';
 import { challengeBody, matchIn, pair } from '../support/matches';
@@ -9,7 +10,6 @@ import { pushInbox } from '../support/pushes';
 import { newEmail, signIn, signInWith } from '../support/signIn';
 import { openSocket } from '../support/socket';
 import { steerSale, subscribe, testReceipt } from '../support/subscription';
-import { findTraces } from '../support/traces';
 
 const world = fileWorld();
 
@@ -87,7 +87,7 @@ describe('a player with a past', () => {
     let tracesBefore, appleTokensBefore;
 
     beforeAll(async () => {
-      tracesBefore = await findTraces(world, [
+      tracesBefore = await findWordsInDatabase(world, [
         ...words,
         ...world.standIns.signIn.apple.refreshTokens,
       ]);
@@ -98,7 +98,7 @@ describe('a player with a past', () => {
 
     test('leaves no word of theirs in any column of any table', async () => {
       expect(Object.keys(tracesBefore).sort()).toEqual([...words].sort());
-      expect(await findTraces(world, words)).toEqual({});
+      expect(await findWordsInDatabase(world, words)).toEqual({});
     });
 
     test('leaves no home or photo, and their id only in shared history', async () => {
@@ -107,7 +107,7 @@ describe('a player with a past', () => {
       );
       expect(home).toEqual({ homeLat: null, homeLng: null });
       expect((await world.nobody.try.get(photoUrl)).status).toBe(404);
-      expect((await findTraces(world, [her.id]))[her.id].sort()).toEqual([
+      expect((await findWordsInDatabase(world, [her.id]))[her.id].sort()).toEqual([
         'ledger',
         'match_events',
         'matches',
@@ -230,6 +230,6 @@ describe('deletion at the same moment as', () => {
       await socket.closed;
     });
     await world.advance();
-    expect(await findTraces(world, [email, 'Last Minute', 'One last word'])).toEqual({});
+    expect(await findWordsInDatabase(world, [email, 'Last Minute', 'One last word'])).toEqual({});
   });
 });

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { notify } from '../../server/services/push';
+import { findWordsInDatabase } from '../support/databaseSearch';
 import { fileWorld } from '../support/fileWorld';
 import { skipRetryDelays } from '../support/jobs';
 import { challenge } from '../support/matches';
 import { pushInbox } from '../support/pushes';
 import { chatting, openSocket } from '../support/socket';
-import { findTraces } from '../support/traces';
 
 const world = fileWorld();
 
@@ -27,7 +27,7 @@ describe('deleting an account', () => {
 
     await alice.delete('/me');
 
-    expect(await findTraces(world, ['My door code is 4821'])).toEqual({});
+    expect(await findWordsInDatabase(world, ['My door code is 4821'])).toEqual({});
   });
 
   it('erases its name from queued match pushes', async () => {
@@ -37,7 +37,7 @@ describe('deleting an account', () => {
 
     await sender.delete('/me');
 
-    expect(await findTraces(world, ['Philomene'])).toEqual({});
+    expect(await findWordsInDatabase(world, ['Philomene'])).toEqual({});
   });
 
   it('erases the pushes queued for its own devices', async () => {
@@ -46,7 +46,7 @@ describe('deleting an account', () => {
 
     await bruno.delete('/me');
 
-    expect(await findTraces(world, ['Bring new balls'])).toEqual({
+    expect(await findWordsInDatabase(world, ['Bring new balls'])).toEqual({
       'Bring new balls': ['messages'],
     });
   });

@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
 import { createClient } from '../support/client';
 import { fileWorld } from '../support/fileWorld';
-import { newEmail, signIn, takeBrowserStep } from '../support/signIn';
+import { completeOAuthFlow, newEmail, signIn } from '../support/signIn';
 import { openSocket } from '../support/socket';
 
 const world = fileWorld();
@@ -86,7 +86,7 @@ test('signing out ends one sign-in and closes its socket, and is harmless twice'
 
 test('what has expired is cleared within the hour', async () => {
   const { id } = await signIn(world);
-  await takeBrowserStep(world, 'apple', { email: newEmail() });
+  await completeOAuthFlow(world, 'apple', { email: newEmail() });
   const left = () =>
     world.db.one(sql`
       select exists (table sign_in_codes) as code, exists (table identity_grants) as grant,

@@ -3,14 +3,14 @@ import { afterEach, describe, expect, test, vi } from 'vitest';
 import { fileWorld } from '../support/fileWorld';
 import {
   answerAccountPage,
-  beginBrowserStep,
   callBack,
+  completeOAuthFlow,
   newEmail,
   obtainIdToken,
   redeem,
   signIn,
   signInWith,
-  takeBrowserStep,
+  startOAuthFlow,
 } from '../support/signIn';
 
 const world = fileWorld();
@@ -31,7 +31,7 @@ describe.each(['apple', 'google'])('%s', (provider) => {
   });
 
   test('the link to the app holds a code that needs the verifier, and works once', async () => {
-    const step = await takeBrowserStep(world, provider, someone());
+    const step = await completeOAuthFlow(world, provider, someone());
     expect(step.link.href).toBe(`tamis://back-to-app?code=${step.code}&state=of-the-app`);
     expect(await redeem(world, { ...step, verifier: 'another' })).toMatchObject(NOT_PROVEN);
     expect((await redeem(world, step)).status).toBe(200);
@@ -39,7 +39,7 @@ describe.each(['apple', 'google'])('%s', (provider) => {
   });
 
   test('cancelling leads back to the app', async () => {
-    const { link } = await takeBrowserStep(world, provider, { cancel: true });
+    const { link } = await completeOAuthFlow(world, provider, { cancel: true });
     expect(link.search).toBe('?error=access_denied&state=of-the-app');
   });
 });
@@ -84,7 +84,7 @@ test('an ID token signs in once, with its own provider', async () => {
 });
 
 test('a well-signed ID token is refused unless its nonce is of a step that the app ended', async () => {
-  const { pageUrl } = await beginBrowserStep(world, 'google');
+  const { pageUrl } = await startOAuthFlow(world, 'google');
   await callBack(world, 'google', await answerAccountPage(world, pageUrl, someone()));
   const claims = decodeJwt(await obtainIdToken(world, 'google', someone()));
 
@@ -96,7 +96,7 @@ test('a well-signed ID token is refused unless its nonce is of a step that the a
 
 test('a provider’s code is of no use in another step, or twice', async () => {
   const answer = async () =>
-    answerAccountPage(world, (await beginBrowserStep(world, 'google')).pageUrl, someone());
+    answerAccountPage(world, (await startOAuthFlow(world, 'google')).pageUrl, someone());
   const errorOf = async (fields) =>
     (await callBack(world, 'google', fields)).searchParams.get('error');
   const [mine, theirs] = [await answer(), await answer()];
@@ -108,8 +108,8 @@ test('a provider’s code is of no use in another step, or twice', async () => {
 });
 
 test('a step lasts 30 minutes, and what it grants lasts 5', async () => {
-  const { pageUrl } = await beginBrowserStep(world, 'google');
-  const step = await takeBrowserStep(world, 'google', someone());
+  const { pageUrl } = await startOAuthFlow(world, 'google');
+  const step = await completeOAuthFlow(world, 'google', someone());
   const idToken = await obtainIdToken(world, 'google', someone());
   await world.advance({ minutes: 5 });
   expect(await redeem(world, step)).toMatchObject(NOT_PROVEN);

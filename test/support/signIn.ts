@@ -26,8 +26,8 @@ export async function signIn(world, email = newEmail(), { locale } = {}) {
   return signedIn(world, await visitor.post('/auth/email/verify', { email, code }), locale);
 }
 
-/** Gives the address of the provider's page, and the PKCE verifier that the app would hold. */
-export async function beginBrowserStep(world, provider) {
+/** Returns the provider's `pageUrl`, and the app's PKCE `verifier`. */
+export async function startOAuthFlow(world, provider) {
   const verifier = randomBytes(48).toString('base64url');
   const query = new URLSearchParams({
     redirect_uri: 'tamis://back-to-app',
@@ -55,8 +55,8 @@ export async function callBack(world, provider, fields) {
   return new URL(headers.get('location'));
 }
 
-export async function takeBrowserStep(world, provider, account) {
-  const { pageUrl, verifier } = await beginBrowserStep(world, provider);
+export async function completeOAuthFlow(world, provider, account) {
+  const { pageUrl, verifier } = await startOAuthFlow(world, provider);
   const link = await callBack(world, provider, await answerAccountPage(world, pageUrl, account));
   return { link, code: link.searchParams.get('code'), verifier };
 }
@@ -68,7 +68,7 @@ export const redeem = (world, { code, verifier }) =>
   );
 
 export async function obtainIdToken(world, provider, account) {
-  const { body } = await redeem(world, await takeBrowserStep(world, provider, account));
+  const { body } = await redeem(world, await completeOAuthFlow(world, provider, account));
   return body.id_token;
 }
 

@@ -12,7 +12,7 @@ export interface DeliveredPush {
 export type Fault = 'uninstalled' | 'bad_token' | 'expired_credentials' | 'throttled' | 'outage';
 
 export interface Devices {
-  /** The next push to this token meets the fault. */
+  /** Makes the next push to `token` fail with `fault`. */
   failNext(token: string, fault: Fault): void;
   deliver(push: DeliveredPush): Promise<Fault | undefined>;
 }

@@ -26,7 +26,7 @@ export function createStoreRoutes(sales: Sales, apple: LocalApple, config: Confi
       const { platform, receipt, accountId, course } = parseInput(order, request.body, 'en');
       const sold = await sales.sell(platform, receipt, { accountId });
       if (!sold) throw new Refusal('receipt_invalid');
-      const sale = course ? await sales.steer(sold, course) : sold;
+      const sale = course ? await sales.setCourse(sold, course) : sold;
 
       if (course && platform === 'ios') {
         const type = course === 'refunded' ? 'REFUND' : 'DID_CHANGE_RENEWAL_STATUS';

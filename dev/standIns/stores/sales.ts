@@ -7,7 +7,7 @@ import { DateTime } from 'luxon';
 import sql from 'sql-template-tag';
 import type { StandInOptions } from '../standIn';
 
-/** What happens to a sale: the first three say how its period ends. */
+/** The outcome of a sale. The first three values apply at the end of its period. */
 export const COURSES = ['lapses', 'renews', 'renewal_fails', 'unpaid', 'refunded'] as const;
 type Course = (typeof COURSES)[number];
 
@@ -39,31 +39,31 @@ export interface Sales {
   /** Sells `test:<plan>:<any id>`, once. Any other receipt sells nothing. */
   sell: (platform: StorePlatform, receipt: string, terms?: Terms) => Promise<Sale | undefined>;
   find: (platform: StorePlatform, id: string) => Promise<Sale | undefined>;
-  steer: (sale: Sale, course: Course) => Promise<Sale>;
+  setCourse: (sale: Sale, course: Course) => Promise<Sale>;
   acknowledge: (sale: Sale) => Promise<void>;
 }
 
-/** Sixteen digits, which pass for Apple's transaction id and for Google's token. */
+/** Sixteen digits, valid both as an Apple transaction id and as a Google purchase token. */
 export function getSaleId(platform: StorePlatform, receipt: string): string {
   return String(2e15 + hash('sha256', platform + receipt, 'buffer').readUIntBE(0, 6));
 }
 
-function monthsAfter(start: Date, months: number): Date {
+function addMonths(start: Date, months: number): Date {
   return DateTime.fromJSDate(start, { zone: 'utc' }).plus({ months }).toJSDate();
 }
 
-function standingOf({ course, expiresAt }: SaleRow, now: Date): Sale['standing'] {
+function getSaleStanding({ course, expiresAt }: SaleRow, now: Date): Sale['standing'] {
   if (course === 'unpaid' || course === 'refunded') return course;
   if (now < expiresAt) return 'running';
   if (course !== 'renewal_fails' || now >= later(expiresAt, BILLING_RETRY)) return 'expired';
   return now < later(expiresAt, GRACE) ? 'grace' : 'retrying';
 }
 
-function asOf(stored: SaleRow, now: Date): Sale {
+function getSaleAt(stored: SaleRow, now: Date): Sale {
   const row = { ...stored };
   while (row.course === 'renews' && row.expiresAt <= now)
-    row.expiresAt = monthsAfter(row.expiresAt, row.months);
-  const standing = standingOf(row, now);
+    row.expiresAt = addMonths(row.expiresAt, row.months);
+  const standing = getSaleStanding(row, now);
   const autoRenews = ['renews', 'renewal_fails'].includes(row.course) && standing !== 'expired';
   return { ...row, standing, autoRenews, graceEndsAt: later(row.expiresAt, GRACE) };
 }
@@ -72,7 +72,7 @@ export function createSales({ db, clock }: StandInOptions): Sales {
   async function find(platform: StorePlatform, id: string): Promise<Sale | undefined> {
     const row = await db.maybe<SaleRow>(sql`
       select * from dev.store_sales where id = ${id} and platform = ${platform}`);
-    return row && asOf(row, clock.now());
+    return row && getSaleAt(row, clock.now());
   }
 
   return {
@@ -82,7 +82,7 @@ export function createSales({ db, clock }: StandInOptions): Sales {
       if (!plan) return undefined;
       const { productId = PRODUCT_IDS[plan], course = 'lapses', sandbox = false } = terms;
       const [id, months] = [getSaleId(platform, receipt), PLAN_MONTHS[plan]];
-      const { expiresAt = monthsAfter(clock.now(), months) } = terms;
+      const { expiresAt = addMonths(clock.now(), months) } = terms;
       await db.run(sql`
         insert into dev.store_sales
         values (${id}, ${platform}, ${productId}, ${months}, ${terms.accountId},
@@ -90,13 +90,13 @@ export function createSales({ db, clock }: StandInOptions): Sales {
         on conflict do nothing`);
       return find(platform, id);
     },
-    async steer(sale, course) {
+    async setCourse(sale, course) {
       const now = clock.now();
       const expiresAt = course === 'refunded' ? now : sale.expiresAt;
       await db.run(sql`
         update dev.store_sales set course = ${course}, expires_at = ${expiresAt}
         where id = ${sale.id}`);
-      return asOf({ ...sale, course, expiresAt }, now);
+      return getSaleAt({ ...sale, course, expiresAt }, now);
     },
     async acknowledge({ id }) {
       await db.run(sql`update dev.store_sales set acknowledged = true where id = ${id}`);

@@ -156,15 +156,15 @@ export function acceptedTimes(db: Db, userIds: readonly string[]): Promise<Accep
     where state = 'accepted'`);
 }
 
-/** `standing` leaves out the drafts that were never sent and never will be. */
+/** `activeCount` excludes the drafts that ended without being sent. */
 export function countChallenges(
   db: Db,
   proposerId: string,
   since: Date,
-): Promise<{ begun: number; standing: number }> {
+): Promise<{ totalCount: number; activeCount: number }> {
   return db.one(sql`
-    select count(*) as begun,
-           count(*) filter (where sent_at is not null or state = 'draft') as standing
+    select count(*) as total_count,
+           count(*) filter (where sent_at is not null or state = 'draft') as active_count
     from matches where proposer_id = ${proposerId} and created_at > ${since}`);
 }
 

@@ -13,7 +13,7 @@ import {
   type Operation,
 } from './facts';
 
-/** How long a payer has on the card page or in their bank's check. */
+/** Covers the card page and the bank's 3-D Secure check. */
 export const CARD_PAGE_TIMEOUT = 30 * MINUTE;
 const RENEW_AFTER_SHARE = 0.75;
 const POLL_DELAY = { min: 15 * SECOND, max: HOUR };

@@ -13,14 +13,14 @@ export interface Namesake {
   population: number;
 }
 
-/** A place this many times larger than its namesakes wins without a question. */
-const CLEAR_LEAD = 10;
+/** A place whose weight is this many times the runner-up's needs no confirmation. */
+const UNAMBIGUOUS_WEIGHT_RATIO = 10;
 /** Below this population a spelling correction needs confirmation: most words resemble a village. */
 const MIN_AUTOCORRECT_POPULATION = 20_000;
 /** A town's radius grows about as this power of its population. */
-const SPREAD = 0.3;
+const RADIUS_EXPONENT = 0.3;
 
-export function isFirm({ fit }: Namesake): boolean {
+export function isWholeWordMatch({ fit }: Namesake): boolean {
   return fit === 'whole' || fit === 'words';
 }
 
@@ -29,7 +29,10 @@ export function rankNamesakes<Place extends Namesake>(
   found: readonly Place[],
 ): { ranked: Place[]; ambiguous: boolean } {
   const sorted = found.toSorted(
-    (a, b) => Number(isFirm(b)) - Number(isFirm(a)) || a.reading - b.reading || b.weight - a.weight,
+    (a, b) =>
+      Number(isWholeWordMatch(b)) - Number(isWholeWordMatch(a)) ||
+      a.reading - b.reading ||
+      b.weight - a.weight,
   );
   const ranked = sorted
     .filter(({ reading }) => reading === sorted[0]?.reading)
@@ -37,20 +40,23 @@ export function rankNamesakes<Place extends Namesake>(
   const [best, ...others] = ranked;
   if (!best) return { ranked, ambiguous: false };
 
-  // Saint-Étienne-du-Rouvray is no rival to Saint-Étienne, which is larger and was typed in full.
-  const rival = others.find((other) =>
-    best.fit === 'whole' ? other.fit === 'whole' : isFirm(other) === isFirm(best),
+  // Saint-Étienne-du-Rouvray does not compete with Saint-Étienne, which is larger and was typed in full.
+  const runnerUp = others.find((other) =>
+    best.fit === 'whole'
+      ? other.fit === 'whole'
+      : isWholeWordMatch(other) === isWholeWordMatch(best),
   );
-  const close = rival !== undefined && best.weight < CLEAR_LEAD * rival.weight;
+  const close = runnerUp !== undefined && best.weight < UNAMBIGUOUS_WEIGHT_RATIO * runnerUp.weight;
   const isWeakCorrection = best.fit === 'misspelt' && best.population < MIN_AUTOCORRECT_POPULATION;
   const doubtful = best.fit === 'letters' || readings[best.reading]?.doubtful === true;
   return { ranked, ambiguous: close || doubtful || isWeakCorrection };
 }
 
-/** The nearest centre is often the next village's, while one stands in the outskirts of a city. */
-export function rankSurroundings<Place extends { distanceKm: number; population: number }>(
+/** Scales distance by town size: on a city's outskirts, the nearest centre is often a village's. */
+export function rankNearbyPlaces<Place extends { distanceKm: number; population: number }>(
   nearby: readonly Place[],
 ): Place[] {
-  const remoteness = (place: Place): number => place.distanceKm / place.population ** SPREAD;
+  const remoteness = (place: Place): number =>
+    place.distanceKm / place.population ** RADIUS_EXPONENT;
   return nearby.toSorted((a, b) => remoteness(a) - remoteness(b));
 }

@@ -29,27 +29,27 @@ const DAILY_CHALLENGES = 30;
 const DAILY_DRAFTS = 150;
 
 async function assertUnderLimit(tx: Db, userId: string, now: Date): Promise<void> {
-  const { begun, standing } = await countChallenges(tx, userId, later(now, -DAY));
-  if (standing >= DAILY_CHALLENGES) throw new Refusal('too_many_challenges');
-  if (begun >= DAILY_DRAFTS) throw new Refusal('too_many_drafts');
+  const { totalCount, activeCount } = await countChallenges(tx, userId, later(now, -DAY));
+  if (activeCount >= DAILY_CHALLENGES) throw new Refusal('too_many_challenges');
+  if (totalCount >= DAILY_DRAFTS) throw new Refusal('too_many_drafts');
 }
 
-async function priceDraft(tx: Db, userId: string, asked: Challenge, now: Date): Promise<Draft> {
-  const { opponentId, sport, courtBooker } = asked;
+async function priceDraft(tx: Db, userId: string, request: Challenge, now: Date): Promise<Draft> {
+  const { opponentId, sport, courtBooker } = request;
   const { me, other } = await readPricingProfiles(tx, { userId, otherId: opponentId, sport }, now);
   const { myRole, priceCents, commissionCents } = quoteBetween(me, other);
-  if (myRole !== asked.expectedRole || priceCents !== asked.expectedPriceCents)
+  if (myRole !== request.expectedRole || priceCents !== request.expectedPriceCents)
     throw new Refusal('quote_changed');
   if (myRole === 'challenger' && priceCents > 0) await assertMayPay(tx, userId);
 
   return {
-    ...asked,
+    ...request,
     proposerId: userId,
     challengerId: myRole === 'slicer' ? opponentId : userId,
     slicerId: myRole === 'slicer' ? userId : opponentId,
     challengerLevel: Math.min(me.ladderIndex, other.ladderIndex),
     slicerLevel: Math.max(me.ladderIndex, other.ladderIndex),
-    venueNote: asked.venueNote || null,
+    venueNote: request.venueNote || null,
     courtBookerId: courtBooker ? { me: userId, partner: opponentId }[courtBooker] : null,
     priceCents,
     commissionCents,
@@ -61,23 +61,24 @@ async function priceDraft(tx: Db, userId: string, asked: Challenge, now: Date): 
 export async function sendChallenge(
   ctx: Context,
   { id: userId, locale }: Pick<Caller, 'id' | 'locale'>,
-  asked: Challenge,
+  request: Challenge,
 ): Promise<MatchView> {
   const match = await ctx.db.transaction(async (tx) => {
-    await lockUsers(tx, [userId, asked.opponentId]);
-    const earlier = await findByClientId(tx, userId, asked.clientId);
+    await lockUsers(tx, [userId, request.opponentId]);
+    const earlier = await findByClientId(tx, userId, request.clientId);
     if (earlier) {
-      const same = partnerOf(earlier, userId) === asked.opponentId && earlier.sport === asked.sport;
+      const same =
+        partnerOf(earlier, userId) === request.opponentId && earlier.sport === request.sport;
       if (!same) throw new Refusal('client_id_reused');
       return earlier;
     }
 
     const now = ctx.clock.now();
-    const problem = findStartProblem(asked.startAt, now);
+    const problem = findStartProblem(request.startAt, now);
     if (problem) throw new Refusal(problem, undefined, 'startAt');
     await assertUnderLimit(tx, userId, now);
 
-    const draft = await insertDraft(tx, await priceDraft(tx, userId, asked, now));
+    const draft = await insertDraft(tx, await priceDraft(tx, userId, request, now));
     await assertNoClash(tx, draft, userId);
     return saveAndSendIfReady(ctx, tx, draft);
   });

@@ -15,7 +15,7 @@ import {
 import { snapToGrid } from '../../rules/grid';
 import { placeKey } from '../../rules/places/keys';
 import { readPlaceQuery } from '../../rules/places/query';
-import { isFirm, rankNamesakes, rankSurroundings } from '../../rules/places/ranking';
+import { isWholeWordMatch, rankNamesakes, rankNearbyPlaces } from '../../rules/places/ranking';
 import { Refusal } from '../../rules/refusal';
 import type { Context } from '../context';
 
@@ -57,7 +57,7 @@ export async function resolvePlace(
 ): Promise<FoundPlace> {
   const readings = readPlaceQuery(typed);
   const found = await findNamesakes(ctx.db, readings);
-  if (!found.some(isFirm))
+  if (!found.some(isWholeWordMatch))
     found.push(...(await findMisspelt(ctx.db, readings.slice(0, MISSPELT_READINGS))));
 
   const { ranked, ambiguous } = rankNamesakes(readings, found);
@@ -71,7 +71,7 @@ export async function resolvePlace(
 /** The places that a position may be named after, likeliest first; failing any, the nearest. */
 async function surroundingsOf(ctx: Context, point: Point): Promise<[NearbyRow, ...NearbyRow[]]> {
   const nearest = await findNearest(ctx.db, point);
-  const near = rankSurroundings(nearest.filter(({ distanceKm }) => distanceKm <= NEAR_KM));
+  const near = rankNearbyPlaces(nearest.filter(({ distanceKm }) => distanceKm <= NEAR_KM));
   const [best = nearest[0], ...others] = near;
   if (!best) throw new Error('The places are not loaded.');
   return [best, ...others.slice(0, NEARBY_ALTERNATIVES)];

@@ -41,7 +41,7 @@ async function savePurchaseReport(
     ? await findPurchase(tx, { platform, id: reported.replaces })
     : undefined;
 
-  // The buyer that the store names comes first, then the present holder, then whoever asks.
+  // Ownership priority: the store's `accountId`, the current owner, then `claimantId`.
   const buyerId = userIdField.safeParse(reported.accountId).data;
   const candidates = [buyerId, known?.userId, claimantId].filter((id) => id !== undefined);
   await lockUsers(tx, former ? [...candidates, former.userId] : candidates);
@@ -87,7 +87,7 @@ export async function recordPurchase(
 ): Promise<string | undefined> {
   const holderId = await ctx.db.transaction((tx) => savePurchaseReport(ctx, tx, report));
   if (holderId) {
-    // Until this goes through, the purchase is checked again every few minutes.
+    // Until this succeeds, the purchase is checked again every few minutes.
     await report.purchase
       .acknowledge?.()
       .catch((err: unknown) => ctx.log.warn({ err }, 'purchase not acknowledged'));

@@ -6,11 +6,11 @@ import { createImage } from '../../support/images';
 import { BANK_DETAILS } from '../../support/money';
 import {
   answerAccountPage,
-  beginBrowserStep,
   codeSentTo,
+  completeOAuthFlow,
   newEmail,
   obtainIdToken,
-  takeBrowserStep,
+  startOAuthFlow,
 } from '../../support/signIn';
 import { testReceipt } from '../../support/subscription';
 import { generatePhoneNumber } from '../support/fixture';
@@ -36,12 +36,12 @@ async function buildCodeVerifyRequest(world, channel, contact) {
 }
 
 async function getCallbackFields(world, provider) {
-  const { pageUrl } = await beginBrowserStep(world, provider);
+  const { pageUrl } = await startOAuthFlow(world, provider);
   return Object.fromEntries(await answerAccountPage(world, pageUrl, { email: newEmail() }));
 }
 
 async function buildCodeExchangeRequest(world) {
-  const { code, verifier } = await takeBrowserStep(world, 'google', { email: newEmail() });
+  const { code, verifier } = await completeOAuthFlow(world, 'google', { email: newEmail() });
   return { body: { code, code_verifier: verifier } };
 }
 
