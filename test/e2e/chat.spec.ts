@@ -65,3 +65,20 @@ test('two players chat live, with unread counts, and no typed word is lost', asy
   await expect(shown(his, 'This player has deleted their account.')).toBeVisible();
   await expect(shown(his, 'Message deleted')).toHaveCount(4);
 });
+
+test('a message received in an open chat is marked as read before the chat is refetched', async ({
+  world,
+  phone,
+}) => {
+  const { alice, bruno, matchId } = await chatting(world);
+  const senderPage = await phone(alice, { path: `/chat/${matchId}` });
+  const recipientPage = await phone(bruno, { path: `/chat/${matchId}` });
+  await expect(messageField(recipientPage)).toBeVisible();
+  // A handler that never responds leaves every refetch of the chat pending.
+  await recipientPage.route(`${world.url}/chats/${matchId}`, () => undefined);
+
+  await write(senderPage, 'Hello');
+
+  await expect.poll(() => bubbles(recipientPage)).toEqual(['Hello']);
+  await expect.poll(() => bruno.get(`/chats/${matchId}`)).toMatchObject({ unread: 0 });
+});

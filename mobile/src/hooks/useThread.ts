@@ -34,21 +34,37 @@ const foreground = {
 
 const allMessages = ({ pages }: Transcript): Message[] => pages.flat();
 
-function useReading({ threadId, matchId, unread }: Chat, lastSeq: number | undefined): void {
-  const { services, client } = useRuntime();
-  const [onTop, inForeground] = [useIsFocused(), useStore(foreground)];
-  const looking = onTop && inForeground;
-  const reachable = useStore(client.reachable);
+function useIsScreenVisible(): boolean {
+  const isFocused = useIsFocused();
+  const isInForeground = useStore(foreground);
+  return isFocused && isInForeground;
+}
+
+/** Marks `chat` as read up to `latestMessage` while its screen is visible. */
+function useMarkAsRead(chat: Chat, latestMessage: Message | undefined): void {
+  const { threadId } = chat;
+  const { id: userId } = useMe();
+  const isVisible = useIsScreenVisible();
+  const isOnline = useStore(useRuntime().client.reachable);
   const { mutate: markRead } = useApiMutation('POST /chats/:id/read', { changes: ['chats'] });
 
-  useEffect(() => {
-    if (looking && reachable && unread > 0 && lastSeq)
-      markRead({ params: { id: threadId }, body: { seq: lastSeq } });
-  }, [looking, reachable, unread, lastSeq, threadId, markRead]);
+  // `chat.unread` omits a message from the socket until `chat` is refetched.
+  const seq = latestMessage?.seq ?? 0;
+  const isNewlyReceived = seq > (chat.lastMessage?.seq ?? 0) && latestMessage?.senderId !== userId;
+  const hasUnread = chat.unread > 0 || isNewlyReceived;
 
+  useEffect(() => {
+    if (isVisible && isOnline && hasUnread && seq > 0)
+      markRead({ params: { id: threadId }, body: { seq } });
+  }, [isVisible, isOnline, hasUnread, seq, threadId, markRead]);
+}
+
+function useMutePushes({ threadId, matchId }: Chat): void {
+  const { services } = useRuntime();
+  const isVisible = useIsScreenVisible();
   useEffect(
-    () => (looking ? services.push.muteChats([threadId, matchId]) : undefined),
-    [looking, services, threadId, matchId],
+    () => (isVisible ? services.push.muteChats([threadId, matchId]) : undefined),
+    [isVisible, services, threadId, matchId],
   );
 }
 
@@ -67,7 +83,8 @@ export function useThread(chat: Chat): Thread {
     structuralSharing: false,
   });
   const stored = query.data;
-  useReading(chat, stored?.[0]?.seq);
+  useMarkAsRead(chat, stored?.[0]);
+  useMutePushes(chat);
 
   const timeline = useMemo(() => {
     const waiting = outgoing.filter((message) => message.threadId === threadId);
