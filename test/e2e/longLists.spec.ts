@@ -51,8 +51,9 @@ function findList(rows) {
 function scrollToEnd(listHandle, endText) {
   return listHandle.evaluate(async (list, text) => {
     let peakMountedCount = 0;
-    while (!list.textContent.includes(text)) {
-      list.scrollTop = list.scrollHeight;
+    for (let frameIndex = 0; !list.textContent.includes(text); frameIndex++) {
+      // Alternating by one pixel emits a scroll event on every frame, as a drag gesture does.
+      list.scrollTop = list.scrollHeight - list.clientHeight - (frameIndex % 2);
       await new Promise(requestAnimationFrame);
       peakMountedCount = Math.max(peakMountedCount, list.firstElementChild.childElementCount);
     }

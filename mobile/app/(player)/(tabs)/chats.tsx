@@ -23,7 +23,7 @@ export default function ChatsScreen(): ReactNode {
         query={useInbox()}
         keyOf={(chat) => chat.threadId}
         renderItem={(chat) => <InboxRow chat={chat} />}
-        onStartReached={() => trimPages(cache, 'GET /chats', RETAINED_PAGE_COUNT)}
+        onScrolledToTop={() => trimPages(cache, 'GET /chats', RETAINED_PAGE_COUNT)}
         empty={
           <EmptyState
             icon="chatbubbles-outline"

@@ -22,8 +22,8 @@ interface Props<Item> {
   flat?: boolean;
   /** What a pull reads again, if more than the list. */
   onRefresh?: () => Promise<unknown>;
-  /** Called when the list is scrolled to its first row. */
-  onStartReached?: () => void;
+  /** Called at scroll offset 0. FlatList's `onStartReached` misses a jump to that offset. */
+  onScrolledToTop?: () => void;
 }
 
 export function PagedList<Item>({
@@ -35,7 +35,7 @@ export function PagedList<Item>({
   footer,
   flat,
   onRefresh = query.refetch,
-  onStartReached,
+  onScrolledToTop,
 }: Props<Item>): ReactNode {
   const { data, hasNextPage, isFetching, isFetchingNextPage, isFetchNextPageError } = query;
   const items = useMemo(() => uniqueBy(data ?? [], keyOf), [data, keyOf]);
@@ -65,7 +65,10 @@ export function PagedList<Item>({
           {data && !hasNextPage && footer}
         </Column>
       }
-      onStartReached={onStartReached}
+      onScroll={({ nativeEvent }) => {
+        if (nativeEvent.contentOffset.y <= 0) onScrolledToTop?.();
+      }}
+      onEndReachedThreshold={1}
       onEndReached={() => {
         if (hasNextPage && !isFetchNextPageError)
           void query.fetchNextPage({ cancelRefetch: isFetching && !isFetchingNextPage });
