@@ -35,6 +35,11 @@ export function DisputeCard({ match, dispute }: Props): ReactNode {
     }),
   ];
 
+  function openConcedeDialog(): void {
+    concede.reset();
+    setConceding(true);
+  }
+
   return (
     <Card>
       <Text variant="heading" role="heading">
@@ -54,12 +59,7 @@ export function DisputeCard({ match, dispute }: Props): ReactNode {
         </Column>
       )}
       <StatementForm match={match} saved={dispute.myStatement ?? ''} />
-      <Button
-        writes
-        variant="soft"
-        label={t('dispute.concede')}
-        onPress={() => setConceding(true)}
-      />
+      <Button writes variant="soft" label={t('dispute.concede')} onPress={openConcedeDialog} />
       <Dialog
         visible={conceding}
         title={t('dispute.concedeTitle')}

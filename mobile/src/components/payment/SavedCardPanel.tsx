@@ -29,6 +29,11 @@ export function SavedCardPanel({ card, heldMatches }: SavedCard): ReactNode {
   if (!card)
     return <EmptyState icon="card-outline" title={t('saved.none')} help={t('saved.noneHelp')} />;
 
+  function openRemoveDialog(): void {
+    remove.reset();
+    setAsking(true);
+  }
+
   return (
     <>
       <Hero eyebrow={t('card')}>
@@ -43,12 +48,7 @@ export function SavedCardPanel({ card, heldMatches }: SavedCard): ReactNode {
         <InfoRow icon="shield-checkmark" title={t('saved.keeper')} help={t('saved.keeperHelp')} />
         <InfoRow icon="swap-horizontal" title={t('saved.change')} help={t('saved.changeHelp')} />
       </RowGroup>
-      <Button
-        writes
-        variant="dangerOutline"
-        label={t('saved.remove')}
-        onPress={() => setAsking(true)}
-      />
+      <Button writes variant="dangerOutline" label={t('saved.remove')} onPress={openRemoveDialog} />
       <Dialog
         visible={asking}
         title={t('saved.removeTitle')}

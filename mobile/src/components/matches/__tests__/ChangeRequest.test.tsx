@@ -1,7 +1,7 @@
 /** Answering a partner's request to call a match off. */
-import { act, fireEvent, screen } from '@testing-library/react-native';
 import { cannedApi } from '../../../../__tests__/support/cannedApi';
 import { match, MATCH_ID, PLAYER_ID } from '../../../../__tests__/support/fixtures';
+import { pressButton } from '../../../../__tests__/support/pressButton';
 import { renderSignedIn } from '../../../../__tests__/support/render';
 import { ChangeRequest } from '../ChangeRequest';
 
@@ -10,11 +10,6 @@ const matchWithRequest = {
   actions: ['answer_change'],
   change: { number: 1, kind: 'call_off', startAt: null, askedBy: PLAYER_ID },
 };
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await act(() => jest.advanceTimersByTimeAsync(10));
-}
 
 test('Retry resends the latest answer when both answers have failed', async () => {
   const acceptHandler = jest.fn(() => [503, {}]);
