@@ -78,7 +78,7 @@ function pickUniqueName(gender: Gender, usedNames: ReadonlySet<string>): string 
   return usedNames.has(name) ? pickUniqueName(gender, usedNames) : name;
 }
 
-/** "Élise Leroy" gives elise.leroy@tamis.test, so that a developer can sign in as any player. */
+/** "Élise Leroy" gives elise.leroy@tamis.test, so that every demo player has a login. */
 function formatEmail(displayName: string): string {
   const asciiName = displayName.normalize('NFD').replace(/\p{M}/gu, '');
   return `${asciiName.toLowerCase().replace(' ', '.')}@tamis.test`;
