@@ -23,7 +23,7 @@ export function LevelPicker({ sport, value, onChange }: Props): ReactNode {
           </Column>
           <ChoiceGrid
             label={title}
-            columns={levels.length > 1 ? 6 : 3}
+            columns={6}
             keys={levels.map(({ ladderIndex, name }) => ({
               value: ladderIndex,
               label: name,

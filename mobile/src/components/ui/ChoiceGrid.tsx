@@ -14,10 +14,16 @@ interface Props {
   onPress: (value: number) => void;
 }
 
+const MAX_SINGLE_COLUMN_LABEL_LENGTH = 5;
+
+/** A row totals 99.9%, because rounding at 100% can wrap its last key. */
+function getKeyMinWidth(label: string, columnCount: number): `${number}%` {
+  const columnSpan = label.length > MAX_SINGLE_COLUMN_LABEL_LENGTH ? 2 : 1;
+  return `${(99.9 * columnSpan) / columnCount}%`;
+}
+
 export function ChoiceGrid({ label, keys, columns, multiple, onPress }: Props): ReactNode {
   const styles = useStyles();
-  // Just short of an even share, which rounding could push onto the next line.
-  const minWidth = `${99.9 / columns}%` as const;
   return (
     <Row
       wrap
@@ -33,7 +39,7 @@ export function ChoiceGrid({ label, keys, columns, multiple, onPress }: Props): 
           aria-label={key.spokenLabel}
           aria-checked={selected}
           onPress={() => onPress(value)}
-          style={{ minWidth }}
+          style={{ minWidth: getKeyMinWidth(key.label, columns) }}
         >
           <View style={[styles.key, selected && styles.selected]}>
             <Text variant="label" color={selected ? 'onBrand' : 'text'} center>
